@@ -1,0 +1,15 @@
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/test/{domain,server,services,simulation,dev,i18n}/**/*.test.ts',
+      ],
+      testPathIgnorePatterns: ['<rootDir>/test/services/device/phone/'],
+    },
+    '<rootDir>/test/support/screens/jest.config.js',
+    '<rootDir>/test/support/phone/jest.config.js',
+    '<rootDir>/test/support/browser/jest.config.js',
+  ],
+};
