@@ -1,0 +1,11 @@
+import { v5 } from 'uuid';
+
+const LINTEL_NAMESPACE = '3f0c8a52-6f1d-4b7e-9a64-52d1c07be9a3';
+
+/** The same id on every device, so doing a thing twice makes one record. */
+export function deriveId(
+  kind: 'task' | 'customer',
+  ...origins: string[]
+): string {
+  return v5([kind, ...origins].join(':'), LINTEL_NAMESPACE);
+}

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { idField, parseOrRefuse } from '../fields';
+import type { Change, RecordSource } from '../records';
+import type { Instant } from '../time';
+import type { Role, User } from '../user';
+
+export interface Context {
+  actor: User;
+  records: RecordSource;
+  /** When the person acted. The server corrects this for the device's clock. */
+  at: Instant;
+  /** The same moment as the device's own clock had it. */
+  deviceAt: Instant;
+  /** When the operation is being applied. */
+  now: Instant;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+}
+
+/** Who may do a thing, what they must say, and what it changes. A no is a thrown `Refusal`. */
+export interface Rule<Payload extends z.ZodType = z.ZodType> {
+  roles: readonly Role[];
+  payload: Payload;
+  apply(payload: z.output<Payload>, context: Context): Change[];
+}
+
+export function defineRule<Payload extends z.ZodType>(
+  rule: Rule<Payload>,
+): Rule<Payload> {
+  return rule;
+}
+
+export const idPayload = z.object({ id: idField });
+
+/** Lays an edit over the stored record, or over a new one's defaults, and checks the whole. */
+export function mergeEdit<Schema extends z.ZodObject>(
+  schema: Schema,
+  current: object | undefined,
+  edit: object,
+  defaults: Partial<z.output<Schema>> = {},
+): z.output<Schema> {
+  const merged = { ...(current ?? defaults), ...edit };
+  return parseOrRefuse(
+    schema,
+    merged,
+    current ? 'invalid_input' : 'record_incomplete',
+  );
+}

@@ -1,0 +1,205 @@
+import { isAnswered, shownQuestions } from '../answer';
+import { Refusal } from '../errors';
+import { deriveId } from '../ids';
+import type { Media } from '../media';
+import { need, put, type Change } from '../records';
+import { visitProblems } from '../submitConditions';
+import { isOpen, type Task, type TaskDeed } from '../task';
+import { outcomeOf, type FormTemplate } from '../template';
+import { isClockWrong } from '../time';
+import {
+  submissionSchema,
+  type LateReason,
+  type Submission,
+  type Visit,
+} from '../visit';
+import { needOwnFollowUp, taskFromFollowUp } from './followUp.operations';
+import { defineRule, type Context } from './rule';
+import { advance, cancelled, needHeldTask } from './taskSteps';
+
+/** A conversion made offline can be refused. Its visit is still kept, on a cancelled task. */
+function refusedConversion(
+  { taskId, convertedFrom }: Submission,
+  context: Context,
+): Task | undefined {
+  if (
+    !convertedFrom ||
+    context.records.get('tasks', taskId) ||
+    deriveId('task', convertedFrom) !== taskId
+  ) {
+    return undefined;
+  }
+  return cancelled(
+    taskFromFollowUp(needOwnFollowUp(convertedFrom, context), context),
+    context,
+  );
+}
+
+function lateReason(
+  task: Task,
+  { afterReturnOf }: Submission,
+  agentId: string,
+): LateReason | undefined {
+  if (task.status === 'Cancelled') {
+    return 'Cancelled';
+  }
+  if (task.assigneeId !== agentId) {
+    return 'Reassigned';
+  }
+  const missedReturn =
+    task.status === 'Returned' && afterReturnOf !== task.visitId;
+  return missedReturn || !isOpen(task.status) ? 'Superseded' : undefined;
+}
+
+/** Files carried over from a returned visit have already arrived. */
+function mediaOf(
+  { id, media, afterReturnOf }: Submission,
+  { records, actor }: Context,
+): Media[] {
+  const returned = afterReturnOf
+    ? records.get('visits', afterReturnOf)
+    : undefined;
+  const earlier = returned?.agentId === actor.id ? returned.media : [];
+  return media.map(item => {
+    const same = earlier.find(
+      before => before.id === item.id && before.sha256 === item.sha256,
+    );
+    return {
+      ...item,
+      visitId: id,
+      uploadState: same?.uploadState ?? 'Pending',
+      remoteKey: same?.remoteKey,
+    };
+  });
+}
+
+function toVisit(
+  submission: Submission,
+  task: Task,
+  template: FormTemplate,
+  context: Context,
+): Visit {
+  const { actor, deviceAt, now, clockOffsetMs } = context;
+  const { id: visitId, answers, consents, signature } = submission;
+  const problems = visitProblems(submission, template);
+  const outcome = outcomeOf(template, submission.outcomeCode);
+  if (!outcome || problems.length > 0) {
+    const causes = problems
+      .slice(0, 10)
+      .map(({ step, field, code }) => `${step}.${field}: ${code}`);
+    throw new Refusal('visit_incomplete', causes.join('; '));
+  }
+  const shownIds = new Set(
+    shownQuestions(template.questions, answers).map(({ id }) => id),
+  );
+  return {
+    ...submission,
+    state: 'Submitted',
+    agentId: actor.id,
+    campaignId: task.campaignId,
+    addressId: task.addressId,
+    customerId: task.customerId,
+    templateVersion: template.version,
+    submittedAt: submission.submittedAt ?? deviceAt,
+    receivedAt: now,
+    clockOffsetMs: isClockWrong(clockOffsetMs) ? clockOffsetMs : undefined,
+    answers: Object.fromEntries(
+      Object.entries(answers).filter(
+        ([id, answer]) => shownIds.has(id) && isAnswered(answer),
+      ),
+    ),
+    outcomeCode: outcome.code,
+    outcomeKind: outcome.kind,
+    outcomeLabel: outcome.label,
+    // The snapshot says which wording was shown, so it also gives the version.
+    consents: consents.map(consent => ({
+      ...consent,
+      visitId,
+      textVersion:
+        template.consentTexts.find(({ id }) => id === consent.consentTextId)
+          ?.version ?? consent.textVersion,
+    })),
+    signature: signature && { ...signature, visitId },
+    media: mediaOf(submission, context),
+    late: lateReason(task, submission, actor.id),
+    review: 'Pending',
+  };
+}
+
+/** A resubmitted visit names its earlier follow-up again, which updates it while it is open. */
+function planFollowUp(visit: Visit, { records }: Context): Change[] {
+  const {
+    id: visitId,
+    followUp,
+    taskId,
+    campaignId,
+    addressId,
+    customerId,
+    agentId,
+  } = visit;
+  if (!followUp) {
+    return [];
+  }
+  const earlier = records.get('followUps', followUp.id);
+  if (
+    earlier &&
+    (earlier.taskId !== taskId || earlier.assigneeId !== agentId)
+  ) {
+    throw new Refusal('id_taken');
+  }
+  if (earlier && earlier.status !== 'Open') {
+    return [];
+  }
+  return [
+    put('followUps', {
+      ...followUp,
+      visitId,
+      taskId,
+      campaignId,
+      addressId,
+      customerId,
+      assigneeId: agentId,
+      status: 'Open',
+    }),
+  ];
+}
+
+function submitted(task: Task, visitId: string, context: Context): Task {
+  const start: TaskDeed[] =
+    task.status === 'InProgress' ? [] : [{ kind: 'Started' }];
+  return advance(
+    task,
+    { status: 'Submitted', visitId, returnComment: undefined },
+    [...start, { kind: 'Submitted', visitId }],
+    context,
+  );
+}
+
+export const submitVisit = defineRule({
+  roles: ['agent'],
+  payload: submissionSchema,
+  apply(submission, context) {
+    const { records } = context;
+    const unmadeTask = refusedConversion(submission, context);
+    const task = unmadeTask ?? needHeldTask(submission.taskId, context);
+    if (records.get('visits', submission.id)) {
+      throw new Refusal('id_taken');
+    }
+    const template = need(records, 'templates', submission.templateId);
+    if (template.campaignId !== task.campaignId) {
+      throw new Refusal(
+        'invalid_input',
+        "templateId: not a form of the task's campaign",
+      );
+    }
+    const visit = toVisit(submission, task, template, context);
+    const movedTask = visit.late
+      ? unmadeTask
+      : submitted(task, visit.id, context);
+    return [
+      ...(movedTask ? [put('tasks', movedTask)] : []),
+      put('visits', visit),
+      ...planFollowUp(visit, context),
+    ];
+  },
+});

@@ -1,0 +1,75 @@
+import { Refusal } from '../errors';
+import { need } from '../records';
+import {
+  wasEverHeldBy,
+  type Task,
+  type TaskDeed,
+  type TaskFields,
+} from '../task';
+import type { Context } from './rule';
+
+export function newTask(
+  fields: TaskFields & Pick<Task, 'convertedFrom'>,
+  { actor, at }: Context,
+): Task {
+  return {
+    ...fields,
+    orgId: actor.orgId,
+    status: 'Assigned',
+    createdAt: at,
+    createdBy: actor.id,
+    updatedAt: at,
+    updatedBy: actor.id,
+  };
+}
+
+/** Changes a task, and writes into its history who did so. */
+export function advance(
+  task: Task,
+  changes: Partial<Task>,
+  deeds: TaskDeed[],
+  { actor, at }: Context,
+): Task {
+  const events = deeds.map(deed => ({ ...deed, by: actor.id, at }));
+  return {
+    ...task,
+    ...changes,
+    updatedAt: at,
+    updatedBy: actor.id,
+    history: [...(task.history ?? []), ...events],
+  };
+}
+
+export function cancelled(task: Task, context: Context): Task {
+  return advance(
+    task,
+    { status: 'Cancelled' },
+    [{ kind: 'Cancelled' }],
+    context,
+  );
+}
+
+/** To an agent who never held it, a task does not exist. */
+export function needHeldTask(id: string, { records, actor }: Context): Task {
+  const task = need(records, 'tasks', id);
+  if (!wasEverHeldBy(task, actor.id)) {
+    throw new Refusal('not_found');
+  }
+  return task;
+}
+
+export function checkAssignee(assigneeId: string, { records }: Context): void {
+  const { role, active } = need(records, 'users', assigneeId);
+  if (role !== 'agent' || !active) {
+    throw new Refusal('assignee_unavailable');
+  }
+}
+
+export function checkContactAllowed(
+  addressId: string,
+  { records }: Context,
+): void {
+  if (need(records, 'addresses', addressId).doNotContact) {
+    throw new Refusal('do_not_contact');
+  }
+}

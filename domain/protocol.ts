@@ -1,0 +1,87 @@
+import * as z from 'zod';
+import type { ErrorBody } from './errors';
+import { idField, instantField, nameField } from './fields';
+import { MEDIA_KINDS } from './media';
+import type { Collection, Records } from './records';
+import type { User } from './user';
+
+const secretField = z.string().min(1).max(1024);
+
+export const loginRequestSchema = z.object({
+  organisation: nameField,
+  login: nameField,
+  password: secretField,
+});
+export type LoginRequest = z.output<typeof loginRequestSchema>;
+
+export const refreshRequestSchema = z.object({ refreshToken: secretField });
+
+export interface SessionResponse {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+}
+
+export const operationSchema = z.object({
+  id: idField,
+  entity: nameField,
+  action: nameField,
+  payload: z.unknown(),
+  updatedAt: instantField,
+  /** With a save: the values that the editor was looking at, which can never beat the edit. */
+  replaces: z.record(z.string(), z.unknown()).optional(),
+});
+export type Operation = z.output<typeof operationSchema>;
+
+/** Only the ids are checked here, so that one malformed operation holds up no other. */
+export const pushRequestSchema = z.object({
+  sentAt: instantField,
+  operations: z.array(z.looseObject({ id: nameField })),
+  /** The newest `mark` that the device has seen. A server that never reached it was restored. */
+  mark: nameField.optional(),
+});
+
+export interface OperationResult {
+  id: string;
+  status: number;
+  error?: ErrorBody;
+}
+
+export interface PushResponse {
+  results: OperationResult[];
+  /** Opaque: the point in the server's history at which it answered. */
+  mark: string;
+}
+
+export interface PullResponse {
+  changes: { [C in Collection]?: Records[C][] };
+  removed: { [C in Collection]?: string[] };
+  cursor: string;
+  more: boolean;
+  mark: string;
+  serverTime: string;
+}
+
+export const uploadFieldsSchema = z.object({
+  id: idField,
+  visitId: idField,
+  kind: z.enum(MEDIA_KINDS),
+  mime: nameField,
+  mark: nameField.optional(),
+});
+
+export interface UploadResponse {
+  id: string;
+  remoteKey: string;
+  mark: string;
+}
+
+export const socketHelloSchema = z.object({ token: secretField });
+
+export interface TaskNews {
+  type: 'task.assigned' | 'task.updated' | 'task.cancelled';
+  taskId: string;
+}
+
+/** `changed` asks for a pull when no task is concerned; `pong` answers the app's `{type: 'ping'}`. */
+export type SocketMessage = TaskNews | { type: 'changed' | 'pong' };

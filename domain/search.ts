@@ -1,0 +1,26 @@
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+/** The form in which texts are compared, so that `strasse` finds `Straße` and `muller` finds `Müller`. */
+export function foldForSearch(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(
+      /[\u0300-\u036f]|[ßæœøłđı]/g,
+      letter => PLAIN_LETTERS[letter] ?? '',
+    );
+}
+
+export function searchWords(query: string): string[] {
+  return foldForSearch(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+}
