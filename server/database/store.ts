@@ -1,0 +1,49 @@
+import Sqlite from 'better-sqlite3';
+import { migrate } from './migrations';
+
+export type SqlValue = string | number | null;
+
+/** The database, as plain SQL with bound values. Each text is compiled once. */
+export interface Store {
+  get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
+  all<Row>(sql: string, ...values: SqlValue[]): Row[];
+  run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
+  /** Takes the write lock at once, since the operator's commands share the file. It can nest. */
+  transaction<Result>(work: () => Result): Result;
+  connection: Sqlite.Database;
+}
+
+export function openStore(file: string): Store {
+  const connection = new Sqlite(file);
+  try {
+    migrate(connection);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare<Row>(sql: string) {
+    let statement = statements.get(sql);
+    if (!statement) {
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement as Sqlite.Statement<SqlValue[], Row>;
+  }
+  const inTransaction = connection.transaction((work: () => unknown) => work());
+
+  return {
+    get: <Row>(sql: string, ...values: SqlValue[]) =>
+      prepare<Row>(sql).get(...values),
+    all: <Row>(sql: string, ...values: SqlValue[]) =>
+      prepare<Row>(sql).all(...values),
+    run: (sql, ...values) => prepare(sql).run(...values),
+    transaction: <Result>(work: () => Result) =>
+      inTransaction.immediate(work) as Result,
+    connection,
+  };
+}

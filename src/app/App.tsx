@@ -1,0 +1,53 @@
+import { Suspense, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../i18n';
+import type { Device } from '../services/device/device.types';
+import type { Services } from '../services/services.types';
+import { CrashScreen } from './CrashScreen';
+import { RootNavigator } from './navigation/RootNavigator';
+import { RuntimeProviders, type Runtime } from './providers/RuntimeProviders';
+import { Splash } from './Splash';
+import { createStore } from './store';
+
+interface AppProps {
+  device: Device;
+  /** The entry point owns the services, because a phone shares them with its background sync. */
+  startServices(): Promise<Services>;
+  /** Drawn over the screens, inside the providers. */
+  children?: ReactNode;
+}
+
+export function App({ device, startServices, children }: AppProps) {
+  const [i18n] = useState(() =>
+    createI18n(chooseLocale(device.languages, null)),
+  );
+  const [runtime, setRuntime] = useState(start);
+
+  async function start(): Promise<Runtime> {
+    const [services, language] = await Promise.all([
+      startServices(),
+      device.settings.getItem(LANGUAGE_SETTING),
+    ]);
+    await i18n.changeLanguage(chooseLocale(device.languages, language));
+    return { services, store: createStore(services) };
+  }
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <CrashScreen onRetry={() => setRuntime(runtime.catch(start))}>
+          <Suspense fallback={<Splash />}>
+            <RuntimeProviders runtime={runtime}>
+              <RootNavigator />
+              {children}
+            </RuntimeProviders>
+          </Suspense>
+        </CrashScreen>
+      </SafeAreaProvider>
+    </I18nextProvider>
+  );
+}

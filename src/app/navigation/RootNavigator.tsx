@@ -1,0 +1,63 @@
+import { useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountContext } from '../../shared/hooks';
+import { Palette } from '../../theme';
+import { HomeTabs } from './HomeTabs';
+import { NewReleaseBanner } from './NewReleaseBanner';
+import { routesFor } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: Palette.brand,
+    background: Palette.page,
+    text: Palette.ink,
+  },
+};
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const account = useContext(AccountContext);
+  const audience = account?.user.role ?? 'signedOut';
+  const { tabs, stack, linking } = useMemo(
+    () => routesFor(audience),
+    [audience],
+  );
+
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.root}>
+      <StatusBar barStyle="dark-content" />
+      <NewReleaseBanner />
+      <NavigationContainer
+        theme={THEME}
+        linking={linking}
+        documentTitle={{
+          formatter: options =>
+            [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+        }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {tabs.length > 0 && (
+            <Stack.Screen name="Home">
+              {() => <HomeTabs tabs={tabs} />}
+            </Stack.Screen>
+          )}
+          {stack.map(({ name, screen }) => (
+            <Stack.Screen key={name} name={name} component={screen} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: Palette.page },
+});

@@ -1,0 +1,3 @@
+import type { Route } from '../../shared/routes';
+
+export const reviewRoutes: Route[] = [];

@@ -1,0 +1,5 @@
+import type { Route } from '../../shared/routes';
+
+export { sessionSlice } from './session.slice';
+
+export const sessionRoutes: Route[] = [];

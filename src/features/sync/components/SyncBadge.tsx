@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Icon, Text } from '../../../shared/components';
+import { Corner, Palette, Size, Space } from '../../../theme';
+import { useSyncSummary } from '../hooks/useSyncSummary';
+
+export function SyncBadge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, pending, failed, state } = useSyncSummary();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('sync.title')}: ${[pending, failed, state].filter(Boolean).join(', ')}`}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={({ pressed }) => [styles.badge, pressed && styles.pressed]}
+    >
+      <Icon name={icon} colour={failed ? Palette.brandText : Palette.ink} />
+      <View style={styles.words}>
+        <Text variant="caption">
+          {pending}
+          {failed && (
+            <Text
+              variant="caption"
+              colour={Palette.brandText}
+            >{` · ${failed}`}</Text>
+          )}
+        </Text>
+        <Text variant="caption" isQuiet>
+          {state}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: Space.sm,
+    minHeight: Size.touch,
+    paddingHorizontal: Space.sm,
+    paddingVertical: Space.xs,
+    borderRadius: Corner.card,
+    backgroundColor: Palette.card,
+  },
+  pressed: { backgroundColor: Palette.line },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { SyncStatus } from '../../../services/services.types';
+import type { IconName } from '../../../shared/components';
+import { useFormat, useToday } from '../../../shared/hooks';
+import { toCalendarDate } from '../../../shared/utils/date.utils';
+import { selectSyncStatus } from '../sync.slice';
+
+const ICONS: Record<SyncStatus['phase'], IconName> = {
+  idle: 'cloud-check-outline',
+  syncing: 'cloud-sync-outline',
+  offline: 'cloud-off-outline',
+  paused: 'pause-circle-outline',
+};
+
+/** The state of sync in the few words that the badge shows. */
+export function useSyncSummary() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const status = useSelector(selectSyncStatus);
+  const { phase, lastSyncAt } = status;
+  const pending = status.pendingOperations + status.pendingFiles;
+  const failed = status.failedOperations + status.failedFiles;
+
+  const describeMoment = (moment: number) =>
+    toCalendarDate(moment) === today
+      ? format.time(moment)
+      : format.day(toCalendarDate(moment));
+  const isBehind =
+    phase === 'idle' && (failed > 0 || status.error !== undefined);
+
+  return {
+    icon: isBehind ? ('cloud-alert-outline' as const) : ICONS[phase],
+    pending: t('sync.pending', { count: pending }),
+    failed: failed > 0 ? t('sync.failed', { count: failed }) : undefined,
+    state:
+      lastSyncAt === undefined
+        ? t(`sync.never.${phase}`)
+        : t(`sync.since.${phase}`, { when: describeMoment(lastSyncAt) }),
+  };
+}

@@ -1,0 +1,28 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SyncStatus } from '../../services/services.types';
+
+const initialState: SyncStatus = {
+  phase: 'idle',
+  pendingOperations: 0,
+  pendingFiles: 0,
+  failedOperations: 0,
+  failedFiles: 0,
+  clockOffsetMs: 0,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    statusChanged: (_state, action: PayloadAction<SyncStatus>) =>
+      action.payload,
+  },
+  selectors: {
+    /** An empty list means nothing yet: its rows may still be on their way. */
+    selectIsFirstSync: status =>
+      status.lastSyncAt === undefined && status.phase === 'syncing',
+  },
+});
+
+export const selectSyncStatus = syncSlice.selectSlice;
+export const { selectIsFirstSync } = syncSlice.selectors;

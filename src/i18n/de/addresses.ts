@@ -1,0 +1,3 @@
+import type { addresses as english } from '../en/addresses';
+
+export const addresses: typeof english = {};

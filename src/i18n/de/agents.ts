@@ -1,0 +1,3 @@
+import type { agents as english } from '../en/agents';
+
+export const agents: typeof english = {};

@@ -1,0 +1,3 @@
+import type { attempts as english } from '../en/attempts';
+
+export const attempts: typeof english = {};

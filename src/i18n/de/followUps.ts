@@ -1,0 +1,3 @@
+import type { followUps as english } from '../en/followUps';
+
+export const followUps: typeof english = {};

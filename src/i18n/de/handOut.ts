@@ -1,0 +1,3 @@
+import type { handOut as english } from '../en/handOut';
+
+export const handOut: typeof english = {};

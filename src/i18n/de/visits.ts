@@ -1,0 +1,3 @@
+import type { visits as english } from '../en/visits';
+
+export const visits: typeof english = {};

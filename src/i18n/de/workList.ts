@@ -1,0 +1,3 @@
+import type { workList as english } from '../en/workList';
+
+export const workList: typeof english = {};

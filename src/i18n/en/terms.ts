@@ -1,0 +1,55 @@
+/** How each of the domain's fixed values reads. */
+export const terms = {
+  role: { agent: 'Agent', planner: 'Planner' },
+  taskStatus: {
+    Assigned: 'Assigned',
+    InProgress: 'In progress',
+    Submitted: 'Submitted',
+    Returned: 'Returned',
+    Accepted: 'Accepted',
+    Cancelled: 'Cancelled',
+  },
+  priority: { Low: 'Low', Normal: 'Normal', High: 'High' },
+  campaignType: { Survey: 'Survey', Canvass: 'Canvass' },
+  campaignStatus: { Draft: 'Draft', Active: 'Active', Closed: 'Closed' },
+  connectionStatus: {
+    None: 'No connection',
+    Planned: 'Connection planned',
+    Active: 'Connection active',
+  },
+  outcomeKind: {
+    Interested: 'Interested',
+    NotInterested: 'Not interested',
+    NotHome: 'Not home',
+    Ready: 'Ready',
+    NotReady: 'Not ready',
+    Other: 'Other',
+  },
+  questionType: {
+    text: 'Text',
+    number: 'Number',
+    bool: 'Yes or no',
+    single: 'Single choice',
+    multi: 'Multiple choice',
+    photo: 'Photo',
+  },
+  followUpType: {
+    Call: 'Call',
+    Revisit: 'Revisit',
+    Install: 'Install',
+    Other: 'Other',
+  },
+  attemptResult: {
+    NoAnswer: 'No answer',
+    NoAccess: 'No access',
+    Declined: 'Declined',
+    DoNotContact: 'Do not contact',
+  },
+  mediaKind: { photo: 'Photo', file: 'File', signature: 'Signature' },
+  reviewState: {
+    Pending: 'Waiting for review',
+    Accepted: 'Accepted',
+    Returned: 'Returned',
+    Dismissed: 'Dismissed',
+  },
+};

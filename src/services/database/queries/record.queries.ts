@@ -1,0 +1,79 @@
+import {
+  PARENT_FIELD,
+  type ChildCollection,
+  type Collection,
+  type Records,
+} from '../../../../domain/records';
+import type { Statement } from '../../device/sql.types';
+import type { Reader } from '../database.service';
+import { columnsOf, fromRow, toRows, type RecordRow } from '../recordTables';
+import { chunks, insertRows, marks, type Clause } from '../sql.utils';
+
+/** Whole records. The clause is all that follows WHERE, so it may also order and limit. */
+export async function findRecords<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  [where, values]: Clause,
+): Promise<Records[C][]> {
+  const rows = await reader.all<RecordRow>(
+    `SELECT * FROM ${collection} WHERE ${where}`,
+    values,
+  );
+  return rows.map(row => fromRow(collection, row));
+}
+
+export async function findByField<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  field: 'id' | (typeof PARENT_FIELD)[ChildCollection],
+  values: readonly string[],
+): Promise<Records[C][]> {
+  const parts = await Promise.all(
+    chunks(values).map(part =>
+      findRecords(reader, collection, [
+        `${field} IN (${marks(part.length)})`,
+        part,
+      ]),
+    ),
+  );
+  return parts.flat() as Records[C][];
+}
+
+export async function findRecord<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  id: string | undefined,
+): Promise<Records[C] | undefined> {
+  return id
+    ? (await findByField(reader, collection, 'id', [id]))[0]
+    : undefined;
+}
+
+export function findChildren<C extends ChildCollection>(
+  reader: Reader,
+  collection: C,
+  parentId: string,
+): Promise<Records[C][]> {
+  return findByField(reader, collection, PARENT_FIELD[collection], [parentId]);
+}
+
+export function putRecords<C extends Collection>(
+  collection: C,
+  records: readonly Records[C][],
+): Statement[] {
+  return insertRows(
+    `INSERT OR REPLACE INTO ${collection}`,
+    columnsOf(collection),
+    toRows(collection, records),
+  );
+}
+
+export function deleteRecords(
+  collection: Collection,
+  ids: readonly string[],
+): Statement[] {
+  return chunks(ids).map(part => [
+    `DELETE FROM ${collection} WHERE id IN (${marks(part.length)})`,
+    part,
+  ]);
+}

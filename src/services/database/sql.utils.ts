@@ -1,0 +1,74 @@
+import { searchWords } from '../../../domain/search';
+import type { SqlValue, Statement } from '../device/sql.types';
+import type { Reader } from './database.service';
+
+/** The most that the SQLite of Android 8 binds to one statement. */
+export const MAX_VALUES = 999;
+
+export function chunks<Item>(
+  items: readonly Item[],
+  size: number = MAX_VALUES,
+): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+export function marks(count: number): string {
+  return Array(count).fill('?').join();
+}
+
+/** Packs rows into few statements, since each one crosses a bridge. */
+export function insertRows(
+  into: string,
+  columns: readonly string[],
+  rows: readonly SqlValue[][],
+): Statement[] {
+  const row = `(${marks(columns.length)})`;
+  return chunks(rows, Math.floor(MAX_VALUES / columns.length)).map(chunk => [
+    `${into} (${columns.join()}) VALUES ${Array(chunk.length).fill(row).join()}`,
+    ([] as SqlValue[]).concat(...chunk),
+  ]);
+}
+
+/** A piece of SQL with the values for its marks. */
+export type Clause = Statement;
+
+/** Joins the conditions that apply, so that a filter can be written `wanted && [sql, values]`. */
+export function allOf(
+  ...clauses: (Clause | false | '' | undefined)[]
+): [string, SqlValue[]] {
+  const present = clauses.filter(clause => typeof clause === 'object');
+  return [
+    present.map(([sql]) => `(${sql})`).join(' AND ') || '1',
+    present.flatMap(([, values = []]) => values),
+  ];
+}
+
+/** Every word typed is in one of the `search` columns. */
+export function matchesSearch(query: string, ...columns: string[]): Clause {
+  const inAny = columns.map(column => `instr(${column}, ?)`).join(' OR ');
+  return allOf(
+    ...searchWords(query)
+      .slice(0, 20)
+      .map((word): Clause => [inAny, columns.map(() => word)]),
+  );
+}
+
+export async function countOf(
+  reader: Reader,
+  from: string,
+  values?: readonly SqlValue[],
+): Promise<number> {
+  const [row] = await reader.all<{ total: number }>(
+    `SELECT count(*) AS total FROM ${from}`,
+    values,
+  );
+  return row?.total ?? 0;
+}
+
+/** The first rows of a list, and how long the whole list is. */
+export interface Page<Item> {
+  rows: Item[];
+  total: number;
+}

@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Size, Space } from '../../../theme';
+import { useIsDesk } from '../../hooks/useIsDesk';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { ListCard, type ListCardContent } from '../ui/ListCard';
+import { LoadFailed } from '../ui/LoadFailed';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { Text } from '../ui/Text';
+import { TableHead, TableRow, type Column } from './TableRow';
+
+interface RecordListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Edge to edge above the list, and scrolls away with it. */
+  banner?: ReactNode;
+  /** Search, filters and buttons. */
+  controls?: ReactNode;
+  countLine(total: number): string;
+  empty: ReactElement;
+  card(item: Item): ListCardContent;
+  /** With columns, a desk shows dense rows in place of cards. */
+  columns?: Column<Item>[];
+  /** A checkbox for each row. */
+  leading?(item: Item): ReactNode;
+  currentId?: string;
+  onOpen(item: Item): void;
+}
+
+/** A list with its count line and all its states: loading, empty, failed and full. */
+export function RecordList<Item extends { id: string }>({
+  query,
+  banner,
+  controls,
+  countLine,
+  empty,
+  card,
+  columns,
+  leading,
+  currentId,
+  onOpen,
+}: RecordListProps<Item>) {
+  const table = useIsDesk() ? columns : undefined;
+  const { data, error, retry, loadMore } = query;
+  const total = data?.total ?? 0;
+  const placeholder = data ? empty : <SkeletonRows />;
+
+  function renderRow({ item }: { item: Item }) {
+    const shared = { leading: leading?.(item), onPress: () => onOpen(item) };
+    return (
+      <View style={styles.column}>
+        {table ? (
+          <TableRow item={item} columns={table} {...shared} />
+        ) : (
+          <ListCard
+            {...shared}
+            {...card(item)}
+            isCurrent={item.id === currentId}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={data?.rows}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      onEndReached={loadMore}
+      initialNumToRender={15}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <>
+          {banner}
+          <View style={[styles.column, styles.controls]}>
+            {controls}
+            {total > 0 && (
+              <Text variant="label" isQuiet role="status">
+                {countLine(total)}
+              </Text>
+            )}
+          </View>
+          {table && total > 0 && (
+            <View style={styles.column}>
+              <TableHead columns={table} hasLeading={Boolean(leading)} />
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.column}>
+          {error ? <LoadFailed error={error} onRetry={retry} /> : placeholder}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: Space.xxl },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: Size.list,
+    paddingHorizontal: Space.lg,
+  },
+  controls: { gap: Space.sm, paddingTop: Space.md, paddingBottom: Space.sm },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Palette, Size, Space, Surfaces } from '../../../theme';
+import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  /** Buttons, the main one last. */
+  actions: ReactNode;
+  /** How often the form has been refused. Each rise moves the focus to its first error. */
+  refusals?: number;
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  actions,
+  refusals = 0,
+  children,
+  onClose,
+}: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  const { targets, scroller, content } = useErrorFocus(refusals);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.dialog,
+            { marginTop: top + Space.lg, marginBottom: bottom + Space.lg },
+          ]}
+        >
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <View ref={content} collapsable={false} style={styles.content}>
+              <Text variant="title" level={2}>
+                {title}
+              </Text>
+              <ErrorTargetsContext value={targets}>
+                {children}
+              </ErrorTargetsContext>
+            </View>
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: Space.lg,
+    backgroundColor: Palette.scrim,
+  },
+  dialog: {
+    ...Surfaces.card,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: Size.dialog,
+  },
+  content: { gap: Space.md, padding: Space.xl },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: Space.sm,
+    padding: Space.xl,
+    paddingTop: 0,
+  },
+});

@@ -1,0 +1,24 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import { Palette, Size } from '../../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  colour?: string;
+}
+
+/** Always decoration: the control around it carries the name. */
+export function Icon({
+  name,
+  size = Size.icon,
+  colour = Palette.quietInk,
+}: IconProps) {
+  return (
+    <MaterialDesignIcons name={name} size={size} color={colour} aria-hidden />
+  );
+}

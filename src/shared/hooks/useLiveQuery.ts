@@ -1,0 +1,82 @@
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  noteTablesRead,
+  type Reader,
+} from '../../services/database/database.service';
+import { useAccount } from './useServices';
+
+export interface LiveQuery<Data> {
+  /** The last answer stays while the next one loads, so that lists do not flicker. */
+  data: Data | undefined;
+  isLoading: boolean;
+  error: unknown;
+  retry(): void;
+}
+
+/**
+ * Runs a query, and again whenever a table that it read has changed. A screen that is out of
+ * sight catches up when it comes back. The arguments are compared as JSON.
+ */
+export function useLiveQuery<Args extends unknown[], Data>(
+  query: (reader: Reader, ...args: Args) => Promise<Data>,
+  ...args: Args
+): LiveQuery<Data> {
+  const { database } = useAccount();
+  const navigation = useContext(NavigationContext);
+  const [result, setResult] = useState<{ data?: Data; error?: unknown }>();
+  const [round, setRound] = useState(0);
+  const ask = useEffectEvent((reader: Reader) => query(reader, ...args));
+  const argsKey = JSON.stringify(args);
+
+  useEffect(() => {
+    const watched = new Set<string>();
+    const reader = noteTablesRead(database, watched);
+    let isWanted = true;
+    let isRunning = false;
+    let isStale = true;
+
+    async function refresh() {
+      if (isRunning || !isStale || navigation?.isFocused() === false) {
+        return;
+      }
+      isRunning = true;
+      isStale = false;
+      const next = await ask(reader).then(
+        data => ({ data }),
+        (error: unknown) => ({ error }),
+      );
+      isRunning = false;
+      if (isWanted) {
+        setResult(next);
+        void refresh();
+      }
+    }
+
+    const stopWatching = database.onChange(tables => {
+      isStale ||= [...tables].some(table => watched.has(table));
+      void refresh();
+    });
+    const stopListening = navigation?.addListener('focus', refresh);
+    void refresh();
+    return () => {
+      isWanted = false;
+      stopWatching();
+      stopListening?.();
+    };
+  }, [database, navigation, argsKey, round]);
+
+  const retry = useCallback(() => setRound(count => count + 1), []);
+  return {
+    data: result?.data,
+    error: result?.error,
+    isLoading: !result,
+    retry,
+  };
+}

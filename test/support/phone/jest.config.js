@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'phone',
+  rootDir: '../../..',
+  testMatch: ['<rootDir>/test/services/device/phone/**/*.test.{ts,tsx}'],
+};

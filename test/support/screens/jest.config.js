@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'screens',
+  rootDir: '../../..',
+  testMatch: ['<rootDir>/test/features/**/*.test.{ts,tsx}'],
+};
