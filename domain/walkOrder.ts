@@ -1,0 +1,62 @@
+import type { Address } from './address';
+import { foldForSearch } from './search';
+
+type Building = Pick<Address, 'street' | 'number' | 'postcode' | 'city'>;
+type Door = Building & { unit?: string | null };
+
+/** Sorts before every letter, so that `Am See` comes before `Am Seeufer`. */
+const SEPARATOR = '\0';
+
+/** Text that sorts as people count: 2, 2a, 10. */
+function naturalKey(text: string): string {
+  return foldForSearch(text).replace(/\s*(\d+)\s*/g, (_match, digits: string) =>
+    digits.padStart(9, '0'),
+  );
+}
+
+function streetOf({ city, street, postcode }: Building): string {
+  return city + SEPARATOR + street + SEPARATOR + postcode;
+}
+
+function compareText(a: string, b: string): number {
+  return a === b ? 0 : Number(a > b) * 2 - 1;
+}
+
+/** The same for all the units behind one front door. */
+export function buildingKey(building: Building): string {
+  return naturalKey(streetOf(building) + SEPARATOR + building.number);
+}
+
+/**
+ * Street by street, house by house, unit by unit. `isBySide` goes up a street's odd numbers and
+ * comes back down its even ones.
+ */
+export function inWalkOrder<Item extends Door>(
+  doors: readonly Item[],
+  { isBySide = false } = {},
+): Item[] {
+  // Thousands of doors share a few streets and numbers.
+  const keys = new Map<string, string>();
+  function keyOf(text: string): string {
+    const key = keys.get(text) ?? naturalKey(text);
+    keys.set(text, key);
+    return key;
+  }
+
+  return doors
+    .map(door => ({
+      door,
+      street: keyOf(streetOf(door)),
+      direction: isBySide && parseInt(door.number, 10) % 2 === 0 ? -1 : 1,
+      house: keyOf(door.number),
+      unit: keyOf(door.unit ?? ''),
+    }))
+    .sort(
+      (a, b) =>
+        compareText(a.street, b.street) ||
+        b.direction - a.direction ||
+        compareText(a.house, b.house) * a.direction ||
+        compareText(a.unit, b.unit),
+    )
+    .map(({ door }) => door);
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { doorLine } from '../../../../domain/address';
+import {
+  ATTEMPT_RESULTS,
+  type AttemptResult,
+} from '../../../../domain/attempt';
+import { LIMITS } from '../../../../domain/limits';
+import {
+  Banner,
+  Button,
+  SelectField,
+  Sheet,
+  TextField,
+} from '../../../shared/components';
+import { useAttemptSheet } from '../hooks/useAttemptSheet';
+import { ResultButton } from './ResultButton';
+
+interface AttemptSheetProps {
+  taskId: string;
+  onClose(): void;
+  onRecorded(result: AttemptResult): void;
+}
+
+/** Why a knock led to no visit. One tap on a result records it. */
+export function AttemptSheet({
+  taskId,
+  onClose,
+  onRecorded,
+}: AttemptSheetProps) {
+  const { t } = useTranslation();
+  const { address, note, setNote, time, setTime, listTimes, record } =
+    useAttemptSheet(taskId, onRecorded);
+  const [hasDetails, setHasDetails] = useState(false);
+
+  return (
+    <Sheet
+      title={address ? doorLine(address) : t('attempts.title')}
+      onClose={onClose}
+    >
+      {hasDetails ? (
+        <>
+          <TextField
+            label={t('attempts.note')}
+            value={note}
+            maxLength={LIMITS.noteLength}
+            enterKeyHint="done"
+            onChangeText={setNote}
+          />
+          <SelectField
+            label={t('attempts.comeBack')}
+            hint={t('attempts.thenChoose')}
+            options={listTimes()}
+            value={time}
+            onChange={setTime}
+          />
+        </>
+      ) : (
+        <Button
+          kind="plain"
+          icon="clock-edit-outline"
+          label={t('attempts.addDetails')}
+          onPress={() => setHasDetails(true)}
+        />
+      )}
+      <Banner tone="danger" message={record.error} />
+      {ATTEMPT_RESULTS.map(result => (
+        <ResultButton
+          key={result}
+          result={result}
+          onPress={() => record.run(result)}
+        />
+      ))}
+    </Sheet>
+  );
+}

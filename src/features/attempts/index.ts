@@ -1,0 +1,5 @@
+export { ATTEMPT_ICONS } from './attempt.utils';
+export { AttemptSheet } from './components/AttemptSheet';
+export { DoNotContactBanner } from './components/DoNotContactBanner';
+export { TriesChips } from './components/TriesChips';
+export { useAttempts } from './hooks/useAttempts';
