@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import type { AddressInfo } from 'node:net';
+import { MINUTE, SECOND } from '../domain/time';
+import { openCore, type CoreOptions } from './core';
+import { createApp, type AppOptions } from './http/createApp';
+import { createSyncHub } from './sync/hub';
+
+export interface ServerOptions extends CoreOptions, AppOptions {
+  tls?: { cert: Buffer; key: Buffer };
+}
+
+export type Server = ReturnType<typeof createServer>;
+
+const HTTP_OPTIONS: http.ServerOptions = {
+  // An upload on a weak link may take any time, as long as it moves.
+  requestTimeout: 0,
+  headersTimeout: MINUTE,
+  // Longer than a proxy's usual minute, so that it never reuses a connection just as it closes.
+  keepAliveTimeout: 65 * SECOND,
+};
+const SILENCE_TIMEOUT_MS = 2 * MINUTE;
+const IDLE_SWEEP_MS = 50;
+
+export function createServer(options: ServerOptions) {
+  const core = openCore(options);
+  const hub = createSyncHub(core.parts, core.sessions);
+  const app = createApp(core, hub.router, options);
+  const httpServer = options.tls
+    ? https.createServer({ ...HTTP_OPTIONS, ...options.tls }, app)
+    : http.createServer(HTTP_OPTIONS, app);
+  httpServer.setTimeout(SILENCE_TIMEOUT_MS);
+  hub.attachSocket(httpServer);
+
+  /** Resolves with the port, which the system picks when given 0. */
+  async function listen(port: number, host?: string): Promise<number> {
+    await once(httpServer.listen(port, host), 'listening');
+    return (httpServer.address() as AddressInfo).port;
+  }
+
+  /** Takes no new requests, and gives those under way some time to finish. */
+  async function close(graceMs = 0): Promise<void> {
+    const closed = new Promise(resolve => httpServer.close(resolve));
+    const sweep = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_SWEEP_MS,
+    );
+    const cutOff = setTimeout(() => httpServer.closeAllConnections(), graceMs);
+    await hub.close();
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(cutOff);
+    core.close();
+  }
+
+  return { app, parts: core.parts, accounts: core.accounts, listen, close };
+}

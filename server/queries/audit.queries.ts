@@ -1,0 +1,50 @@
+import type { AuditEntry, AuditPage } from '../../domain/audit';
+import { toInstant } from '../../domain/time';
+import type { Store } from '../database/store';
+import type { Parts } from '../parts';
+
+const PAGE_SIZE = 100;
+
+/** A user, or without an id the server's operator. */
+export interface Actor {
+  orgId: string;
+  id?: string;
+}
+
+export function recordAudit(
+  { store, now }: Parts,
+  actor: Actor,
+  action: AuditEntry['action'],
+  subjectId: string,
+): void {
+  store.run(
+    `INSERT INTO audit_entries (org_id, id, at, action, actor_id, subject_id)
+     SELECT ?, coalesce(max(id), 0) + 1, ?, ?, ?, ? FROM audit_entries WHERE org_id = ?`,
+    actor.orgId,
+    toInstant(now()),
+    action,
+    actor.id ?? null,
+    subjectId,
+    actor.orgId,
+  );
+}
+
+export function readAuditPage(
+  store: Store,
+  orgId: string,
+  before = Number.MAX_SAFE_INTEGER,
+): AuditPage {
+  const rows = store.all<AuditEntry>(
+    `SELECT id, at, action, actor_id AS actorId, subject_id AS subjectId FROM audit_entries
+     WHERE org_id = ? AND id < ? ORDER BY id DESC LIMIT ?`,
+    orgId,
+    before,
+    PAGE_SIZE + 1,
+  );
+  return {
+    entries: rows
+      .slice(0, PAGE_SIZE)
+      .map(row => ({ ...row, actorId: row.actorId ?? undefined })),
+    more: rows.length > PAGE_SIZE,
+  };
+}

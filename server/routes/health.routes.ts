@@ -1,0 +1,10 @@
+import { Router } from 'express';
+import type { Core } from '../core';
+import { probeDatabase } from '../queries/health.queries';
+
+export function healthRoutes({ parts }: Core): Router {
+  return Router().get('/health', (_request, response) => {
+    probeDatabase(parts.store);
+    response.json({ status: 'ok' });
+  });
+}
