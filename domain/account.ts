@@ -41,12 +41,15 @@ const LOGIN_PATTERNS: Record<Channel, RegExp> = {
 
 const newLoginField = nameField
   .overwrite(normaliseLogin)
-  .refine(login => LOGIN_PATTERNS[channelOf(login)].test(login), 'login');
+  .refine(
+    login => LOGIN_PATTERNS[channelOf(login)].test(login),
+    'Use an e-mail address, or a mobile number with its country code.',
+  );
 
 const newPasswordField = z
   .string()
-  .max(PASSWORD_LENGTH.most)
-  .refine(text => text.length >= PASSWORD_LENGTH.least, 'shortPassword');
+  .min(PASSWORD_LENGTH.least)
+  .max(PASSWORD_LENGTH.most);
 
 /** Whom a request is about. Such an account need not exist. */
 export const identitySchema = z.object({

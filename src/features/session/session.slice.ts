@@ -15,4 +15,7 @@ export const sessionSlice = createSlice({
     sessionChanged: (_state, action: PayloadAction<SessionView>) =>
       action.payload,
   },
+  selectors: { selectSession: session => session },
 });
+
+export const { selectSession } = sessionSlice.selectors;
