@@ -1,6 +1,9 @@
 import type { device as english } from '../en/device';
 
 export const device: typeof english = {
+  chooseDate: 'Datum wählen',
+  clearDate: '{{label}} leeren',
+  notificationChannel: 'Aufträge',
   camera: {
     close: 'Kamera schließen',
     torchOn: 'Licht einschalten',
@@ -15,7 +18,7 @@ export const device: typeof english = {
   tab: {
     taken: {
       title: 'Lintel ist in einem anderen Tab geöffnet',
-      hint: 'Lintel läuft immer nur in einem Tab. Entwürfe und Ungesendetes bleiben erhalten.',
+      hint: 'Lintel läuft immer nur in einem Tab. Entwürfe und Ungesendetes bleiben erhalten. Speichern Sie dort zuerst offene Bearbeitungen.',
     },
     handedOver: {
       title: 'Lintel läuft jetzt in einem anderen Tab',

@@ -1,4 +1,7 @@
 export const device = {
+  chooseDate: 'Choose a date',
+  clearDate: 'Clear {{label}}',
+  notificationChannel: 'Tasks',
   camera: {
     close: 'Close camera',
     torchOn: 'Turn torch on',
@@ -13,7 +16,7 @@ export const device = {
   tab: {
     taken: {
       title: 'Lintel is open in another tab',
-      hint: 'It runs in one tab at a time. Your drafts and unsent work come with you.',
+      hint: 'It runs in one tab at a time. Drafts and unsent work come with you. Save any editor that is open there first.',
     },
     handedOver: {
       title: 'Lintel has moved to another tab',

@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#b91c1c" />
+    <title>Lintel</title>
+    <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <style>
+      @font-face {
+        font-family: MaterialDesignIcons;
+        font-display: block;
+        src: url('<%= require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf") %>');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f9fafb;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica,
+          Arial, sans-serif;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      #root:empty {
+        background: url('/icons/icon.svg') center / 72px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Lintel needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import './withoutEval';
+
+export { createBrowserDevice } from './createBrowserDevice';
+export { mountApp } from './page/mountApp';

@@ -1,0 +1,47 @@
+import type { ComponentType, ReactNode } from 'react';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+import { I18nextProvider } from 'react-i18next';
+import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../../../../i18n';
+import { createServices } from '../../../createServices';
+import type { Services } from '../../../services.types';
+import type { Device } from '../../device.types';
+import { OtherTabScreen } from './OtherTabScreen';
+import { PageLanguage } from './PageLanguage';
+import { takeTurns, type TabState } from './tabTurns';
+
+interface AppProps {
+  device: Device;
+  startServices(): Promise<Services>;
+  children: ReactNode;
+}
+
+/** Shows the app while it is this tab's turn, and otherwise the offer to take over. */
+export function mountApp(App: ComponentType<AppProps>, device: Device): void {
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  let services: Promise<Services> | undefined;
+  const startServices = () => (services = createServices(device));
+  const turns = takeTurns(async () => (await services)?.stop());
+
+  function pageFor(state: TabState) {
+    if (state === 'running') {
+      return (
+        <App device={device} startServices={startServices}>
+          <PageLanguage />
+        </App>
+      );
+    }
+    const chosen = localStorage.getItem(LANGUAGE_SETTING);
+    return (
+      <I18nextProvider
+        i18n={createI18n(chooseLocale(device.languages, chosen))}
+      >
+        <PageLanguage />
+        <OtherTabScreen state={state} onTakeOver={turns.takeOver} />
+      </I18nextProvider>
+    );
+  }
+
+  // At once, so that the screens are gone before their services stop.
+  turns.onChange(state => flushSync(() => root.render(pageFor(state))));
+}

@@ -1,0 +1,3 @@
+import { expectNoFaults } from './faults';
+
+afterEach(expectNoFaults);

@@ -1,0 +1,4 @@
+export { SIZES } from './chromium';
+export { takeFaults } from './faults';
+export * from './helpers';
+export * from './stage';
