@@ -37,6 +37,8 @@ const signatureSchema = z.object({
   id: idField,
   signerName: shortTextField,
   mediaId: idField,
+  /** The address as the signer saw it, which the office may have edited since. */
+  address: clearable(noteField),
   at: instantField,
 });
 export type Signature = z.output<typeof signatureSchema>;

@@ -7,6 +7,8 @@ export type FailureCode =
   | 'newer_database'
   | 'file_missing'
   | 'file_unreadable'
+  | 'not_an_image'
+  | 'draft_exists'
   | 'too_many_files';
 
 /** Something that went wrong on the device. What a rule or the server says no to is a `Refusal`. */

@@ -41,7 +41,8 @@ export type StackParams = {
   CampaignEditor: Params<'campaignId' | 'copyOf'>;
   CampaignProgress: { campaignId: string };
   Addresses: undefined;
-  AddressEditor: Params<'addressId'>;
+  /** With `newId`, the screen that asked for a new address knows it once it is saved. */
+  AddressEditor: Params<'addressId' | 'newId'>;
   Customer: { customerId: string };
   Import: undefined;
   TaskEditor: Params<'taskId' | 'campaignId' | 'addressId'>;

@@ -56,6 +56,9 @@ export const errors: typeof english = {
     'Eine neuere Version von Lintel hat die Daten auf diesem Gerät gespeichert. Aktualisieren Sie die App.',
   file_missing: 'Diese Datei ist nicht mehr auf dem Gerät.',
   file_unreadable: 'Diese Datei konnte nicht gelesen werden.',
+  not_an_image: 'Diese Frage nimmt nur Bilder an.',
+  draft_exists:
+    'Zu diesem Auftrag gibt es schon einen Entwurf. Reichen Sie ihn zuerst ein oder löschen Sie ihn.',
   too_many_files: 'Ein Besuch fasst höchstens 20 Fotos und Dateien.',
   wrong_code:
     'Dieser Code ist falsch, verbraucht oder abgelaufen. Fordern Sie einen neuen an.',

@@ -46,6 +46,8 @@ export const errors: Record<ErrorCode | FailureCode, string> = {
     'A newer version of Lintel saved the data on this device. Update the app to open it.',
   file_missing: 'This file is no longer on the device.',
   file_unreadable: 'This file could not be read.',
+  not_an_image: 'This question takes only images.',
+  draft_exists: 'This task already has a draft. Submit or delete it first.',
   too_many_files: 'A visit holds at most 20 photos and files.',
   wrong_code: 'This code is wrong, used or expired. Ask for a new one.',
   wrong_password: 'The current password is wrong.',

@@ -71,6 +71,6 @@ export interface Device {
   views: DeviceViews;
   /** Asks for permission if need be, and gives a fresh position within the time limit. */
   locate(timeLimitMs: number): Promise<LocationResult>;
-  /** Hands the address to the device's own maps app. */
-  openDirections(address: string): Promise<void>;
+  /** Hands the address to the device's own maps app, or copies it where there is none. */
+  openDirections(address: string): Promise<'copied' | void>;
 }

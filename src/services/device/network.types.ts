@@ -30,7 +30,7 @@ export interface UploadRequest extends FileTransfer {
 export interface SocketListener {
   onOpen(): void;
   onMessage(text: string): void;
-  onClose(): void;
+  onClose(code: number | undefined): void;
 }
 
 export interface Socket {

@@ -14,7 +14,7 @@ export const standardNetwork: Pick<Network, 'send' | 'openSocket'> = {
     const socket = new WebSocket(url);
     socket.onopen = () => listener.onOpen();
     socket.onmessage = event => listener.onMessage(String(event.data));
-    socket.onclose = () => listener.onClose();
+    socket.onclose = event => listener.onClose(event.code);
     return socket;
   },
 };

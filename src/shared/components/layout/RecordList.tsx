@@ -7,6 +7,7 @@ import { ListCard, type ListCardContent } from '../ui/ListCard';
 import { LoadFailed } from '../ui/LoadFailed';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
+import { Row } from './Row';
 import { TableHead, TableRow, type Column } from './TableRow';
 
 interface RecordListProps<Item> {
@@ -16,6 +17,8 @@ interface RecordListProps<Item> {
   /** Search, filters and buttons. */
   controls?: ReactNode;
   countLine(total: number): string;
+  /** Buttons beside the count line. */
+  countActions?: ReactNode;
   empty: ReactElement;
   card(item: Item): ListCardContent;
   /** With columns, a desk shows dense rows in place of cards. */
@@ -32,6 +35,7 @@ export function RecordList<Item extends { id: string }>({
   banner,
   controls,
   countLine,
+  countActions,
   empty,
   card,
   columns,
@@ -77,9 +81,12 @@ export function RecordList<Item extends { id: string }>({
           <View style={[styles.column, styles.controls]}>
             {controls}
             {total > 0 && (
-              <Text variant="label" isQuiet role="status">
-                {countLine(total)}
-              </Text>
+              <Row isSpread>
+                <Text variant="label" isQuiet role="status">
+                  {countLine(total)}
+                </Text>
+                <Row>{countActions}</Row>
+              </Row>
             )}
           </View>
           {table && total > 0 && (

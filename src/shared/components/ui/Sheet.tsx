@@ -1,134 +1,30 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { Corner, Palette, Space } from '../../../theme';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import type { SheetProps } from './PhoneSheet';
 
-const SLIDE = { duration: 150 };
-
-// The library's own background and handle announce themselves as sliders.
-function Ground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.ground]} />;
-}
-
-function Grip() {
-  return <View style={styles.grip} />;
-}
-
-interface SheetProps {
-  title: string;
-  children: ReactNode;
-  onClose(): void;
-}
+// Its animation libraries are large, and the app starts without them.
+const PhoneSheet = lazy(() => import('./PhoneSheet'));
 
 /** Open for as long as it is rendered: within a thumb's reach on a phone, a dialog on a desk. */
-export function Sheet({ title, children, onClose }: SheetProps) {
+export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
-
-  if (useIsDesk()) {
-    return (
-      <Dialog
-        title={title}
-        onClose={onClose}
-        actions={
-          <Button kind="outline" label={t('common.close')} onPress={onClose} />
-        }
-      >
-        {children}
-      </Dialog>
-    );
-  }
-
-  // The modal holds the focus, and closes on Android's Back button and on Escape.
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <GestureHandlerRootView style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={styles.fill}
-          />
-          <BottomSheet
-            enablePanDownToClose
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE}
-            topInset={top + Space.huge}
-            backgroundComponent={Ground}
-            handleComponent={Grip}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[styles.content, { paddingBottom: bottom + Space.lg }]}
-              >
-                <View style={styles.heading}>
-                  <Text variant="title" level={2}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    label={t('common.close')}
-                    onPress={onClose}
-                  />
-                </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+  return useIsDesk() ? (
+    <Dialog
+      {...props}
+      actions={
+        <Button
+          kind="outline"
+          label={t('common.close')}
+          onPress={props.onClose}
+        />
+      }
+    />
+  ) : (
+    <Suspense>
+      <PhoneSheet {...props} />
+    </Suspense>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: Palette.scrim },
-  fill: { flex: 1 },
-  ground: {
-    backgroundColor: Palette.card,
-    borderTopLeftRadius: Space.lg,
-    borderTopRightRadius: Space.lg,
-  },
-  grip: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: Space.sm,
-    borderRadius: Corner.round,
-    backgroundColor: Palette.outline,
-  },
-  content: { gap: Space.md, paddingHorizontal: Space.lg },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { Text } from './Text';
+
+interface FigureProps {
+  label: string;
+  value: number;
+}
+
+export function Figure({ label, value }: FigureProps) {
+  const number = useFormat().number(value);
+  return (
+    <View accessible role="group" aria-label={`${label}: ${number}`}>
+      <Text variant="display">{number}</Text>
+      <Text variant="label" isQuiet>
+        {label}
+      </Text>
+    </View>
+  );
+}
