@@ -1,3 +1,47 @@
 import type { addresses as english } from '../en/addresses';
 
-export const addresses: typeof english = {};
+export const addresses: typeof english = {
+  title: 'Adressen',
+  address: 'Adresse',
+  new: 'Neue Adresse',
+  edit: 'Adresse bearbeiten',
+  change: 'Ändern',
+  save: 'Adresse speichern',
+  saved: 'Adresse gespeichert',
+  import: 'CSV-Import',
+  search: 'Adressen suchen',
+  count_one: '{{count}} Adresse',
+  count_other: '{{count, number}} Adressen',
+  narrowDown: '{{count, number}} Adressen. Tippen Sie, um sie einzugrenzen.',
+  empty: {
+    title: 'Noch keine Adressen',
+    hint: 'Legen Sie eine an, oder importieren Sie ein ganzes Gebiet aus einer CSV-Datei.',
+  },
+  fields: {
+    street: 'Straße',
+    number: 'Nummer',
+    unit: 'Wohnung',
+    postcode: 'Postleitzahl',
+    city: 'Ort',
+    customerName: 'Kundenname',
+    phone: 'Telefon',
+    accessNotes: 'Hinweise zum Zugang',
+    lat: 'Breitengrad',
+    lng: 'Längengrad',
+  },
+  accessHint:
+    'Was man vor Ort wissen muss, etwa ein Seiteneingang oder ein Hund.',
+  customers: 'Kunden',
+  customer: 'Kunde {{place}}',
+  noCustomers: 'Hier ist noch niemand bekannt.',
+  addCustomer: 'Kunden hinzufügen',
+  removeCustomer: 'Kunde {{place}} entfernen',
+  customerPage: 'Besuche und Einwilligungen',
+  connection: 'Anschluss',
+  deletion: {
+    action: 'Adresse löschen',
+    title: 'Diese Adresse löschen?',
+    message: 'Die zugehörigen Kunden werden mit gelöscht.',
+    done: 'Adresse gelöscht',
+  },
+};

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import {
+  countWork,
+  listWork,
+  TASK_STATES,
+  type WorkFilter,
+} from '../../../services/database/queries/workList.queries';
+import {
+  useLiveQuery,
+  usePagedQuery,
+  useParams,
+  useSelection,
+  useToday,
+  type Picked,
+} from '../../../shared/hooks';
+import type { TabParams } from '../../../shared/routes';
+
+export type FilterParams = NonNullable<TabParams['Tasks']>;
+
+export const BULK_KINDS = [
+  'reassign',
+  'reschedule',
+  'prioritise',
+  'cancel',
+] as const;
+export type BulkKind = (typeof BULK_KINDS)[number];
+
+export interface BulkRequest {
+  kind: BulkKind;
+  filter: WorkFilter;
+  picked: Picked;
+}
+
+export function useWorkList() {
+  const navigation = useNavigation<NavigationProp<TabParams, 'Tasks'>>();
+  const params = useParams<'Tasks'>();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [bulk, setBulk] = useState<BulkRequest>();
+
+  const { status, ...rest } = params;
+  const filter: WorkFilter = {
+    ...rest,
+    state: TASK_STATES.find(state => state === status),
+    today,
+    search,
+  };
+  const list = usePagedQuery(listWork, filter);
+  const counts = useLiveQuery(countWork, today).data;
+  const total = list.data?.total ?? 0;
+  const selection = useSelection(filter, total);
+
+  return {
+    filter,
+    isFiltered: search !== '' || Object.values(params).some(Boolean),
+    list,
+    counts,
+    total,
+    selection,
+    bulk,
+    setSearch,
+    setFilter: (changes: FilterParams) => navigation.setParams(changes),
+    clearFilter() {
+      setSearch('');
+      navigation.replaceParams({});
+    },
+    startBulk: (kind: BulkKind) =>
+      setBulk({ kind, filter, picked: selection.picked }),
+    handOverToday: () =>
+      setBulk({
+        kind: 'reassign',
+        filter: { today, search: '', agentId: filter.agentId, state: 'Today' },
+        picked: { isAll: true, exceptions: [] },
+      }),
+    closeBulk: () => setBulk(undefined),
+  };
+}

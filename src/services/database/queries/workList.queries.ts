@@ -1,0 +1,167 @@
+import type { CampaignType } from '../../../../domain/campaign';
+import {
+  OPEN_STATUSES,
+  type Task,
+  type TaskStatus,
+} from '../../../../domain/task';
+import type { CalendarDate } from '../../../../domain/time';
+import type { Reader } from '../database.service';
+import {
+  allOf,
+  countOf,
+  matchesSearch,
+  type Clause,
+  type Page,
+} from '../sql.utils';
+
+function statusIn(...statuses: TaskStatus[]): string {
+  return `tasks.status IN ('${statuses.join("','")}')`;
+}
+
+const IS_OPEN = statusIn(...OPEN_STATUSES);
+
+/** Conditions on `tasks`. Lists and counts share them, so that a number and its list agree. */
+export const TASK_STATE_SQL = {
+  Open: IS_OPEN,
+  Waiting: `${IS_OPEN} AND tasks.attemptCount > 0 AND (tasks.declined = 1 OR
+    tasks.attemptCount >= (SELECT maxAttempts FROM campaigns WHERE id = tasks.campaignId))`,
+  Assigned: statusIn('Assigned'),
+  InProgress: statusIn('InProgress'),
+  Submitted: statusIn('Submitted'),
+  Returned: statusIn('Returned'),
+  Accepted: statusIn('Accepted'),
+  Cancelled: statusIn('Cancelled'),
+  Done: statusIn('Submitted', 'Accepted'),
+  Live: `NOT ${statusIn('Cancelled')}`,
+};
+
+const DATED_STATE_SQL = {
+  Today: `tasks.dueDate = ? AND ${IS_OPEN}`,
+  Overdue: `tasks.dueDate < ? AND ${IS_OPEN}`,
+};
+
+const STATE_SQL = { ...DATED_STATE_SQL, ...TASK_STATE_SQL };
+export type TaskState = keyof typeof STATE_SQL;
+export const TASK_STATES = Object.keys(STATE_SQL) as TaskState[];
+
+export interface WorkFilter {
+  today: CalendarDate;
+  search: string;
+  state?: TaskState;
+  campaignId?: string;
+  agentId?: string;
+  street?: string;
+  city?: string;
+  attempt?: string;
+}
+
+function matchingPlaces({ search, street, city }: WorkFilter): Clause[] {
+  const [addresses, addressWords = []] = matchesSearch(
+    search,
+    'addresses.search',
+  );
+  const [customers, nameWords = []] = matchesSearch(search, 'customers.search');
+  const [place, placeValues] = allOf(
+    street && ['street = ?', [street]],
+    city && ['city = ?', [city]],
+  );
+  const clauses: Clause[] = [
+    [
+      `tasks.addressId IN (SELECT id FROM addresses WHERE ${place})`,
+      placeValues,
+    ],
+    [
+      `tasks.addressId IN (SELECT id FROM addresses WHERE ${addresses}
+        UNION ALL SELECT addressId FROM customers WHERE ${customers})`,
+      [...addressWords, ...nameWords],
+    ],
+  ];
+  return clauses.filter(([, values]) => values?.length);
+}
+
+function matching(filter: WorkFilter) {
+  const { today, state, campaignId, agentId, attempt } = filter;
+  return allOf(
+    state && [STATE_SQL[state], state in DATED_STATE_SQL ? [today] : []],
+    campaignId && ['tasks.campaignId = ?', [campaignId]],
+    agentId && ['tasks.assigneeId = ?', [agentId]],
+    attempt && [
+      'tasks.id IN (SELECT taskId FROM attempts WHERE result = ?)',
+      [attempt],
+    ],
+    ...matchingPlaces(filter),
+  );
+}
+
+export type WorkItem = Pick<
+  Task,
+  'id' | 'status' | 'assigneeId' | 'dueDate' | 'priority'
+>;
+
+export interface WorkRow extends WorkItem {
+  street: string;
+  number: string;
+  unit: string | null;
+  doNotContact: number | null;
+  isWaiting: number | null;
+  customerName: string | null;
+  agentName: string | null;
+  campaignName: string;
+  campaignType: CampaignType;
+}
+
+export async function listWork(
+  reader: Reader,
+  filter: WorkFilter,
+  limit: number,
+): Promise<Page<WorkRow>> {
+  const [where, values] = matching(filter);
+  // The page is picked first, so that only its own rows are joined.
+  const rows = await reader.all<WorkRow>(
+    `SELECT tasks.id, tasks.status, assigneeId, dueDate, priority, street, number, unit,
+      doNotContact, ${TASK_STATE_SQL.Waiting} AS isWaiting, customers.name AS customerName,
+      displayName AS agentName, campaigns.name AS campaignName, campaigns.type AS campaignType
+    FROM tasks
+    CROSS JOIN addresses ON addresses.id = tasks.addressId
+    CROSS JOIN campaigns ON campaigns.id = tasks.campaignId
+    CROSS JOIN templates ON templates.id = campaigns.templateId
+    LEFT JOIN customers ON customers.id = tasks.customerId
+    LEFT JOIN users ON users.id = assigneeId
+    WHERE tasks.rowid IN (
+      SELECT rowid FROM tasks WHERE ${where}
+      ORDER BY NOT ${IS_OPEN}, dueDate, rowid LIMIT CAST(? AS INTEGER))
+    ORDER BY NOT ${IS_OPEN}, dueDate, tasks.rowid`,
+    [...values, limit],
+  );
+  const total =
+    rows.length < limit
+      ? rows.length
+      : await countOf(reader, `tasks WHERE ${where}`, values);
+  return { rows, total };
+}
+
+export function listAllWork(
+  reader: Reader,
+  filter: WorkFilter,
+): Promise<WorkItem[]> {
+  const [where, values] = matching(filter);
+  return reader.all(
+    `SELECT id, status, assigneeId, dueDate, priority FROM tasks WHERE ${where}`,
+    values,
+  );
+}
+
+export type WorkCounts = Record<'Open' | 'Overdue' | 'Done', number>;
+
+export async function countWork(
+  reader: Reader,
+  today: CalendarDate,
+): Promise<WorkCounts | undefined> {
+  const [counts] = await reader.all<WorkCounts>(
+    `SELECT total(${IS_OPEN}) AS Open, total(${STATE_SQL.Overdue}) AS Overdue,
+      total(${STATE_SQL.Done}) AS Done
+    FROM tasks`,
+    [today],
+  );
+  return counts;
+}
