@@ -21,8 +21,15 @@ export const syncSlice = createSlice({
     /** An empty list means nothing yet: its rows may still be on their way. */
     selectIsFirstSync: status =>
       status.lastSyncAt === undefined && status.phase === 'syncing',
+    /** Nothing while a sync runs, so that routine ones are not announced. */
+    selectSettledState({ phase, error, failedOperations, failedFiles }) {
+      if (phase !== 'idle') {
+        return phase === 'syncing' ? undefined : phase;
+      }
+      return error || failedOperations + failedFiles > 0 ? 'failed' : phase;
+    },
   },
 });
 
 export const selectSyncStatus = syncSlice.selectSlice;
-export const { selectIsFirstSync } = syncSlice.selectors;
+export const { selectIsFirstSync, selectSettledState } = syncSlice.selectors;

@@ -42,16 +42,23 @@ export const sync: typeof english = {
     message:
       'Nur {{size}} sind frei. Schaffen Sie Platz für Fotos und Besuche.',
   },
+  sending: {
+    now: 'Wird an den Server gesendet. Sie können die Seite verlassen.',
+    later:
+      'Alles ist auf diesem Gerät gespeichert und geht mit dem nächsten Abgleich an den Server.',
+    arrived: 'Der Server hat alles erhalten.',
+    refused:
+      'Der Server hat einige Änderungen abgelehnt. Welche, steht unter „Abgleich“.',
+  },
   lastSync: 'Letzter Abgleich',
   syncNow: 'Jetzt abgleichen',
   allSent: {
     title: 'Nichts offen',
     hint: 'Das Büro hat alles, was Sie eingereicht haben.',
   },
-  failedSection: 'Fehlgeschlagen',
+  failedSection: 'Vom Server abgelehnt',
   pendingSection: 'Wartet auf Versand',
   uploadsSection: 'Dateien',
-  andMore: '…und {{count, number}} weitere',
   uploadState: {
     Pending: 'Wartet',
     Uploading: 'Wird hochgeladen',
@@ -67,6 +74,16 @@ export const sync: typeof english = {
     message: '„{{item}}“ erreicht das Büro dann nicht.',
   },
   reopen: 'Als Entwurf öffnen',
+  reopened: 'Der Besuch ist wieder ein Entwurf, unter „Meine Aufträge“.',
+  notice: {
+    assigned_one: 'Neuer Auftrag',
+    assigned_other: '{{count, number}} neue Aufträge',
+    updated_one: 'Auftrag geändert',
+    updated_other: '{{count, number}} Aufträge geändert',
+    cancelled_one: 'Auftrag storniert',
+    cancelled_other: '{{count, number}} Aufträge storniert',
+    open: 'Unter „Meine Aufträge“ sehen Sie die Änderungen.',
+  },
   unknownSubject: '(entfernt)',
   operations: {
     campaign: {

@@ -40,16 +40,22 @@ export const sync = {
     message:
       'Only {{size}} is free. Make room so that photos and visits can be saved.',
   },
+  sending: {
+    now: 'Sending to the server. You can leave this page.',
+    later:
+      'It is saved on this device, and goes to the server with the next sync.',
+    arrived: 'The server has it all.',
+    refused: 'The server refused some changes. Sync status says which.',
+  },
   lastSync: 'Last sync',
   syncNow: 'Sync now',
   allSent: {
     title: 'Nothing waiting',
     hint: 'The office has all the work that you have submitted.',
   },
-  failedSection: 'Failed',
+  failedSection: 'Refused by the server',
   pendingSection: 'Waiting to be sent',
   uploadsSection: 'Uploads',
-  andMore: '…and {{count, number}} more',
   uploadState: { Pending: 'Pending', Uploading: 'Uploading', Failed: 'Failed' },
   nextTry: 'Next try at {{time}}',
   file: '{{kind}} from {{subject}}',
@@ -61,6 +67,16 @@ export const sync = {
     message: '“{{item}}” will not reach the office.',
   },
   reopen: 'Reopen as draft',
+  reopened: 'The visit is a draft again, in My Tasks.',
+  notice: {
+    assigned_one: 'New task',
+    assigned_other: '{{count, number}} new tasks',
+    updated_one: 'Task updated',
+    updated_other: '{{count, number}} tasks updated',
+    cancelled_one: 'Task cancelled',
+    cancelled_other: '{{count, number}} tasks cancelled',
+    open: 'Open My Tasks to see what changed.',
+  },
   unknownSubject: 'a removed record',
   operations: {
     campaign: {

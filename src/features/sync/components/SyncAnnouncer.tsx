@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Text } from '../../../shared/components';
+import { useTaskNotices } from '../hooks/useTaskNotices';
+import { selectSettledState } from '../sync.slice';
+
+/** Speaks for sync while no screen does: notifications, and changes of state for screen readers. */
+export function SyncAnnouncer() {
+  useTaskNotices();
+  const { t } = useTranslation();
+  const settled = useSelector(selectSettledState);
+  const [state, setState] = useState(settled);
+  if (settled && settled !== state) {
+    setState(settled);
+  }
+  const message = state && t(`sync.announce.${state}`);
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return (
+    <Text role="status" style={styles.unseen}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+  },
+});
