@@ -1,3 +1,11 @@
 import type { Route } from '../../shared/routes';
+import { ImportScreen } from './screens/ImportScreen';
 
-export const importRoutes: Route[] = [];
+export const importRoutes: Route[] = [
+  {
+    name: 'Import',
+    path: 'import',
+    screen: ImportScreen,
+    audience: ['planner'],
+  },
+];

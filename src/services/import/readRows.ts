@@ -1,0 +1,124 @@
+import { latitudeField, longitudeField } from '../../../domain/address';
+import { parseDecimal } from '../../../domain/answer';
+import { LIMITS } from '../../../domain/limits';
+import {
+  IMPORT_COLUMNS,
+  REQUIRED_COLUMNS,
+  type ColumnPlaces,
+  type CsvTable,
+  type ImportColumn,
+  type ImportRow,
+  type RowFault,
+  type RowProblem,
+} from './import.types';
+
+type Texts = Record<ImportColumn, string>;
+type Check = (value: string) => RowFault['cause'] | false;
+
+const EXPONENT = /^[+-]?\d+([.,]\d+)?E[+-]\d+$/i;
+const MONTH =
+  '(jan|feb|mar|mär|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)';
+const DATE = new RegExp(
+  `^(\\d\\d?[-. ]+${MONTH}|${MONTH}[- ]\\d\\d?|\\d\\d?[./]\\d\\d?[./]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d)$`,
+  'i',
+);
+
+/** The two ways in which a file tells a spreadsheet to leave a value as text. */
+const TEXT_GUARD = /^="(.*)"$|^'([=+\-@\d].*)$/s;
+
+const CHECKS: Partial<Record<ImportColumn, Check>> = {
+  number: value => DATE.test(value) && 'date',
+  postcode: value => EXPONENT.test(value) && 'exponent',
+  phone: value => EXPONENT.test(value) && 'exponent',
+  lat: value =>
+    !latitudeField.safeParse(parseDecimal(value)).success && 'coordinate',
+  lng: value =>
+    !longitudeField.safeParse(parseDecimal(value)).success && 'coordinate',
+};
+
+/** A value that means nothing without its partner makes that one required. */
+const NEEDED_BY: Partial<Record<ImportColumn, ImportColumn>> = {
+  customerName: 'phone',
+  lat: 'lng',
+  lng: 'lat',
+};
+
+function causeIn(
+  texts: Texts,
+  column: ImportColumn,
+): RowFault['cause'] | false | undefined {
+  const value = texts[column];
+  if (value === '') {
+    const partner = NEEDED_BY[column];
+    const isNeeded = partner
+      ? texts[partner] !== ''
+      : REQUIRED_COLUMNS.some(required => required === column);
+    return isNeeded && 'missing';
+  }
+  if (column === 'accessNotes') {
+    return value.length > LIMITS.noteLength && 'tooLong';
+  }
+  // Two stray quotes make one cell of all the rows between them.
+  if (value.includes('\n')) {
+    return 'lineBreak';
+  }
+  return value.length > LIMITS.nameLength ? 'tooLong' : CHECKS[column]?.(value);
+}
+
+function faultIn(texts: Texts): RowFault | undefined {
+  for (const column of IMPORT_COLUMNS) {
+    const cause = causeIn(texts, column);
+    if (cause) {
+      return { cause, column, value: texts[column] };
+    }
+  }
+}
+
+function textsOf(cells: string[], places: ColumnPlaces): Texts {
+  const texts = {} as Texts;
+  for (const column of IMPORT_COLUMNS) {
+    const cell = cells[places[column] ?? cells.length];
+    texts[column] = cell
+      ? cell
+          .replace(TEXT_GUARD, '$1$2')
+          .replace(/[^\S\n]+/g, ' ')
+          .trim()
+      : '';
+  }
+  return texts;
+}
+
+/** Sorts a table's rows into those that can be imported and those that need mending. */
+export function readRows(
+  table: CsvTable,
+  places: ColumnPlaces,
+): { rows: ImportRow[]; problems: RowProblem[] } {
+  const width = table.header.length;
+  // Some programs end every row with a separator. In only some rows, it is a cell too many.
+  const shortest = table.rows.reduce(
+    (least, { cells }) => Math.min(least, cells.length),
+    Infinity,
+  );
+  const allowed = Math.max(width, Math.min(shortest, width + 1));
+  const rows: ImportRow[] = [];
+  const problems: RowProblem[] = [];
+
+  for (const row of table.rows) {
+    const texts = textsOf(row.cells, places);
+    const hasExtraCells =
+      row.cells.length > allowed || Boolean(row.cells[width]);
+    const fault: RowFault | undefined = hasExtraCells
+      ? { cause: 'extraCells' }
+      : faultIn(texts);
+    if (fault) {
+      problems.push({ ...row, ...fault });
+    } else {
+      rows.push({
+        ...texts,
+        lat: parseDecimal(texts.lat),
+        lng: parseDecimal(texts.lng),
+      });
+    }
+  }
+  return { rows, problems };
+}
