@@ -1,3 +1,103 @@
 import type { agents as english } from '../en/agents';
 
-export const agents: typeof english = {};
+export const agents: typeof english = {
+  name: 'Name',
+  open: 'Offene Aufträge',
+  overdue: 'Überfällig',
+  status: 'Status',
+  lastSync: 'Zuletzt synchronisiert',
+  never: 'Noch nie',
+  unknownOffline: 'Offline nicht bekannt',
+  access: 'Zugang',
+  search: 'Person suchen',
+  show: 'Anzeigen',
+  group: {
+    agent: 'Außendienst',
+    planner: 'Planung',
+    deactivated: 'Deaktiviert',
+  },
+  standing: {
+    active: 'Aktiv',
+    invited: 'Eingeladen',
+    deactivated: 'Deaktiviert',
+  },
+  people_one: '{{count, number}} Person',
+  people_other: '{{count, number}} Personen',
+  openTasks_one: '{{count, number}} offener Auftrag',
+  openTasks_other: '{{count, number}} offene Aufträge',
+  overdueTasks: '{{count, number}} überfällig',
+  noAgents: {
+    title: 'Noch niemand im Außendienst',
+    hint: 'Laden Sie Ihr Team ein und weisen Sie ihm dann Aufträge zu.',
+  },
+  noneDeactivated: {
+    title: 'Niemand ist deaktiviert',
+    hint: 'Wer ausgeschieden ist, steht hier und kann reaktiviert werden.',
+  },
+  invite: {
+    action: 'Einladen',
+    title: 'Person einladen',
+    loginInvalid:
+      'Geben Sie eine E-Mail-Adresse ein oder eine Handynummer mit Ländervorwahl, etwa +49.',
+    roleHint:
+      'Die Planung sieht alle Daten der Organisation und verwaltet das Team.',
+    send: 'Einladung senden',
+  },
+  code: {
+    action: 'Neuer Anmeldecode',
+    hint: 'Legt das erste Passwort fest oder ersetzt ein vergessenes.',
+    link: 'Link',
+    sent: {
+      title: 'Code gesendet',
+      message:
+        'Ein Code ist unterwegs an {{login}}. Er gilt einmal, bis {{until}}.',
+    },
+    passOn: {
+      title: 'Code weitergeben',
+      message:
+        'Es wurde keine Nachricht gesendet. Geben Sie den Code selbst an {{name}} weiter. Er wird nur jetzt angezeigt und gilt einmal, bis {{until}}.',
+    },
+  },
+  lost: {
+    action: 'Verlorenes Handy abmelden',
+    hint: 'Entfernt die Daten des Büros vom Handy und sperrt die App.',
+    title: 'Geräte von {{name}} abmelden?',
+    message:
+      'Sobald ein Gerät den Server erreicht, löscht es die Daten des Büros und sperrt die App. Nicht gesendete Arbeit bleibt dort bis zur nächsten Anmeldung. Auf einem anderen Handy ist die Anmeldung sofort möglich.',
+    confirm: 'Geräte abmelden',
+    done: 'Geräte abgemeldet',
+  },
+  deactivate: {
+    action: 'Deaktivieren',
+    hint: 'Für Personen, die ausgeschieden sind. Ihre Besuche bleiben erhalten.',
+    title: '{{name}} deaktivieren?',
+    message:
+      'Anmeldung und Synchronisierung sind dann nicht mehr möglich. Arbeit seit der letzten Synchronisierung bleibt auf dem Handy und kommt erst nach einer Reaktivierung an.',
+    handOver_one: '{{count, number}} offenen Auftrag übergeben an',
+    handOver_other: '{{count, number}} offene Aufträge übergeben an',
+    nobody: 'Vorerst niemanden',
+    confirm: 'Jetzt deaktivieren',
+    done: '{{name}} ist deaktiviert',
+  },
+  reactivate: {
+    action: 'Reaktivieren',
+    hint: 'Nach der nächsten Anmeldung kommt auch die nicht gesendete Arbeit an.',
+    done: '{{name}} kann sich wieder anmelden',
+  },
+  audit: {
+    title: 'Protokoll',
+    subtitle: 'Wer was getan hat, Neuestes zuerst',
+    operator: 'Serverbetrieb',
+    older: 'Ältere',
+    newer: 'Neuere',
+    actions: {
+      user_added: '{{name}} wurde hinzugefügt',
+      user_deactivated: '{{name}} wurde deaktiviert',
+      user_reactivated: '{{name}} wurde reaktiviert',
+      code_issued: 'Für {{name}} wurde ein Anmeldecode erstellt',
+      password_set: '{{name}} hat mit einem Code ein Passwort festgelegt',
+      password_changed: '{{name}} hat das Passwort geändert',
+      devices_lost: 'Die Geräte von {{name}} wurden als verloren abgemeldet',
+    },
+  },
+};
