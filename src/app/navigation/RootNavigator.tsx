@@ -4,6 +4,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SyncAnnouncer } from '../../features/sync';
 import { AccountContext } from '../../shared/hooks';
 import { Palette } from '../../theme';
 import { HomeTabs } from './HomeTabs';
@@ -53,6 +54,7 @@ export function RootNavigator() {
             <Stack.Screen key={name} name={name} component={screen} />
           ))}
         </Stack.Navigator>
+        {account && <SyncAnnouncer />}
       </NavigationContainer>
     </SafeAreaView>
   );

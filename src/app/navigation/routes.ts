@@ -3,6 +3,7 @@ import { addressRoutes } from '../../features/addresses';
 import { agentRoutes } from '../../features/agents';
 import { campaignRoutes } from '../../features/campaigns';
 import { followUpRoutes } from '../../features/follow-ups';
+import { handOutRoutes } from '../../features/hand-out';
 import { importRoutes } from '../../features/import';
 import { reviewRoutes } from '../../features/review';
 import { sessionRoutes } from '../../features/session';
@@ -29,6 +30,7 @@ const ROUTES: Route[] = [
   ...visitRoutes,
   ...addressRoutes,
   ...importRoutes,
+  ...handOutRoutes,
   ...syncRoutes,
 ];
 

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AgentPlan } from '../../../../domain/handOut';
+import { Button, Chip, Row, Text } from '../../../shared/components';
+import { useFormat } from '../../../shared/hooks';
+import { Space } from '../../../theme';
+
+const FIRST_DAYS_SHOWN = 12;
+
+interface AgentPlanRowProps extends Pick<AgentPlan, 'days'> {
+  name: string | undefined;
+}
+
+export function AgentPlanRow({ name, days }: AgentPlanRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [shown, setShown] = useState(FIRST_DAYS_SHOWN);
+  const streets = days.flatMap(({ doors }) =>
+    doors.map(({ street }) => street),
+  );
+  return (
+    <View role="group" aria-label={name} style={styles.plan}>
+      <Row isSpread>
+        <Text variant="strong">{name}</Text>
+        <Text variant="label">
+          {t('handOut.doorCount', { count: streets.length })}
+        </Text>
+      </Row>
+      <Text variant="detail" isQuiet numberOfLines={2}>
+        {[...new Set(streets)].join(', ')}
+      </Text>
+      <Row>
+        {days.slice(0, shown).map(({ date, doors }) => (
+          <Chip
+            key={date}
+            icon="calendar-blank-outline"
+            label={`${format.day(date)} · ${format.number(doors.length)}`}
+          />
+        ))}
+        {days.length > shown && (
+          <Button
+            kind="plain"
+            label={t('common.showMore')}
+            onPress={() => setShown(shown * 2)}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: { gap: Space.xs },
+});

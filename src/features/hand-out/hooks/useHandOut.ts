@@ -1,0 +1,111 @@
+import { useMemo, useState } from 'react';
+import { dequal } from 'dequal/lite';
+import { parseDecimal } from '../../../../domain/answer';
+import {
+  handOutSchema,
+  planHandOut,
+  tasksOfPlan,
+  type HandOutTerms,
+} from '../../../../domain/handOut';
+import {
+  listAgents,
+  listCampaignChoices,
+} from '../../../services/database/queries/choice.queries';
+import {
+  findFreeDoors,
+  type DoorChoice,
+} from '../../../services/database/queries/handOut.queries';
+import {
+  useAccount,
+  useAction,
+  useFieldErrors,
+  useLiveQuery,
+  useParams,
+  useToday,
+} from '../../../shared/hooks';
+import { onlyOne } from '../../../shared/utils/list.utils';
+
+export interface TypedTerms extends Pick<
+  HandOutTerms,
+  'agentIds' | 'weekdays'
+> {
+  campaignId?: string;
+  firstDay?: string;
+  doorsPerDay: string;
+}
+
+export function useHandOut(onSaved: (count: number) => void) {
+  const { outbox } = useAccount();
+  const params = useParams<'HandOut'>();
+  const findErrors = useFieldErrors();
+  const [choice, setChoice] = useState<DoorChoice>({
+    isLastImport: params.source === 'import',
+    postcodes: [],
+    streets: [],
+    search: '',
+    isWithoutTask: true,
+  });
+  const [typed, setTyped] = useState<TypedTerms>({
+    campaignId: params.campaignId,
+    agentIds: [],
+    firstDay: useToday(),
+    weekdays: [1, 2, 3, 4, 5],
+    doorsPerDay: '60',
+  });
+  const [refusals, setRefusals] = useState(0);
+  const [progress, setProgress] = useState(0);
+
+  const campaigns = useLiveQuery(listCampaignChoices).data?.filter(
+    ({ status }) => status !== 'Closed',
+  );
+  const agents =
+    useLiveQuery(listAgents).data?.filter(({ active }) => active) ?? [];
+  const campaignId = (
+    campaigns?.find(({ id }) => id === typed.campaignId) ?? onlyOne(campaigns)
+  )?.id;
+  const found = useLiveQuery(findFreeDoors, campaignId ?? '', choice).data;
+  // The last answer stays on screen while the next loads, and must not be the one saved.
+  const isCurrent =
+    found?.campaignId === (campaignId ?? '') && dequal(found.choice, choice);
+
+  const terms = useMemo(
+    () => ({
+      ...typed,
+      campaignId,
+      doorsPerDay: parseDecimal(typed.doorsPerDay),
+    }),
+    [typed, campaignId],
+  );
+  const plans = useMemo(() => {
+    const { data } = handOutSchema.safeParse(terms);
+    return data && found && planHandOut(found.doors, data);
+  }, [terms, found]);
+
+  const save = useAction(async () => {
+    if (plans && campaignId) {
+      const intents = tasksOfPlan(plans, campaignId);
+      await outbox.commit(intents, { onProgress: setProgress });
+      onSaved(intents.length);
+    } else {
+      setRefusals(refusals + 1);
+    }
+  });
+
+  return {
+    choice,
+    terms: { ...typed, campaignId },
+    errors: refusals > 0 ? findErrors(handOutSchema, terms) : {},
+    refusals,
+    campaigns,
+    agents,
+    found,
+    isCurrent,
+    plans,
+    save,
+    progress,
+    changeChoice: (changes: Partial<DoorChoice>) =>
+      setChoice(current => ({ ...current, ...changes })),
+    changeTerms: (changes: Partial<TypedTerms>) =>
+      setTyped(current => ({ ...current, ...changes })),
+  };
+}
