@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="72dp" android:height="72dp" android:viewportWidth="100" android:viewportHeight="100">
+    <group android:pivotX="50" android:pivotY="50" android:scaleX="1" android:scaleY="1">
+        <path android:fillColor="#ffffff" android:pathData="M18,22h64v14h-64z M26,41h13v37h-13z M61,41h13v37h-13z" />
+    </group>
+</vector>
