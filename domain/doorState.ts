@@ -62,3 +62,12 @@ export function foldOf(
     lastAttemptAt < dayStart || (comeBackAt !== undefined && comeBackAt <= now);
   return isDueAgain ? undefined : 'TriedToday';
 }
+
+/** Whether the agent may ring at this door, and so start a visit or record an attempt. */
+export function canKnock(door: {
+  status: TaskStatus;
+  decision: OfficeDecision | undefined;
+  doNotContact?: boolean;
+}): boolean {
+  return isOpen(door.status) && !door.decision && !door.doNotContact;
+}

@@ -1,5 +1,6 @@
 export { ATTEMPT_ICONS } from './attempt.utils';
 export { AttemptSheet } from './components/AttemptSheet';
 export { DoNotContactBanner } from './components/DoNotContactBanner';
+export { DoNotContactChip } from './components/DoNotContactChip';
 export { TriesChips } from './components/TriesChips';
 export { useAttempts } from './hooks/useAttempts';

@@ -28,8 +28,7 @@ export const attempts: typeof english = {
   allow: {
     action: 'Kontakt erlauben',
     title: 'Kontakt wieder erlauben?',
-    message:
-      'Der Außendienst darf diese Adresse dann besuchen. Ihr Name und Ihre Begründung werden dazu gespeichert.',
+    hint: 'Der Außendienst darf diese Adresse dann besuchen. Ihr Name und Ihre Begründung werden dazu gespeichert.',
     reason: 'Begründung',
     done: 'Kontakt ist wieder erlaubt',
   },

@@ -26,8 +26,7 @@ export const attempts = {
   allow: {
     action: 'Allow contact',
     title: 'Allow contact again?',
-    message:
-      'Agents will be able to visit this address. Your name and reason are kept with it.',
+    hint: 'Agents will be able to visit this address. Your name and reason are kept with it.',
     reason: 'Reason',
     done: 'Contact is allowed again',
   },

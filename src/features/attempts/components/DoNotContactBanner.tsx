@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Address } from '../../../../domain/address';
-import { Banner, Button } from '../../../shared/components';
-import { useAccount } from '../../../shared/hooks';
-import { AllowContactDialog } from './AllowContactDialog';
+import { Banner, Button, ReasonDialog } from '../../../shared/components';
+import { useAccount, useToast } from '../../../shared/hooks';
 
 interface DoNotContactBannerProps {
   address: Pick<Address, 'id' | 'doNotContact'>;
@@ -12,8 +11,20 @@ interface DoNotContactBannerProps {
 /** Shows on a marked address only. A planner lifts the mark here. */
 export function DoNotContactBanner({ address }: DoNotContactBannerProps) {
   const { t } = useTranslation();
-  const { role } = useAccount().user;
+  const {
+    user: { role },
+    outbox,
+  } = useAccount();
+  const toast = useToast();
   const [isLifting, setIsLifting] = useState(false);
+
+  async function allowContact(reason: string) {
+    const payload = { id: address.id, reason };
+    await outbox.commit([
+      { entity: 'address', action: 'allowContact', payload },
+    ]);
+    toast({ message: t('attempts.allow.done') });
+  }
 
   if (!address.doNotContact) {
     return null;
@@ -32,8 +43,12 @@ export function DoNotContactBanner({ address }: DoNotContactBannerProps) {
         />
       )}
       {isLifting && (
-        <AllowContactDialog
-          addressId={address.id}
+        <ReasonDialog
+          title={t('attempts.allow.title')}
+          label={t('attempts.allow.reason')}
+          hint={t('attempts.allow.hint')}
+          confirmLabel={t('attempts.allow.action')}
+          onConfirm={allowContact}
           onClose={() => setIsLifting(false)}
         />
       )}

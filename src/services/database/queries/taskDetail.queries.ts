@@ -9,13 +9,12 @@ import type { Reader } from '../database.service';
 import { countOf } from '../sql.utils';
 import { findChildren, findRecord } from './record.queries';
 
-/** A visit to the task's address. Of one that is only summed up here, the last three are null. */
+/** A visit to the task's address. Of one that is only summed up here, the last two are null. */
 export interface EarlierVisit {
   id: string;
   agentId: string;
   submittedAt: string;
   outcomeLabel: string;
-  taskId: string | null;
   review: ReviewState | null;
   late: LateReason | null;
 }
@@ -46,10 +45,10 @@ function listEarlierVisits(
   addressId: string,
 ): Promise<EarlierVisit[]> {
   return reader.all(
-    `SELECT id, agentId, submittedAt, outcomeLabel, taskId, review, late
+    `SELECT id, agentId, submittedAt, outcomeLabel, review, late
      FROM visits WHERE addressId = ?
      UNION ALL
-     SELECT id, agentId, submittedAt, outcomeLabel, NULL, NULL, NULL
+     SELECT id, agentId, submittedAt, outcomeLabel, NULL, NULL
      FROM visitSummaries WHERE addressId = ? AND id NOT IN (SELECT id FROM visits)
      ORDER BY submittedAt DESC`,
     [addressId, addressId],

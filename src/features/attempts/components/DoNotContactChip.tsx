@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../shared/components';
+import { ATTEMPT_ICONS } from '../attempt.utils';
+
+export function DoNotContactChip() {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      tone="danger"
+      icon={ATTEMPT_ICONS.DoNotContact}
+      label={t('terms.attemptResult.DoNotContact')}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '../../../../domain/time';
+import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
+import { Chip } from '../../../shared/components';
+import { DueChip } from '../../../shared/components/ui/DueChip';
+import { useAccount } from '../../../shared/hooks';
+import { DoNotContactChip } from '../../attempts';
+
+interface FollowUpMarksProps {
+  followUp: OpenFollowUp;
+  today: CalendarDate;
+}
+
+export function FollowUpMarks({ followUp, today }: FollowUpMarksProps) {
+  const { t } = useTranslation();
+  const { role } = useAccount().user;
+  const { type, dueDate, agentName, doNotContact } = followUp;
+  return (
+    <>
+      <Chip tone="info" label={t(`terms.followUpType.${type}`)} />
+      <DueChip dueDate={dueDate} today={today} />
+      {role === 'planner' && agentName ? (
+        <Chip icon="account-outline" label={agentName} />
+      ) : null}
+      {doNotContact === 1 && <DoNotContactChip />}
+    </>
+  );
+}

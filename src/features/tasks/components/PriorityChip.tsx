@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Priority } from '../../../../domain/task';
+import { Chip } from '../../../shared/components';
+
+const LOOKS = {
+  High: { tone: 'warning', icon: 'chevron-double-up' },
+  Low: { tone: 'neutral', icon: 'chevron-down' },
+} as const;
+
+interface PriorityChipProps {
+  priority: Priority;
+}
+
+/** Normal priority goes without saying. */
+export function PriorityChip({ priority }: PriorityChipProps) {
+  const { t } = useTranslation();
+  return (
+    priority !== 'Normal' && (
+      <Chip {...LOOKS[priority]} label={t(`tasks.priority.${priority}`)} />
+    )
+  );
+}

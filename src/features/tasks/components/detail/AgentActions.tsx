@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Button, Row, Text } from '../../../../shared/components';
+import type { TaskControls } from '../../hooks/useTaskDetail';
+
+interface AgentActionsProps {
+  controls: TaskControls;
+}
+
+export function AgentActions({ controls }: AgentActionsProps) {
+  const { t } = useTranslation();
+  const { canKnock, hasDraft, start, deleteDraft, setOverlay } = controls;
+
+  if (hasDraft && !canKnock) {
+    return (
+      <ActionBar>
+        <Button
+          isMain
+          kind="outline"
+          label={t('tasks.draft.delete')}
+          onPress={deleteDraft}
+        />
+        <Button isMain label={t('tasks.draft.view')} onPress={start} />
+      </ActionBar>
+    );
+  }
+  return (
+    <>
+      {hasDraft && (
+        <Row isSpread>
+          <Text variant="detail" isQuiet>
+            {t('tasks.draft.saved')}
+          </Text>
+          <Button
+            kind="plain"
+            label={t('tasks.draft.delete')}
+            onPress={deleteDraft}
+          />
+        </Row>
+      )}
+      {!canKnock && (
+        <Text variant="detail" isQuiet>
+          {t('errors.do_not_contact')}
+        </Text>
+      )}
+      <ActionBar>
+        {canKnock && (
+          <Button
+            isMain
+            kind="outline"
+            label={t('attempts.open')}
+            onPress={() => setOverlay('attempt')}
+          />
+        )}
+        <Button
+          isMain
+          isDisabled={!canKnock}
+          label={t(hasDraft ? 'tasks.continue.full' : 'tasks.start.full')}
+          onPress={start}
+        />
+      </ActionBar>
+    </>
+  );
+}

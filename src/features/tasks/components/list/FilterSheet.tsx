@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { TASK_STATUSES, type TaskStatus } from '../../../../../domain/task';
+import {
+  Button,
+  Field,
+  SelectField,
+  Sheet,
+  Toggle,
+} from '../../../../shared/components';
+import type { MyTasks } from '../../hooks/useMyTasks';
+
+const ALL = 'all';
+
+interface FilterSheetProps {
+  list: MyTasks;
+  onClose(): void;
+}
+
+export function FilterSheet({ list, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const { view, campaigns, shownCount, changeView } = list;
+  const all = { value: ALL, label: t('common.all') } as const;
+
+  return (
+    <Sheet title={t('tasks.filter.title')} onClose={onClose}>
+      <SelectField<TaskStatus | typeof ALL>
+        label={t('tasks.filter.status')}
+        options={[
+          all,
+          ...TASK_STATUSES.map(value => ({
+            value,
+            label: t(`terms.taskStatus.${value}`),
+          })),
+        ]}
+        value={view.status ?? ALL}
+        onChange={value =>
+          changeView({ status: value === ALL ? undefined : value })
+        }
+      />
+      <SelectField
+        label={t('tasks.campaign')}
+        options={[
+          all,
+          ...campaigns.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        value={view.campaignId ?? ALL}
+        onChange={value =>
+          changeView({ campaignId: value === ALL ? undefined : value })
+        }
+      />
+      <Field
+        label={t('tasks.filter.order')}
+        hint={t('tasks.filter.bySideHint')}
+      >
+        <Toggle
+          label={t('tasks.filter.bySide')}
+          isChecked={view.isBySide ?? false}
+          onChange={isBySide => changeView({ isBySide })}
+        />
+      </Field>
+      <Button
+        isMain
+        label={t('tasks.filter.show', { count: shownCount })}
+        onPress={onClose}
+      />
+    </Sheet>
+  );
+}

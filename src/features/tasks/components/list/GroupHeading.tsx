@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row, Text } from '../../../../shared/components';
+import { Palette, Space } from '../../../../theme';
+import type { WalkLine } from '../../walk.utils';
+
+interface GroupHeadingProps {
+  line: Extract<WalkLine, { kind: 'group' }>;
+  onPress(): void;
+}
+
+export function GroupHeading({
+  line: { group, count, isOpen },
+  onPress,
+}: GroupHeadingProps) {
+  const { t } = useTranslation();
+  const name = t(`tasks.group.${group}`);
+  return (
+    <View style={styles.heading}>
+      <Row style={styles.words}>
+        <Text
+          variant="title"
+          level={2}
+          colour={group === 'Overdue' ? Palette.brandText : undefined}
+        >
+          {name}
+        </Text>
+        <Text variant="label" isQuiet>
+          {t('tasks.count', { count })}
+        </Text>
+      </Row>
+      <IconButton
+        icon={isOpen ? 'chevron-up' : 'chevron-down'}
+        label={t(isOpen ? 'tasks.hideGroup' : 'tasks.showGroup', { name })}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -Space.md,
+  },
+  words: { flex: 1, alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,112 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { MINUTE, toInstant } from '../../../../domain/time';
+import { inWalkOrder } from '../../../../domain/walkOrder';
+import {
+  countDoorsVisited,
+  listOwnTasks,
+} from '../../../services/database/queries/ownTask.queries';
+import { useAccount, useLiveQuery } from '../../../shared/hooks';
+import { useClockReading } from '../../../shared/hooks/useClockReading';
+import { startOfDate, toCalendarDate } from '../../../shared/utils/date.utils';
+import { selectIsFirstSync } from '../../sync';
+import { filterTasks } from '../filter.utils';
+import { countDay, layOutWalk, type Present } from '../walk.utils';
+import { useListView } from './useListView';
+
+const toMinute = (now: number) => now - (now % MINUTE);
+
+function usePresent(): Present {
+  const minute = useClockReading(toMinute);
+  return useMemo(() => {
+    const today = toCalendarDate(minute);
+    return {
+      today,
+      dayStart: startOfDate(today).toISOString(),
+      now: toInstant(minute),
+    };
+  }, [minute]);
+}
+
+export function useMyTasks() {
+  const { user } = useAccount();
+  const isFirstSync = useSelector(selectIsFirstSync);
+  const present = usePresent();
+  const query = useLiveQuery(listOwnTasks, user.id);
+  const visited = useLiveQuery(
+    countDoorsVisited,
+    user.id,
+    present.dayStart,
+  ).data;
+  const [storedView, changeView] = useListView();
+  const [typed, setTyped] = useState('');
+  const [opened, setOpened] = useState<Record<string, boolean>>({});
+  const search = useDeferredValue(typed).trim();
+
+  const { tasks, campaigns = [] } = query.data ?? {};
+  const { status, isBySide } = storedView ?? {};
+  // A remembered campaign may have left the device since.
+  const campaignId = campaigns.find(
+    ({ id }) => id === storedView?.campaignId,
+  )?.id;
+
+  const walk = useMemo(
+    () => inWalkOrder(tasks ?? [], { isBySide }),
+    [tasks, isBySide],
+  );
+  const shown = useMemo(
+    () => filterTasks(walk, { status, campaignId, search }, present.today),
+    [walk, status, campaignId, search, present.today],
+  );
+  const lines = useMemo(
+    () =>
+      layOutWalk(
+        shown,
+        present,
+        (key, byDefault) => opened[key] ?? (byDefault || search !== ''),
+      ),
+    [shown, present, opened, search],
+  );
+  const day = useMemo(
+    () => tasks && countDay(tasks, present),
+    [tasks, present],
+  );
+
+  const setOpen = useCallback(
+    (key: string, isOpen: boolean) =>
+      setOpened(before => ({ ...before, [key]: isOpen })),
+    [],
+  );
+
+  // What a search finds must not hide under a closed heading.
+  function setSearch(text: string) {
+    setTyped(text);
+    setOpened(before => (Object.keys(before).length > 0 ? {} : before));
+  }
+
+  function clearFilters() {
+    setSearch('');
+    changeView({ status: undefined, campaignId: undefined });
+  }
+
+  const isReady = tasks !== undefined && storedView !== undefined;
+  return {
+    query,
+    lines: isReady ? lines : [],
+    isLoading: !isReady || isFirstSync,
+    shownCount: shown.length,
+    hasTasks: walk.length > 0,
+    isFiltered: Boolean(status ?? campaignId ?? search),
+    counts: { ...day, visited },
+    today: present.today,
+    campaigns,
+    view: { status, campaignId, isBySide },
+    changeView,
+    clearFilters,
+    search: typed,
+    setSearch,
+    setOpen,
+  };
+}
+
+export type MyTasks = ReturnType<typeof useMyTasks>;

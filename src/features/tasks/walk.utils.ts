@@ -1,0 +1,135 @@
+import { canKnock, foldOf, FOLDS, type Fold } from '../../../domain/doorState';
+import { isOverdue } from '../../../domain/task';
+import type { CalendarDate, Instant } from '../../../domain/time';
+import { buildingKey } from '../../../domain/walkOrder';
+import type { OwnTask } from '../../services/database/queries/ownTask.queries';
+
+const GROUPS = ['Today', 'Overdue', 'Upcoming', 'Earlier'] as const;
+export type Group = (typeof GROUPS)[number];
+
+export interface Present {
+  today: CalendarDate;
+  dayStart: Instant;
+  now: Instant;
+}
+
+interface Heading {
+  key: string;
+  count: number;
+  isOpen: boolean;
+}
+
+export type WalkLine =
+  | (Heading & { kind: 'group'; group: Group })
+  | (Heading & { kind: 'fold'; fold: Fold })
+  | { key: string; kind: 'building'; name: string; taskIds: string[] }
+  | { key: string; kind: 'door'; task: OwnTask; isUnit: boolean };
+
+export function groupOf(task: OwnTask, today: CalendarDate): Group {
+  if (task.dueDate >= today) {
+    return task.dueDate === today ? 'Today' : 'Upcoming';
+  }
+  if (isOverdue(task, today)) {
+    return 'Overdue';
+  }
+  // A draft stays in view until it is deleted, whatever became of its task.
+  return task.hasDraft ? 'Today' : 'Earlier';
+}
+
+export function countDay(tasks: readonly OwnTask[], present: Present) {
+  const counts = { toDo: 0, tried: 0, overdue: 0 };
+  for (const task of tasks) {
+    const group = groupOf(task, present.today);
+    counts.toDo += Number(
+      group === 'Today' && canKnock(task) && !foldOf(task, present),
+    );
+    counts.tried += Number((task.lastAttemptAt ?? '') >= present.dayStart);
+    counts.overdue += Number(group === 'Overdue');
+  }
+  return counts;
+}
+
+function doorLineOf(task: OwnTask, isUnit = false): WalkLine {
+  return { key: task.id, kind: 'door', task, isUnit };
+}
+
+/** Cuts a walk into the runs of units that share a front door. Any other door is a run of one. */
+function byBuilding(tasks: readonly OwnTask[]): OwnTask[][] {
+  const runs: OwnTask[][] = [];
+  let previous: string | undefined;
+  for (const task of tasks) {
+    const building = task.unit ? buildingKey(task) : undefined;
+    if (building && building === previous) {
+      runs.at(-1)?.push(task);
+    } else {
+      runs.push([task]);
+    }
+    previous = building;
+  }
+  return runs;
+}
+
+function buildingLines(units: OwnTask[]): WalkLine[] {
+  const taskIds = units.filter(canKnock).map(({ id }) => id);
+  const last = units.at(-1);
+  if (!last || taskIds.length < 2) {
+    return units.map(task => doorLineOf(task));
+  }
+  const name = `${last.street} ${last.number}`;
+  return [
+    { key: `building/${last.id}`, kind: 'building', name, taskIds },
+    ...units.map(task => doorLineOf(task, true)),
+  ];
+}
+
+/**
+ * Lays out tasks that are already in walking order: each group with its urgent doors first, and
+ * under them its folds. `isOpen` says which headings show what is under them.
+ */
+export function layOutWalk(
+  tasks: readonly OwnTask[],
+  present: Present,
+  isOpen: (key: string, byDefault: boolean) => boolean,
+): WalkLine[] {
+  return GROUPS.flatMap((group): WalkLine[] => {
+    const members = tasks.filter(
+      task => groupOf(task, present.today) === group,
+    );
+    const within = (fold?: Fold) =>
+      members.filter(task => foldOf(task, present) === fold);
+
+    function section(
+      line: { key: string } & (
+        { kind: 'group'; group: Group } | { kind: 'fold'; fold: Fold }
+      ),
+      count: number,
+      content: () => WalkLine[],
+    ): WalkLine[] {
+      const heading = {
+        ...line,
+        count,
+        isOpen: isOpen(line.key, line.kind === 'group'),
+      };
+      return count === 0 ? [] : [heading, ...(heading.isOpen ? content() : [])];
+    }
+
+    return section({ key: group, kind: 'group', group }, members.length, () => {
+      const ahead = within(undefined);
+      const urgentFirst = [
+        ...ahead.filter(({ priority }) => priority === 'High'),
+        ...ahead.filter(({ priority }) => priority !== 'High'),
+      ];
+      return [
+        ...byBuilding(urgentFirst).flatMap(buildingLines),
+        ...FOLDS.flatMap(fold => {
+          const folded = within(fold);
+          return section(
+            { key: `${group}/${fold}`, kind: 'fold', fold },
+            folded.length,
+            () => folded.map(task => doorLineOf(task)),
+          );
+        }),
+      ];
+    });
+  });
+}
