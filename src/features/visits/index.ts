@@ -1,5 +1,18 @@
 import type { Route } from '../../shared/routes';
+import { VisitWizardScreen } from './screens/VisitWizardScreen';
 
+export { VisitContent } from './components/content/VisitContent';
+export { FormPreview } from './components/FormPreview';
+export { OfficeDecisionBanner } from './components/OfficeDecisionBanner';
 export { draftSlice } from './draft.slice';
+export { useDeleteDraft } from './hooks/useDeleteDraft';
+export { useStartVisit } from './hooks/useStartVisit';
 
-export const visitRoutes: Route[] = [];
+export const visitRoutes: Route[] = [
+  {
+    name: 'VisitWizard',
+    path: 'tasks/:taskId/visit',
+    screen: VisitWizardScreen,
+    audience: ['agent'],
+  },
+];

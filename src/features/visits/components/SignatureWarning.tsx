@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, Text } from '../../../shared/components';
+import { selectOpen } from '../draft.selectors';
+import { settleHeldEdit } from '../draft.thunks';
+import { useDraftDispatch, useDraftSelector } from '../hooks/useDraft';
+
+/** Stands between a signed draft and an edit to what was signed. */
+export function SignatureWarning() {
+  const { t } = useTranslation();
+  const dispatch = useDraftDispatch();
+  const isAsking = useDraftSelector(state => !!selectOpen(state).heldEdit);
+  const handleKeep = () => dispatch(settleHeldEdit(false));
+
+  return (
+    isAsking && (
+      <Dialog
+        title={t('visits.signature.warning.title')}
+        onClose={handleKeep}
+        actions={
+          <>
+            <Button
+              kind="outline"
+              label={t('visits.signature.warning.keep')}
+              onPress={handleKeep}
+            />
+            <Button
+              kind="danger"
+              label={t('visits.signature.warning.change')}
+              onPress={() => dispatch(settleHeldEdit(true))}
+            />
+          </>
+        }
+      >
+        <Text>{t('visits.signature.warning.message')}</Text>
+      </Dialog>
+    )
+  );
+}

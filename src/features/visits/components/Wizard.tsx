@@ -1,0 +1,72 @@
+import { useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { doorLine } from '../../../../domain/address';
+import {
+  VISIT_STEPS,
+  type VisitStep,
+} from '../../../../domain/submitConditions';
+import type { DraftSetting } from '../../../services/database/queries/draft.queries';
+import { ScrollScreen } from '../../../shared/components';
+import { StorageWarning } from '../../sync';
+import { TurnsContext } from '../hooks/useTurns';
+import { useWizard } from '../hooks/useWizard';
+import { SignatureWarning } from './SignatureWarning';
+import { StepCircles } from './StepCircles';
+import { ArrivalStep } from './steps/ArrivalStep';
+import { AttachmentsStep } from './steps/AttachmentsStep';
+import { ConsentStep } from './steps/ConsentStep';
+import { FollowUpStep } from './steps/FollowUpStep';
+import { OutcomeStep } from './steps/OutcomeStep';
+import { QuestionsStep } from './steps/QuestionsStep';
+import { ReviewStep } from './steps/ReviewStep';
+import { SignatureStep } from './steps/SignatureStep';
+import type { StepProps } from './steps/step.types';
+import { WizardFooter } from './WizardFooter';
+import { DeleteDraftButton } from './DeleteDraftButton';
+
+const STEPS: Record<VisitStep, ComponentType<StepProps>> = {
+  arrival: ArrivalStep,
+  questions: QuestionsStep,
+  consent: ConsentStep,
+  attachments: AttachmentsStep,
+  outcome: OutcomeStep,
+  followUp: FollowUpStep,
+  signature: SignatureStep,
+  review: ReviewStep,
+};
+
+interface WizardProps {
+  setting: DraftSetting;
+}
+
+export function Wizard({ setting }: WizardProps) {
+  const { t } = useTranslation();
+  const wizard = useWizard();
+  const [isDrawing, setIsDrawing] = useState(false);
+  const { step } = wizard;
+  const Step = STEPS[step];
+
+  return (
+    <ScrollScreen
+      title={doorLine(setting.address)}
+      subtitle={t('visits.progress', {
+        number: VISIT_STEPS.indexOf(step) + 1,
+        total: VISIT_STEPS.length,
+        name: t(`visits.steps.${step}`),
+      })}
+      closeLabel={t('visits.close')}
+      actions={<DeleteDraftButton />}
+      footer={<WizardFooter wizard={wizard} />}
+      pageKey={step}
+      refusals={wizard.refusals}
+      isScrollLocked={isDrawing && step === 'signature'}
+    >
+      <StepCircles />
+      <StorageWarning />
+      <TurnsContext value={wizard.inTurn}>
+        <Step setting={setting} onDrawingChange={setIsDrawing} />
+      </TurnsContext>
+      <SignatureWarning />
+    </ScrollScreen>
+  );
+}

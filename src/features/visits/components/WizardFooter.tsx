@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Banner, Button, Text } from '../../../shared/components';
+import { selectLacksConsent, selectProblems } from '../draft.selectors';
+import { useDraftSelector } from '../hooks/useDraft';
+import type { useWizard } from '../hooks/useWizard';
+
+interface WizardFooterProps {
+  wizard: ReturnType<typeof useWizard>;
+}
+
+export function WizardFooter({ wizard }: WizardFooterProps) {
+  const { t } = useTranslation();
+  const { step, submit, saveError } = wizard;
+  const obstacle = useDraftSelector(state =>
+    (step === 'consent' && selectLacksConsent(state)) ||
+    (step === 'review' && selectProblems(state).length > 0)
+      ? step
+      : undefined,
+  );
+
+  return (
+    <>
+      {step === 'review' && submit.error ? (
+        <Banner tone="danger" message={submit.error} />
+      ) : (
+        <Banner tone="danger" message={saveError}>
+          <Button
+            kind="outline"
+            label={t('common.retry')}
+            onPress={wizard.saveAgain}
+          />
+        </Banner>
+      )}
+      {obstacle && (
+        <Text variant="detail" isQuiet aria-live="polite">
+          {t(`visits.blocked.${obstacle}`)}
+        </Text>
+      )}
+      <ActionBar>
+        {step !== 'arrival' && (
+          <Button
+            isMain
+            kind="outline"
+            label={t('common.back')}
+            onPress={wizard.goBack}
+          />
+        )}
+        {step === 'review' ? (
+          <Button
+            isMain
+            kind="confirm"
+            icon="check"
+            label={t('visits.submit')}
+            isBusy={submit.isBusy}
+            isDisabled={Boolean(obstacle)}
+            onPress={submit.run}
+          />
+        ) : (
+          <Button
+            isMain
+            label={t(
+              step === 'arrival' ? 'visits.arrival.confirm' : 'common.next',
+            )}
+            isDisabled={Boolean(obstacle)}
+            onPress={wizard.goNext}
+          />
+        )}
+      </ActionBar>
+    </>
+  );
+}
