@@ -1,1 +1,23 @@
-export const progress = {};
+export const progress = {
+  doors: {
+    Live: 'Doors',
+    Done: 'Done',
+    Open: 'Open',
+    Overdue: 'Overdue',
+    Waiting: 'Waiting for the office',
+  },
+  visits: 'Visits',
+  perDay: 'Visits per day',
+  earlier: 'Earlier days',
+  later: 'Later days',
+  outcomes: 'Outcomes',
+  noVisits: 'No visit has been submitted yet.',
+  tiers: 'Interest by tier',
+  noTiers: 'No household has chosen a tier yet.',
+  attempts: 'Door attempts',
+  noAttempts: 'No door has been tried without a visit.',
+  perAgent: 'By agent',
+  perStreet: 'By street',
+  searchStreets: 'Search streets',
+  more: 'Show more',
+};

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  countCampaigns,
+  listCampaigns,
+  type CampaignFilter,
+  type CampaignRow,
+} from '../../../services/database/queries/campaign.queries';
+import { useLiveQuery, usePagedQuery } from '../../../shared/hooks';
+
+const NO_FILTER: CampaignFilter = { search: '' };
+
+export function useCampaignList() {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  return {
+    filter,
+    campaigns: usePagedQuery(listCampaigns, filter),
+    counts: useLiveQuery(countCampaigns).data,
+    narrow: (change: Partial<CampaignFilter>) =>
+      setFilter({ ...filter, ...change }),
+    clearFilter: () => setFilter(NO_FILTER),
+    create: () => navigation.navigate('CampaignEditor'),
+    // A draft has no progress to show yet.
+    open: ({ id, status }: CampaignRow) =>
+      navigation.navigate(
+        status === 'Draft' ? 'CampaignEditor' : 'CampaignProgress',
+        { campaignId: id },
+      ),
+  };
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Progress } from '../../../services/database/queries/progress.queries';
+import { Button, Card, Row, Text } from '../../../shared/components';
+import { useFormat } from '../../../shared/hooks';
+import { Palette, Space } from '../../../theme';
+import { CampaignStatusChip, DoorsDone } from '../../campaigns';
+import type { ProgressLinks } from '../hooks/useCampaignProgress';
+import { sumOf } from '../progress.utils';
+import { Figure } from './Figure';
+
+const STATES = ['Live', 'Done', 'Open', 'Overdue', 'Waiting'] as const;
+
+interface DoorsCardProps {
+  progress: Progress;
+  links: ProgressLinks;
+}
+
+export function DoorsCard({ progress, links }: DoorsCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { campaign, doors } = progress;
+
+  function renderTile(status: (typeof STATES)[number]) {
+    const label = t(`progress.doors.${status}`);
+    const value = sumOf(doors, status);
+    return (
+      <Figure
+        key={status}
+        label={label}
+        value={value}
+        style={styles.tile}
+        onOpen={() => links.openTasks({ status })}
+      >
+        <Text variant="title" colour={Palette.brandText}>
+          {format.number(value)}
+        </Text>
+        <Text variant="caption" isQuiet>
+          {label}
+        </Text>
+      </Figure>
+    );
+  }
+
+  return (
+    <Card>
+      <Row>
+        <CampaignStatusChip status={campaign.status} />
+        <Text variant="detail" isQuiet>
+          {`${format.date(campaign.startDate)} – ${format.date(campaign.endDate)}`}
+        </Text>
+      </Row>
+      <DoorsDone
+        variant="title"
+        done={sumOf(doors, 'Done')}
+        doors={sumOf(doors, 'Live')}
+      />
+      {doors.length > 0 && (
+        <Row style={styles.tiles}>{STATES.map(renderTile)}</Row>
+      )}
+      {campaign.status !== 'Closed' && (
+        <Row>
+          <Button
+            icon="account-arrow-right-outline"
+            label={t('workList.handOut')}
+            onPress={() => links.open('HandOut')}
+          />
+          <Button
+            kind="outline"
+            icon="plus"
+            label={t('workList.newTask')}
+            onPress={() => links.open('TaskEditor')}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: 84,
+    maxWidth: '100%',
+    paddingHorizontal: Space.md,
+    paddingVertical: Space.sm,
+    backgroundColor: Palette.pressed,
+  },
+});

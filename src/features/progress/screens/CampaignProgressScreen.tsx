@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import type { Progress } from '../../../services/database/queries/progress.queries';
+import { Button, Loaded, ScrollScreen } from '../../../shared/components';
+import { AgentTable } from '../components/AgentTable';
+import { Breakdowns } from '../components/Breakdowns';
+import { DoorsCard } from '../components/DoorsCard';
+import { StreetTable } from '../components/StreetTable';
+import { VisitsPerDay } from '../components/VisitsPerDay';
+import { useCampaignProgress } from '../hooks/useCampaignProgress';
+
+export function CampaignProgressScreen() {
+  const { t } = useTranslation();
+  const { query, links } = useCampaignProgress();
+
+  function renderProgress(progress: Progress) {
+    const { campaign, doors, results, attempts } = progress;
+    const hasWork = doors.length > 0 || results.length > 0;
+    return (
+      <ScrollScreen
+        title={campaign.name}
+        subtitle={t(`terms.campaignType.${campaign.type}`)}
+        pageKey={campaign.id}
+        actions={
+          <Button
+            kind="plain"
+            label={t('common.edit')}
+            onPress={() => links.open('CampaignEditor')}
+          />
+        }
+      >
+        <DoorsCard progress={progress} links={links} />
+        {results.length > 0 && (
+          <VisitsPerDay progress={progress} links={links} />
+        )}
+        {(hasWork || attempts.length > 0) && (
+          <Breakdowns progress={progress} links={links} />
+        )}
+        {hasWork && <AgentTable progress={progress} links={links} />}
+        {doors.length > 0 && (
+          <StreetTable campaignId={campaign.id} links={links} />
+        )}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Loaded query={query} screenTitle={t('campaigns.progress')}>
+      {renderProgress}
+    </Loaded>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { OUTCOME_KINDS } from '../../../../domain/campaign';
+import {
+  nameFilter,
+  type VisitFilter,
+} from '../../../services/database/queries/review.queries';
+import { Pill, Row } from '../../../shared/components';
+import { useFormat, useLiveQuery } from '../../../shared/hooks';
+import type { ReviewParams } from '../reviewFilter';
+
+interface ActiveFiltersProps {
+  filter: VisitFilter;
+  onChange(change: ReviewParams): void;
+}
+
+/** A pill for each thing that narrows the list. Pressing it lifts that one. */
+export function ActiveFilters({ filter, onChange }: ActiveFiltersProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { campaignId, agentId, outcome, day } = filter;
+  const names = useLiveQuery(nameFilter, { campaignId, agentId, outcome }).data;
+  const kind = OUTCOME_KINDS.find(known => known === filter.kind);
+
+  const labels: [keyof VisitFilter & keyof ReviewParams, string?][] = [
+    ['campaignId', names?.campaign],
+    ['agentId', names?.agent],
+    ['street', filter.street],
+    ['city', filter.city],
+    ['outcome', names?.outcome],
+    ['kind', kind && t(`terms.outcomeKind.${kind}`)],
+    ['tier', filter.tier],
+    ['day', day && format.date(day)],
+  ];
+  const active = labels.filter(([name]) => filter[name]);
+
+  return active.length > 0 ? (
+    <Row role="group" aria-label={t('review.liftFilter')}>
+      {active.map(([name, label = '…']) => (
+        <Pill
+          key={name}
+          icon="close"
+          label={label}
+          onPress={() => onChange({ [name]: undefined })}
+        />
+      ))}
+    </Row>
+  ) : null;
+}

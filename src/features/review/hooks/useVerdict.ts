@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { doorLine } from '../../../../domain/address';
+import type { Intent } from '../../../../domain/operations';
+import { fileTally } from '../../../../domain/visitFlags';
+import type { VisitDetail } from '../../../services/database/queries/review.queries';
+import {
+  useAccount,
+  useAction,
+  useConfirm,
+  useToast,
+  type Confirmation,
+} from '../../../shared/hooks';
+
+type Decision = Extract<Intent, { action: 'accept' | 'return' | 'dismiss' }>;
+
+export type Verdict = ReturnType<typeof useVerdict>;
+
+export function useVerdict(
+  { id, visit, address, flags }: VisitDetail,
+  onDecided: () => void,
+) {
+  const { t } = useTranslation();
+  const { outbox, user } = useAccount();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [returningId, setReturningId] = useState<string>();
+  const isDue = user.role === 'planner' && visit.review === 'Pending';
+
+  const questions: Record<'accept' | 'dismiss', Confirmation | false> = {
+    accept: flags.includes('filesMissing') && {
+      title: t('review.acceptEarly.title'),
+      message: t('review.acceptEarly.message', {
+        files: t('review.files', fileTally(visit)),
+      }),
+      confirmLabel: t('review.acceptEarly.confirm'),
+      kind: 'confirm',
+    },
+    dismiss: {
+      title: t('review.dismissal.title'),
+      message: t('review.dismissal.message'),
+      confirmLabel: t('review.dismiss'),
+      kind: 'danger',
+    },
+  };
+
+  async function record(decision: Decision) {
+    await outbox.commit([decision]);
+    toast({
+      message: t(`review.decided.${decision.action}`, {
+        door: doorLine(address),
+      }),
+    });
+    onDecided();
+  }
+
+  const decide = useAction(async (action: keyof typeof questions) => {
+    const question = questions[action];
+    if (!question || (await confirm(question))) {
+      await record({ entity: 'visit', action, payload: { id } });
+    }
+  });
+
+  return {
+    isDue,
+    isLate: Boolean(visit.late),
+    error: decide.error,
+    accept: () => decide.run('accept'),
+    /** A late visit has no task to go back to, so it is dismissed instead. */
+    reject: () => (visit.late ? decide.run('dismiss') : setReturningId(id)),
+    rejectLabel: t(visit.late ? 'review.dismiss' : 'review.return'),
+    isReturning: returningId === id,
+    stopReturning: () => setReturningId(undefined),
+    returnWith: (comment: string) =>
+      record({ entity: 'visit', action: 'return', payload: { id, comment } }),
+  };
+}
