@@ -55,8 +55,8 @@ export const importing: typeof english = {
     missing: '{{column}} fehlt.',
     extraCells:
       'Die Zeile hat zu viele Zellen. Ein Wert, der das Trennzeichen enthält, braucht Anführungszeichen.',
-    lineBreak:
-      '{{column}} geht über mehrere Zeilen. Suchen Sie ein überzähliges Anführungszeichen oder einen Umbruch.',
+    strayQuote:
+      'Ein überzähliges Anführungszeichen hat diese Zeile mit den folgenden verbunden.',
     tooLong: '{{column}} ist zu lang.',
     exponent:
       '{{column}} „{{value}}“ wurde von einer Tabellenkalkulation in Exponentialschreibweise umgewandelt. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',

@@ -52,8 +52,7 @@ export const importing = {
     missing: '{{column}} is missing.',
     extraCells:
       'The row has too many cells. A value that holds the separator needs quotes around it.',
-    lineBreak:
-      '{{column}} runs over several lines. Look for a stray quote or line break.',
+    strayQuote: 'A stray quote has joined this row with the ones after it.',
     tooLong: '{{column}} is too long.',
     exponent:
       '{{column}} “{{value}}” was turned into scientific notation by a spreadsheet. Format the column as text and enter it again.',

@@ -45,7 +45,7 @@ export interface RowFault {
   cause:
     | 'missing'
     | 'extraCells'
-    | 'lineBreak'
+    | 'strayQuote'
     | 'tooLong'
     | 'exponent'
     | 'date'

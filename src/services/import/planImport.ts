@@ -50,13 +50,7 @@ export function planImport(
   const addresses: Intent[] = [];
   const customers: Intent[] = [];
 
-  for (const {
-    customerName: name,
-    phone,
-    unit,
-    accessNotes,
-    ...place
-  } of rows) {
+  for (const { customerName, phone, unit, accessNotes, ...place } of rows) {
     const key = addressKey({ ...place, unit });
     let addressId = idByAddress.get(key);
     if (!addressId) {
@@ -72,6 +66,8 @@ export function planImport(
     }
     namedAddresses.add(addressId);
 
+    // A phone without a name is still someone to call.
+    const name = customerName || phone;
     // Namesakes with different phones are two people; a phone corrected since makes no new one.
     const person = customerKey(addressId, name);
     const personWithPhone = `${person}\n${phone.replace(/\D/g, '')}`;

@@ -38,7 +38,6 @@ const CHECKS: Partial<Record<ImportColumn, Check>> = {
 
 /** A value that means nothing without its partner makes that one required. */
 const NEEDED_BY: Partial<Record<ImportColumn, ImportColumn>> = {
-  customerName: 'phone',
   lat: 'lng',
   lng: 'lat',
 };
@@ -55,14 +54,9 @@ function causeIn(
       : REQUIRED_COLUMNS.some(required => required === column);
     return isNeeded && 'missing';
   }
-  if (column === 'accessNotes') {
-    return value.length > LIMITS.noteLength && 'tooLong';
-  }
-  // Two stray quotes make one cell of all the rows between them.
-  if (value.includes('\n')) {
-    return 'lineBreak';
-  }
-  return value.length > LIMITS.nameLength ? 'tooLong' : CHECKS[column]?.(value);
+  const longest =
+    column === 'accessNotes' ? LIMITS.noteLength : LIMITS.nameLength;
+  return value.length > longest ? 'tooLong' : CHECKS[column]?.(value);
 }
 
 function faultIn(texts: Texts): RowFault | undefined {
@@ -79,10 +73,7 @@ function textsOf(cells: string[], places: ColumnPlaces): Texts {
   for (const column of IMPORT_COLUMNS) {
     const cell = cells[places[column] ?? cells.length];
     texts[column] = cell
-      ? cell
-          .replace(TEXT_GUARD, '$1$2')
-          .replace(/[^\S\n]+/g, ' ')
-          .trim()
+      ? cell.replace(TEXT_GUARD, '$1$2').replace(/\s+/g, ' ').trim()
       : '';
   }
   return texts;
@@ -103,13 +94,19 @@ export function readRows(
   const rows: ImportRow[] = [];
   const problems: RowProblem[] = [];
 
+  function shapeFault(cells: string[]): RowFault | undefined {
+    if (cells.length > allowed || cells[width]) {
+      return { cause: 'extraCells' };
+    }
+    // Two stray quotes make one cell of all the rows between them.
+    const holdsRows = (cell: string) =>
+      cell.includes('\n') && cell.split(table.delimiter).length >= width;
+    return cells.some(holdsRows) ? { cause: 'strayQuote' } : undefined;
+  }
+
   for (const row of table.rows) {
     const texts = textsOf(row.cells, places);
-    const hasExtraCells =
-      row.cells.length > allowed || Boolean(row.cells[width]);
-    const fault: RowFault | undefined = hasExtraCells
-      ? { cause: 'extraCells' }
-      : faultIn(texts);
+    const fault = shapeFault(row.cells) ?? faultIn(texts);
     if (fault) {
       problems.push({ ...row, ...fault });
     } else {
