@@ -9,6 +9,7 @@ export type FailureCode =
   | 'file_unreadable'
   | 'not_an_image'
   | 'draft_exists'
+  | 'no_viewer'
   | 'too_many_files';
 
 /** Something that went wrong on the device. What a rule or the server says no to is a `Refusal`. */

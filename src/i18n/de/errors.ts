@@ -59,6 +59,8 @@ export const errors: typeof english = {
   not_an_image: 'Diese Frage nimmt nur Bilder an.',
   draft_exists:
     'Zu diesem Auftrag gibt es schon einen Entwurf. Reichen Sie ihn zuerst ein oder löschen Sie ihn.',
+  no_viewer:
+    'Keine App auf diesem Telefon kann diese Datei öffnen. Installieren Sie einen PDF-Betrachter und versuchen Sie es erneut.',
   too_many_files: 'Ein Besuch fasst höchstens 20 Fotos und Dateien.',
   wrong_code:
     'Dieser Code ist falsch, verbraucht oder abgelaufen. Fordern Sie einen neuen an.',

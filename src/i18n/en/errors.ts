@@ -48,6 +48,8 @@ export const errors: Record<ErrorCode | FailureCode, string> = {
   file_unreadable: 'This file could not be read.',
   not_an_image: 'This question takes only images.',
   draft_exists: 'This task already has a draft. Submit or delete it first.',
+  no_viewer:
+    'No app on this phone can open this file. Install a PDF viewer and try again.',
   too_many_files: 'A visit holds at most 20 photos and files.',
   wrong_code: 'This code is wrong, used or expired. Ask for a new one.',
   wrong_password: 'The current password is wrong.',

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
 import type { CalendarDate } from '../../../domain/time';
 
 export interface CameraViewProps {
@@ -42,6 +43,8 @@ export interface DeviceViews {
   /** Starts blank; a new `key` clears it. */
   SignaturePad: ComponentType<SignaturePadProps>;
   DateInput: ComponentType<DateInputProps>;
+  /** Absent where React Native's own works. */
+  RefreshControl?: ComponentType<RefreshControlProps>;
   /** Draws nothing. Absent where the app is not a page. */
   PageEvents?: ComponentType<PageEventsProps>;
 }

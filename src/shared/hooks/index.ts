@@ -12,6 +12,7 @@ export * from './useLeaveGuard';
 export * from './useLiveQuery';
 export * from './usePagedQuery';
 export * from './useParams';
+export * from './usePullToSync';
 export * from './useSelection';
 export * from './useServices';
 export * from './useTextForm';

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../../theme';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { usePullToSync } from '../../hooks/usePullToSync';
 import { ListCard, type ListCardContent } from '../ui/ListCard';
 import { LoadFailed } from '../ui/LoadFailed';
 import { SkeletonRows } from '../ui/SkeletonRows';
@@ -44,6 +45,7 @@ export function RecordList<Item extends { id: string }>({
   onOpen,
 }: RecordListProps<Item>) {
   const table = useIsDesk() ? columns : undefined;
+  const refreshControl = usePullToSync();
   const { data, error, retry, loadMore } = query;
   const total = data?.total ?? 0;
   const placeholder = data ? empty : <SkeletonRows />;
@@ -70,6 +72,7 @@ export function RecordList<Item extends { id: string }>({
       data={data?.rows}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
+      refreshControl={refreshControl}
       onEndReached={loadMore}
       initialNumToRender={15}
       windowSize={5}
