@@ -34,7 +34,10 @@ function openPrivateStore(dataDir: string) {
 }
 
 /** The database and the accounts of one data folder. The server and the operator's commands share them. */
-export function openCore(options: CoreOptions) {
+export function openCore(
+  options: CoreOptions,
+  publishUser: AccountParts['publishUser'],
+) {
   const { dataDir, log, now, messengers = {}, publicUrl, hashCost } = options;
   const store = openPrivateStore(dataDir);
   const parts: Parts = { store, dataDir, log, now };
@@ -42,7 +45,7 @@ export function openCore(options: CoreOptions) {
   const sessions = createSessions(parts, lastSyncs);
   const revocations = createRevocationLog(
     parts,
-    accountEffects(parts, sessions),
+    accountEffects(store, sessions, publishUser),
   );
   const accountParts: AccountParts = {
     ...parts,
@@ -52,12 +55,13 @@ export function openCore(options: CoreOptions) {
     revocations,
     messengers,
     publicUrl,
+    publishUser,
   };
-  revocations.replay();
 
   return {
     parts,
     sessions,
+    revocations,
     auth: createAuth(accountParts),
     accounts: createAccounts(accountParts),
     close() {

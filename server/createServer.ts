@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { MINUTE, SECOND } from '../domain/time';
 import { openCore, type CoreOptions } from './core';
 import { createApp, type AppOptions } from './http/createApp';
-import { createSyncHub } from './sync/hub';
+import { createSyncHub, type SyncHub } from './sync/hub';
 
 export interface ServerOptions extends CoreOptions, AppOptions {
   tls?: { cert: Buffer; key: Buffer };
@@ -24,8 +24,10 @@ const SILENCE_TIMEOUT_MS = 2 * MINUTE;
 const IDLE_SWEEP_MS = 50;
 
 export function createServer(options: ServerOptions) {
-  const core = openCore(options);
-  const hub = createSyncHub(core.parts, core.sessions);
+  const core = openCore(options, user => hub.publishUser(user));
+  const hub: SyncHub = createSyncHub(core.parts, core.sessions);
+  // At every start, since a database can also be put back by hand.
+  core.revocations.replay();
   const app = createApp(core, hub.router, options);
   const httpServer = options.tls
     ? https.createServer({ ...HTTP_OPTIONS, ...options.tls }, app)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { v5 } from 'uuid';
 import {
   newMemberSchema,
   normaliseOrganisation,
@@ -19,11 +20,11 @@ import {
   insertMember,
   insertOrganisation,
   listMembers,
+  readIdSeed,
   toMember,
   toUser,
 } from '../queries/member.queries';
 import { listSessionIds } from '../queries/session.queries';
-import { publishUser } from '../sync/users';
 import type { AccountParts } from './accounts.types';
 import { issueCode } from './codes';
 
@@ -31,7 +32,7 @@ export type Accounts = ReturnType<typeof createAccounts>;
 
 /** What planners and the operator do with other people's accounts. */
 export function createAccounts(parts: AccountParts) {
-  const { store, hasher, revocations, lastSyncs } = parts;
+  const { store, hasher, revocations, lastSyncs, publishUser } = parts;
 
   function requireMember({ orgId }: Actor, userId: string) {
     const member = findMember(store, orgId, userId);
@@ -52,14 +53,20 @@ export function createAccounts(parts: AccountParts) {
       throw new Error(`The organisation "${shortName}" already exists.`);
     }
     const orgId = randomUUID();
-    insertOrganisation(store, orgId, parseOrRefuse(shortNameField, shortName));
+    insertOrganisation(store, {
+      id: orgId,
+      shortName: parseOrRefuse(shortNameField, shortName),
+      idSeed: randomUUID(),
+    });
     return orgId;
   }
 
   function enrol(actor: Actor, person: NewMember, passwordHash?: string): User {
+    const fields = parseOrRefuse(newMemberSchema, person);
     const member = {
-      ...parseOrRefuse(newMemberSchema, person),
-      id: randomUUID(),
+      ...fields,
+      // Someone whom a restored backup lacks is invited again, and finds their device's work.
+      id: v5(fields.login, readIdSeed(store, actor.orgId)),
       orgId: actor.orgId,
       passwordHash: passwordHash ?? null,
     };
@@ -68,7 +75,7 @@ export function createAccounts(parts: AccountParts) {
         throw new Refusal('login_taken');
       }
       const user = toUser(requireMember(actor, member.id));
-      publishUser(parts, user);
+      publishUser(user);
       recordAudit(parts, actor, 'user_added', user.id);
       return user;
     });
@@ -92,8 +99,12 @@ export function createAccounts(parts: AccountParts) {
   }
 
   function list({ orgId }: Actor): Member[] {
-    lastSyncs.save();
-    return listMembers(store, orgId).map(toMember);
+    return listMembers(store, orgId).map(row =>
+      toMember({
+        ...row,
+        lastSyncAt: lastSyncs.unsavedOf(row.id) ?? row.lastSyncAt,
+      }),
+    );
   }
 
   function deactivate(actor: Actor, userId: string) {

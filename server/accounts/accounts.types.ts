@@ -1,3 +1,4 @@
+import type { User } from '../../domain/user';
 import type { Messengers } from '../messaging/messenger';
 import type { Parts } from '../parts';
 import type { Hasher } from './hasher';
@@ -13,4 +14,6 @@ export interface AccountParts extends Parts {
   revocations: RevocationLog<AccountRevocations>;
   messengers: Messengers;
   publicUrl?: string;
+  /** Syncs a new or changed user to the devices, inside the caller's transaction. */
+  publishUser(user: User): void;
 }

@@ -27,5 +27,5 @@ export function trackLastSyncs({ store, now, log }: Parts) {
     }
   }
 
-  return { note, save };
+  return { note, save, unsavedOf: (userId: string) => unsaved.get(userId) };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, readFileSync } from 'node:fs';
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Parts } from '../parts';
 import { markRevocationApplied } from '../queries/revocation.queries';
@@ -16,6 +16,31 @@ export interface RevocationLog<Ids> {
   replay(): void;
 }
 
+function readLines(folder: string): string[] {
+  const file = join(folder, REVOCATION_LOG_FILE);
+  return existsSync(file)
+    ? readFileSync(file, 'utf8').split('\n').filter(Boolean)
+    : [];
+}
+
+function appendLines(folder: string, lines: string[]): void {
+  // The break comes first, so that a line cut short never runs into the next.
+  const text = lines.map(line => `\n${line}`).join('');
+  appendFileSync(join(folder, REVOCATION_LOG_FILE), text, {
+    mode: 0o600,
+    flush: true,
+  });
+}
+
+/** Adds to one folder's log the entries that only the other's has. */
+export function copyRevocations(from: string, to: string): void {
+  const known = new Set(readLines(to));
+  appendLines(
+    to,
+    readLines(from).filter(line => !known.has(line)),
+  );
+}
+
 /** Keeps what a restore must not undo in a file beside the database, by id only. */
 export function createRevocationLog<Ids>(
   { store, dataDir, log }: Parts,
@@ -26,7 +51,6 @@ export function createRevocationLog<Ids>(
     kind: Kind;
     ids: Ids[Kind];
   }
-  const file = join(dataDir, REVOCATION_LOG_FILE);
 
   function apply<Kind extends keyof Ids>({ id, kind, ids }: Entry<Kind>) {
     if (markRevocationApplied(store, id)) {
@@ -34,32 +58,24 @@ export function createRevocationLog<Ids>(
     }
   }
 
-  function append(text: string) {
-    appendFileSync(file, text, { mode: 0o600, flush: true });
-  }
-
-  function parse(line: string, index: number): Entry<keyof Ids>[] {
+  function parse(line: string): Entry<keyof Ids>[] {
     try {
-      return line ? [JSON.parse(line)] : [];
+      return [JSON.parse(line)];
     } catch {
       // A crash cut this line short, before its transaction could commit.
-      log.warn({ line: index + 1 }, `Skipped a broken line of ${file}`);
+      log.warn(`Skipped a broken line of ${REVOCATION_LOG_FILE}`);
       return [];
     }
   }
 
-  append('');
   return {
     record: (kind, ids) =>
       store.transaction(() => {
         const entry = { id: randomUUID(), kind, ids };
         apply(entry);
-        // The break comes first, so that a line cut short never runs into the next.
-        append(`\n${JSON.stringify(entry)}`);
+        appendLines(dataDir, [JSON.stringify(entry)]);
       }),
     replay: () =>
-      store.transaction(() =>
-        readFileSync(file, 'utf8').split('\n').flatMap(parse).forEach(apply),
-      ),
+      store.transaction(() => readLines(dataDir).flatMap(parse).forEach(apply)),
   };
 }

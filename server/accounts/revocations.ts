@@ -1,4 +1,5 @@
-import type { Parts } from '../parts';
+import type { User } from '../../domain/user';
+import type { Store } from '../database/store';
 import { deleteCode } from '../queries/code.queries';
 import {
   findMember,
@@ -11,7 +12,6 @@ import {
   listSessionIds,
   markSessionLost,
 } from '../queries/session.queries';
-import { publishUser } from '../sync/users';
 import type { Effects } from './revocationLog';
 import type { Sessions } from './sessions';
 
@@ -31,16 +31,15 @@ export interface AccountRevocations {
 
 /** Each effect must also work on a backup from before its user or session existed. */
 export function accountEffects(
-  parts: Parts,
+  store: Store,
   sessions: Sessions,
+  publishUser: (user: User) => void,
 ): Effects<AccountRevocations> {
-  const { store } = parts;
-
   function setActive({ orgId, userId }: UserIds, active: boolean) {
     updateActive(store, userId, active);
     const member = findMember(store, orgId, userId);
     if (member) {
-      publishUser(parts, toUser(member));
+      publishUser(toUser(member));
     }
   }
 

@@ -14,7 +14,6 @@ export function securityHeaders() {
         // React Native for the web writes its styles at run time.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:'],
-        connectSrc: [SELF, 'blob:', 'data:'],
         objectSrc: [NONE],
         baseUri: [NONE],
         formAction: [NONE],

@@ -1,29 +1,23 @@
-import { resolve } from 'node:path';
-import express, { Router } from 'express';
+import { join, resolve } from 'node:path';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 
-/** A file with its content's hash in its name never changes. */
-const HASHED_NAME = /[0-9a-f]{8,}\.\w+$/;
+const COMPRESSED = { enableBrotli: true, orderPreference: ['br'] };
 
 /** Serves the built browser app. Every screen's URL gets its one page. */
 export function serveWebApp(folder: string): Router {
   const root = resolve(folder);
+  // Each of these has its content's hash in its name.
+  const assets = serveCompressed(join(root, 'assets'), {
+    ...COMPRESSED,
+    serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
+  });
   return Router()
-    .use(
-      express.static(root, {
-        setHeaders(response, path) {
-          if (HASHED_NAME.test(path)) {
-            response.set(
-              'Cache-Control',
-              'public, max-age=31536000, immutable',
-            );
-          }
-        },
-      }),
-    )
-    .get('/{*screen}', (request, response, next) =>
-      // An older release's script is missing, and must not be answered with the page.
-      request.path.includes('.')
-        ? next()
-        : response.sendFile('index.html', { root }),
-    );
+    .use('/assets', assets)
+    .use((_request, response, next) => {
+      response.set('Cache-Control', 'no-cache');
+      next();
+    })
+    .use(serveCompressed(root, COMPRESSED))
+    .use((_request, response) => response.sendFile('index.html', { root }));
 }

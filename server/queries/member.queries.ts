@@ -1,4 +1,5 @@
 import type { Identity, Member, NewMember } from '../../domain/account';
+import { Refusal } from '../../domain/errors';
 import { toInstant } from '../../domain/time';
 import type { User } from '../../domain/user';
 import type { Store } from '../database/store';
@@ -40,12 +41,27 @@ export function findOrganisationId(store: Store, shortName: string) {
   )?.id;
 }
 
-export function insertOrganisation(store: Store, id: string, name: string) {
+export function insertOrganisation(
+  store: Store,
+  { id, shortName, idSeed }: Record<'id' | 'shortName' | 'idSeed', string>,
+) {
   store.run(
-    'INSERT INTO organisations (id, short_name) VALUES (?, ?)',
+    'INSERT INTO organisations (id, short_name, id_seed) VALUES (?, ?, ?)',
     id,
-    name,
+    shortName,
+    idSeed,
   );
+}
+
+export function readIdSeed(store: Store, orgId: string): string {
+  const row = store.get<{ seed: string }>(
+    'SELECT id_seed AS seed FROM organisations WHERE id = ?',
+    orgId,
+  );
+  if (!row) {
+    throw new Refusal('not_found');
+  }
+  return row.seed;
 }
 
 export function findMember(store: Store, orgId: string, id: string) {

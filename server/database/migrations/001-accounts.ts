@@ -1,7 +1,9 @@
 export const accounts = `
   CREATE TABLE organisations (
     id TEXT PRIMARY KEY,
-    short_name TEXT NOT NULL UNIQUE
+    short_name TEXT NOT NULL UNIQUE,
+    -- Users' ids derive from their logins and this secret, so an id gives no login away.
+    id_seed TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE members (

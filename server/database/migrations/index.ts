@@ -4,19 +4,25 @@ import { records } from './002-records';
 
 const MIGRATIONS = [accounts, records];
 
-export function migrate(connection: Sqlite.Database): void {
-  const readVersion = () =>
-    connection.pragma('user_version', { simple: true }) as number;
-  if (readVersion() > MIGRATIONS.length) {
+function versionOf(connection: Sqlite.Database): number {
+  return connection.pragma('user_version', { simple: true }) as number;
+}
+
+export function refuseNewerDatabase(connection: Sqlite.Database): void {
+  if (versionOf(connection) > MIGRATIONS.length) {
     throw new Error(
       `${connection.name} was written by a newer release of Lintel. Upgrade to open it.`,
     );
   }
+}
+
+export function migrate(connection: Sqlite.Database): void {
+  refuseNewerDatabase(connection);
   connection
     .transaction(() => {
-      for (const migration of MIGRATIONS.slice(readVersion())) {
+      for (const migration of MIGRATIONS.slice(versionOf(connection))) {
         connection.exec(migration);
-        connection.pragma(`user_version = ${readVersion() + 1}`);
+        connection.pragma(`user_version = ${versionOf(connection) + 1}`);
       }
     })
     .immediate();

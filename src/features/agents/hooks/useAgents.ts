@@ -3,7 +3,7 @@ import { foldForSearch, searchWords } from '../../../../domain/search';
 import { useTeam, type Teammate } from './useTeam';
 
 export const GROUPS = ['agent', 'planner', 'deactivated'] as const;
-type Group = (typeof GROUPS)[number];
+export type Group = (typeof GROUPS)[number];
 
 const groupOf = ({ active, role }: Teammate): Group =>
   active ? role : 'deactivated';

@@ -17,7 +17,7 @@ import { useFormat } from '../../../shared/hooks';
 import { HomeBanner } from '../../sync';
 import { InviteDialog } from '../components/InviteDialog';
 import { StandingChip } from '../components/StandingChip';
-import { GROUPS, useAgents } from '../hooks/useAgents';
+import { GROUPS, useAgents, type Group } from '../hooks/useAgents';
 import type { Teammate } from '../hooks/useTeam';
 
 const ICONS = {
@@ -115,7 +115,7 @@ export function AgentsScreen() {
               value={search}
               onChangeText={setSearch}
             />
-            <FilterPills
+            <FilterPills<Group>
               label={t('agents.show')}
               options={GROUPS.map(value => ({
                 value,

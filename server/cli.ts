@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+import { addAccountCommands } from './admin/account.commands';
+import { addBackupCommands } from './admin/backup.commands';
+import { runProgram } from './runProgram';
+
+const program = new Command('npm run admin --')
+  .description('Looks after the Lintel server whose data is in DATA_DIR.')
+  .showHelpAfterError();
+
+addAccountCommands(program);
+addBackupCommands(program);
+
+runProgram(() => program.parseAsync());
