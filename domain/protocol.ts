@@ -53,6 +53,12 @@ export interface PushResponse {
   mark: string;
 }
 
+export const pullRequestSchema = z.object({
+  since: z.string().optional(),
+  mark: z.string().optional(),
+});
+export type PullRequest = z.output<typeof pullRequestSchema>;
+
 export interface PullResponse {
   changes: { [C in Collection]?: Records[C][] };
   removed: { [C in Collection]?: string[] };
@@ -77,6 +83,9 @@ export interface UploadResponse {
 }
 
 export const socketHelloSchema = z.object({ token: secretField });
+
+/** The code with which the socket closes when its token is bad or its session has ended. */
+export const SOCKET_UNAUTHENTICATED = 4401;
 
 export interface TaskNews {
   type: 'task.assigned' | 'task.updated' | 'task.cancelled';

@@ -7,11 +7,24 @@ export type SqlValue = string | number | null;
 export interface Store {
   get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
+  /** Reads row by row. Nothing can be written until the loop over it has ended. */
+  iterate<Row>(sql: string, ...values: SqlValue[]): Iterable<Row>;
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
   /** Takes the write lock at once, since the operator's commands share the file. It can nest. */
   transaction<Result>(work: () => Result): Result;
   connection: Sqlite.Database;
 }
+
+/** One organisation's part of the database. */
+export interface Tenant {
+  store: Store;
+  orgId: string;
+}
+
+/** The file may be a restored backup, so what is written from here on gets a name of its own. */
+const OPEN_EPOCH = `
+  INSERT INTO epochs (id, last_seq)
+  SELECT lower(hex(randomblob(8))), coalesce(max(last_seq), 0) FROM epochs`;
 
 export function openStore(file: string): Store {
   const connection = new Sqlite(file);
@@ -24,6 +37,9 @@ export function openStore(file: string): Store {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+  connection.pragma('temp_store = MEMORY');
+  connection.exec(OPEN_EPOCH);
 
   const statements = new Map<string, Sqlite.Statement>();
   function prepare<Row>(sql: string) {
@@ -41,6 +57,8 @@ export function openStore(file: string): Store {
       prepare<Row>(sql).get(...values),
     all: <Row>(sql: string, ...values: SqlValue[]) =>
       prepare<Row>(sql).all(...values),
+    iterate: <Row>(sql: string, ...values: SqlValue[]) =>
+      prepare<Row>(sql).iterate(...values),
     run: (sql, ...values) => prepare(sql).run(...values),
     transaction: <Result>(work: () => Result) =>
       inTransaction.immediate(work) as Result,

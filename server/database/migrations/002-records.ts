@@ -1,1 +1,68 @@
-export const records = ``;
+export const records = `
+  -- One row for each time the database was opened. The newest counts the changes.
+  CREATE TABLE epochs (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    last_seq INTEGER NOT NULL
+  ) STRICT;
+
+  -- Every synced record, as the JSON that a pull sends. A deleted one has no body.
+  CREATE TABLE records (
+    position INTEGER PRIMARY KEY,
+    org_id TEXT NOT NULL,
+    collection TEXT NOT NULL,
+    id TEXT NOT NULL,
+    parent_id TEXT,
+    seq INTEGER NOT NULL,
+    body TEXT,
+    stamps TEXT
+  ) STRICT;
+  CREATE UNIQUE INDEX records_by_id ON records (id, collection, org_id);
+  CREATE INDEX records_by_seq ON records (org_id, seq);
+  CREATE INDEX records_by_parent ON records (parent_id, collection, org_id)
+    WHERE parent_id IS NOT NULL;
+
+  CREATE TABLE receipts (
+    id TEXT NOT NULL,
+    org_id TEXT NOT NULL,
+    digest TEXT NOT NULL,
+    PRIMARY KEY (id, org_id)
+  ) STRICT, WITHOUT ROWID;
+
+  -- What an agent may see because of one address, and when time alone changes that.
+  CREATE TABLE door_views (
+    address_id TEXT NOT NULL,
+    org_id TEXT NOT NULL,
+    user_id TEXT NOT NULL,
+    sights TEXT NOT NULL,
+    expires_at INTEGER,
+    PRIMARY KEY (address_id, org_id, user_id)
+  ) STRICT;
+  CREATE INDEX door_views_by_expiry ON door_views (user_id, org_id, expires_at)
+    WHERE expires_at IS NOT NULL;
+
+  -- What an agent pulls. A row that no door view holds any longer is a removal.
+  CREATE TABLE feed (
+    id TEXT NOT NULL,
+    collection TEXT NOT NULL,
+    org_id TEXT NOT NULL,
+    user_id TEXT NOT NULL,
+    holds INTEGER NOT NULL,
+    abridged INTEGER NOT NULL,
+    seq INTEGER NOT NULL,
+    PRIMARY KEY (id, collection, org_id, user_id)
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX feed_by_seq ON feed (user_id, org_id, seq, holds, abridged);
+
+  -- Every declared file. It has a remote key once it has arrived.
+  CREATE TABLE media (
+    id TEXT NOT NULL,
+    org_id TEXT NOT NULL,
+    agent_id TEXT NOT NULL,
+    sha256 TEXT NOT NULL,
+    mime TEXT NOT NULL,
+    visit_ids TEXT NOT NULL,
+    remote_key TEXT,
+    PRIMARY KEY (id, org_id)
+  ) STRICT;
+`;

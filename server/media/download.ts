@@ -1,0 +1,26 @@
+import { Refusal } from '../../domain/errors';
+import type { MediaType } from '../../domain/media';
+import type { User } from '../../domain/user';
+import { findViewers } from '../queries/feed.queries';
+import { findMediaClaim } from '../queries/media.queries';
+import { sweepFeed, type RecordParts } from '../sync/writeRecords';
+
+/** A file is for those who may read a visit that declares it. To others it does not exist. */
+export function needReadableFile(
+  parts: RecordParts,
+  user: User,
+  id: string,
+): { remoteKey: string; mime: MediaType } {
+  const tenant = { store: parts.store, orgId: user.orgId };
+  sweepFeed(parts, user);
+  const mayRead = (visitId: string) =>
+    user.role === 'planner' ||
+    findViewers(tenant, 'visits', visitId).some(
+      ({ userId }) => userId === user.id,
+    );
+  const claim = findMediaClaim(tenant, id);
+  if (!claim?.remoteKey || !claim.visitIds.some(mayRead)) {
+    throw new Refusal('not_found');
+  }
+  return { remoteKey: claim.remoteKey, mime: claim.mime };
+}

@@ -1,0 +1,41 @@
+import { promisify } from 'node:util';
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import { Router } from 'express';
+import { parseOrRefuse } from '../../domain/fields';
+import { LIMITS } from '../../domain/limits';
+import { pullRequestSchema } from '../../domain/protocol';
+import { callerOf } from '../http/caller';
+import { jsonBody } from '../http/jsonBody';
+import { pull } from '../sync/pull';
+import { push } from '../sync/push';
+import type { SyncParts } from '../sync/syncParts';
+
+export function syncRoutes(parts: SyncParts): Router {
+  const readPush = promisify(jsonBody(LIMITS.pushBytes));
+  const compress = compression({
+    level: 1,
+    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  });
+  const router = Router();
+
+  router.post('/sync/push', compress, async (request, response) => {
+    // Taken before the body is read, so that a slow link is not mistaken for a slow clock.
+    const arrivedAt = parts.now();
+    const caller = callerOf(request, parts.gate);
+    await readPush(request, response);
+    response.json(await push(parts, caller, request.body, arrivedAt));
+  });
+
+  router.get('/sync/pull', compress, (request, response) => {
+    const { user } = callerOf(request, parts.gate);
+    const page = pull(
+      parts,
+      user,
+      parseOrRefuse(pullRequestSchema, request.query),
+    );
+    response.type('json').set('Cache-Control', 'no-store').end(page);
+  });
+
+  return router;
+}

@@ -1,0 +1,15 @@
+/** JSON in which equal values are equal text, whatever the order of their keys. */
+export function canonicalJson(value: unknown): string {
+  if (typeof value !== 'object' || value === null) {
+    return JSON.stringify(value ?? null);
+  }
+  if (Array.isArray(value)) {
+    return `[${value.map(canonicalJson).join()}]`;
+  }
+  const fields = value as Record<string, unknown>;
+  return `{${Object.keys(fields)
+    .filter(key => fields[key] !== undefined)
+    .sort()
+    .map(key => `${JSON.stringify(key)}:${canonicalJson(fields[key])}`)
+    .join()}}`;
+}

@@ -1,0 +1,75 @@
+import type { PullRequest } from '../../domain/protocol';
+import type { Collection } from '../../domain/records';
+import { toInstant } from '../../domain/time';
+import type { User } from '../../domain/user';
+import { findHead } from '../queries/epoch.queries';
+import { readFeed } from '../queries/feed.queries';
+import { readOrganisation, type PullRow } from '../queries/record.queries';
+import { checkMark, readCursor, toCursor, toMark } from './history';
+import { abridge } from './scope';
+import { sweepFeed, type RecordParts } from './writeRecords';
+
+/** A page ends with the record that takes its text past this length. */
+const PAGE_LENGTH = 2 ** 21;
+
+type JsonLists = { [C in Collection]?: string[] };
+
+function joinLists(lists: JsonLists): string {
+  const members = Object.entries(lists).map(
+    ([collection, items]) => `"${collection}":[${items.join()}]`,
+  );
+  return `{${members.join()}}`;
+}
+
+function fillPage(rows: Iterable<PullRow>, userId: string) {
+  const changes: JsonLists = {};
+  const removed: JsonLists = {};
+  let length = 0;
+  for (const { seq, collection, id, body, abridged } of rows) {
+    if (length >= PAGE_LENGTH) {
+      return { changes, removed, nextSeq: seq };
+    }
+    const text =
+      body && abridged
+        ? JSON.stringify(abridge(collection, body, userId))
+        : (body ?? JSON.stringify(id));
+    ((body ? changes : removed)[collection] ??= []).push(text);
+    length += text.length;
+  }
+  return { changes, removed };
+}
+
+/** One `PullResponse` as JSON, joined from the stored text of its records. */
+export function pull(
+  parts: RecordParts,
+  user: User,
+  { since, mark }: PullRequest,
+): string {
+  const { store, now } = parts;
+  const tenant = { store, orgId: user.orgId };
+  checkMark(store, mark);
+  const resumed = since ? readCursor(store, since) : undefined;
+  sweepFeed(parts, user);
+
+  // Read before the rows: what another process writes in between comes twice, but is never missed.
+  const head = findHead(store);
+  const { after, removalsAfter } = resumed ?? {
+    after: 0,
+    removalsAfter: head.seq,
+  };
+  const { changes, removed, nextSeq } = fillPage(
+    user.role === 'planner'
+      ? readOrganisation(tenant, after, removalsAfter)
+      : readFeed(tenant, user.id, after, removalsAfter),
+    user.id,
+  );
+  const rest = JSON.stringify({
+    cursor: nextSeq
+      ? toCursor(head, { after: nextSeq - 1, removalsAfter })
+      : toMark(head),
+    more: Boolean(nextSeq),
+    mark: toMark(head),
+    serverTime: toInstant(now()),
+  });
+  return `{"changes":${joinLists(changes)},"removed":${joinLists(removed)},${rest.slice(1)}`;
+}

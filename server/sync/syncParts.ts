@@ -1,0 +1,10 @@
+import type { Gate, Parts } from '../parts';
+import type { Sockets } from '../realtime/sockets';
+import type { Commit } from './groupCommit';
+
+/** What the routes for sync and files are built on. */
+export interface SyncParts extends Parts {
+  gate: Gate;
+  commit: Commit;
+  announce: Sockets['announce'];
+}

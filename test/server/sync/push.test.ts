@@ -1,0 +1,246 @@
+import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
+import { LIMITS } from '../../../domain/limits';
+import { OPERATIONS } from '../../../domain/operations';
+import { DAY } from '../../../domain/time';
+import { intent, newAddress, newVisit } from '../../support/samples';
+import { codesOf, openOffice, refusalOf, setUpOffice } from './office';
+
+const office = setUpOffice();
+const now = () => new Date().toISOString();
+const stamped = one => ({ id: randomUUID(), updatedAt: now(), ...one });
+
+test('a task goes to its agent, and the visit comes back to be accepted', async () => {
+  const { petra, anna, assign, visit } = office;
+  const door = await assign();
+  await anna.pull();
+  expect(anna.view.tasks.get(door.taskId).status).toBe('Assigned');
+
+  await anna.must([intent('task/start', { id: door.taskId })]);
+  const { id } = await visit(door);
+  await petra.pull();
+  expect(petra.view.visits.get(id)).toMatchObject({
+    answers: { owner: true, distance: 12.5 },
+    consents: [{ accepted: true }],
+    media: [{ kind: 'signature', uploadState: 'Pending' }],
+  });
+
+  await petra.must([intent('visit/accept', { id })]);
+  await anna.pull();
+  expect(anna.view.tasks.get(door.taskId).status).toBe('Accepted');
+});
+
+test('a lost answer and a double tap on Submit make one visit', async () => {
+  const { petra, anna, assign } = office;
+  const submit = stamped(newVisit(await assign()));
+  const answers = await Promise.all([
+    anna.push([submit, submit]),
+    anna.push([submit]),
+  ]);
+  const reordered = Object.fromEntries(
+    Object.entries(submit.payload).reverse(),
+  );
+  answers.push(await anna.push([{ ...submit, payload: reordered }]));
+  answers.push(await anna.push([{ ...submit, id: randomUUID() }]));
+
+  expect(codesOf(answers.flat())).toEqual([200, 200, 200, 200, 'id_taken']);
+  expect((await petra.pull()).changes.visits).toHaveLength(1);
+});
+
+test('an id that was used is refused for anything else, but only in that organisation', async () => {
+  const { petra, paul, server } = office;
+  const save = stamped(newAddress());
+  await petra.must([save]);
+  const results = [
+    ...(await petra.push([
+      { ...save, payload: { ...save.payload, number: '5' } },
+      { ...save, action: 'delete' },
+      { ...save, entity: 'customer' },
+    ])),
+    ...(await paul.push([save])),
+  ];
+  expect(codesOf(results)).toEqual(Array(4).fill('operation_id_reused'));
+
+  const other = await openOffice(server);
+  await other.petra.must([
+    { ...save, payload: { ...save.payload, number: '9' } },
+  ]);
+  expect((await petra.pull()).changes.addresses).toMatchObject([
+    { number: '4' },
+  ]);
+});
+
+test('a refused operation holds up no other, and can be tried again', async () => {
+  const { petra } = office;
+  const address = newAddress();
+  const early = stamped(
+    intent('customer/save', {
+      id: randomUUID(),
+      addressId: address.payload.id,
+      name: 'Household',
+    }),
+  );
+  const results = await petra.push([
+    early,
+    { ...newAddress(), id: 'not-an-id' },
+    { ...newAddress(), updatedAt: 'yesterday' },
+    intent('constructor/name', {}),
+    intent('address/save', null),
+    newAddress({ padding: 'x'.repeat(LIMITS.operationBytes) }),
+    address,
+    early,
+  ]);
+  expect(results.map(({ status }) => status)).toEqual([
+    404, 400, 400, 400, 400, 413, 200, 200,
+  ]);
+  const { changes } = await petra.pull();
+  expect([changes.addresses.length, changes.customers.length]).toEqual([1, 1]);
+});
+
+test('a visit that breaks a submit condition is refused whole', async () => {
+  const { petra, anna, assign } = office;
+  const door = await assign();
+  await petra.pull();
+  const followUp = { id: randomUUID(), type: 'Call', dueDate: '2027-05-01' };
+  const results = await anna.push([
+    newVisit(door, { serviceTier: null, followUp }),
+  ]);
+  expect(codesOf(results)).toEqual(['visit_incomplete']);
+  expect(await petra.pull()).toEqual({ changes: {}, removed: {} });
+});
+
+test('a draft is submitted on its own version of a form that has since changed', async () => {
+  const { petra, assign, visit } = office;
+  const door = await assign();
+  const questions = [{ id: 'new', label: 'New', type: 'text', required: true }];
+  await petra.must([
+    intent('campaign/save', {
+      id: door.campaignId,
+      template: { id: randomUUID(), questions },
+    }),
+  ]);
+  const { id } = await visit(door);
+  await petra.pull();
+  const { templateId, templateVersion } = petra.view.visits.get(id);
+  expect(templateVersion).toBe(1);
+  expect(petra.view.templates.get(templateId).questions[0].id).toBe('owner');
+});
+
+test('a due date set in Auckland is the same in Honolulu', async () => {
+  const { petra, anna, assign } = office;
+  const { taskId } = await assign();
+  await petra.must(
+    [intent('task/save', { id: taskId, dueDate: '2097-03-28' })],
+    {
+      sentAt: '2097-03-28T00:30:00+13:00',
+    },
+  );
+  expect((await anna.pull()).changes.tasks[0].dueDate).toBe('2097-03-28');
+});
+
+test('work from a phone that is a day slow counts, and is marked', async () => {
+  const { petra, anna, assign } = office;
+  await anna.must([newVisit(await assign())], {
+    sentAt: new Date(Date.now() - DAY).toISOString(),
+  });
+  const { tasks, visits } = (await petra.pull()).changes;
+  expect(tasks[0].status).toBe('Submitted');
+  expect(tasks[0].updatedAt >= tasks[0].createdAt).toBe(true);
+  expect(visits[0].clockOffsetMs / DAY).toBeCloseTo(1);
+});
+
+test.each([
+  ['0001-01-01T00:00:00Z', '9999-12-31T23:59:59Z'],
+  ['9999-12-31T23:59:59-12:00', '0000-01-01T00:00:00+14:00'],
+])('a visit sent in %s and made in %s is kept', async (sentAt, updatedAt) => {
+  const { petra, anna, assign } = office;
+  await anna.must([newVisit(await assign())], { sentAt, updatedAt });
+  const [task] = (await petra.pull()).changes.tasks;
+  expect(task.status).toBe('Submitted');
+  expect(task.updatedAt >= '1970' && task.updatedAt <= now()).toBe(true);
+});
+
+describe('the body', () => {
+  const sendGzipped = body =>
+    office.petra.send('/sync/push', {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        'Content-Encoding': 'gzip',
+      },
+      body: gzipSync(JSON.stringify({ sentAt: now(), ...body })),
+    });
+  const saves = length => Array.from({ length }, () => stamped(newAddress()));
+
+  test('may be compressed, and as long as the limit', async () => {
+    const operations = saves(LIMITS.operationsPerPush);
+    const { results } = await (await sendGzipped({ operations })).json();
+    expect(results).toEqual(operations.map(({ id }) => ({ id, status: 200 })));
+  });
+
+  test('is refused whole past a limit', async () => {
+    const answers = [
+      await sendGzipped({ operations: saves(LIMITS.operationsPerPush + 1) }),
+      await sendGzipped({
+        operations: saves(1),
+        padding: 'x'.repeat(LIMITS.pushBytes),
+      }),
+    ];
+    expect(answers.map(({ status }) => status)).toEqual([413, 413]);
+    expect((await office.petra.pull()).changes.addresses).toBeUndefined();
+  });
+
+  test.each([
+    [undefined],
+    [[]],
+    [{ operations: [] }],
+    [{ sentAt: now(), operations: [7] }],
+  ])('is refused when it is %j', async body => {
+    expect(
+      refusalOf(await office.petra.request('POST', '/sync/push', body)),
+    ).toEqual([400, 'invalid_input']);
+  });
+});
+
+test('any payload gets a result or a clear refusal', async () => {
+  const { petra, anna, assign } = office;
+  const door = await assign();
+  const payloads = [...door.intents, newVisit(door)].map(
+    ({ payload }) => payload,
+  );
+  const names = Object.entries(OPERATIONS).flatMap(([entity, actions]) =>
+    Object.keys(actions).map(action => `${entity}/${action}`),
+  );
+  const junk = fc.jsonValue({ maxDepth: 3 });
+  const damaged = fc
+    .constantFrom(...payloads)
+    .chain(payload =>
+      fc
+        .tuple(fc.constantFrom(...Object.keys(payload)), junk)
+        .map(([field, value]) => ({ ...payload, [field]: value })),
+    );
+  const intents = fc
+    .sample(
+      fc.tuple(
+        fc.constantFrom(...names),
+        fc.oneof(junk, damaged),
+        fc.oneof(junk, damaged),
+      ),
+      { seed: 1, numRuns: 1000 },
+    )
+    .map(([name, payload, replaces]) => ({
+      ...intent(name, payload),
+      replaces,
+    }));
+
+  for (const client of [anna, petra]) {
+    const results = await client.push(intents);
+    expect(results).toHaveLength(intents.length);
+    expect(
+      results.filter(
+        ({ status, error }) => status !== 200 && !(status < 500 && error.code),
+      ),
+    ).toEqual([]);
+  }
+});
