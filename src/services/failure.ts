@@ -31,3 +31,7 @@ export function errorCodeOf(error: unknown): ErrorCode | FailureCode {
   console.error(error);
   return 'internal';
 }
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof Refusal && codes.includes(error.code);
+}

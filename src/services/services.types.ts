@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../../domain/errors';
-import type { DeclaredMedia } from '../../domain/media';
+import type { DeclaredMedia, Media } from '../../domain/media';
 import type { Intent } from '../../domain/operations';
 import type { LoginRequest, TaskNews } from '../../domain/protocol';
 import type { User } from '../../domain/user';
@@ -69,9 +69,9 @@ export interface MediaStore {
   /** Where this user's copy of a file is kept, or would be. */
   pathOf(mediaId: string): string;
   /** A URI to show, fetching the file first if it is not on the device. */
-  load(media: DeclaredMedia): Promise<string>;
+  load(media: DeclaredMedia | Media): Promise<string>;
   /** Shows the file in the system's own viewer. */
-  open(media: DeclaredMedia): Promise<void>;
+  open(media: DeclaredMedia | Media): Promise<void>;
   /** Fetches a document that the server makes, and shows it in the same way. */
   openDocument(apiPath: string, label: FileLabel): Promise<void>;
 }

@@ -57,6 +57,8 @@ const LAYOUTS: { [C in Collection]: Layout<keyof Records[C] & string> } = {
   attempts: { columns: ['id', 'taskId', 'campaignId', 'addressId', 'agentId', 'result', 'at'] },
 };
 
+export const COLLECTIONS = Object.keys(LAYOUTS) as Collection[];
+
 export function columnsOf(collection: Collection): string[] {
   const { columns, searchBy } = LAYOUTS[collection];
   return [...columns, 'rest', ...(searchBy ? ['search'] : [])];

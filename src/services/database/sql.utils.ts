@@ -31,6 +31,18 @@ export function insertRows(
   ]);
 }
 
+/** Ends `sql` with `IN (…)`, in as many statements as the ids need. */
+export function forIds(
+  sql: string,
+  ids: readonly SqlValue[],
+  earlierValues: readonly SqlValue[] = [],
+): Statement[] {
+  return chunks(ids, MAX_VALUES - earlierValues.length).map(part => [
+    `${sql} IN (${marks(part.length)})`,
+    [...earlierValues, ...part],
+  ]);
+}
+
 /** A piece of SQL with the values for its marks. */
 export type Clause = Statement;
 

@@ -1,6 +1,10 @@
 /** Tables are named as the collections on the wire, and columns as the records' fields. */
 export const initial = [
-  `CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
+  `CREATE TABLE syncState (
+    databaseId TEXT, mark TEXT, markNumber INTEGER NOT NULL DEFAULT 0, acceptedAt INTEGER,
+    lastSyncAt INTEGER, clockOffsetMs INTEGER NOT NULL DEFAULT 0,
+    isMidPull INTEGER NOT NULL DEFAULT 0, isViewStale INTEGER NOT NULL DEFAULT 0)`,
+  `INSERT INTO syncState DEFAULT VALUES`,
 
   `CREATE TABLE users (
     id TEXT PRIMARY KEY, role TEXT, displayName TEXT, active INTEGER, rest TEXT)`,
@@ -53,21 +57,36 @@ export const initial = [
     result TEXT, at TEXT, rest TEXT)`,
   `CREATE INDEX attemptsByAddress ON attempts (addressId)`,
 
+  // The server's version of each row that an unsettled operation touched. NULL: it has none.
+  `CREATE TABLE shadows (
+    collection TEXT, id TEXT, record TEXT, PRIMARY KEY (collection, id)) WITHOUT ROWID`,
+
   // Rows that the server has taken away, but that a draft or unsent work still needs.
-  `CREATE TABLE removals (collection TEXT, id TEXT, PRIMARY KEY (collection, id))`,
+  `CREATE TABLE removals (collection TEXT, id TEXT, PRIMARY KEY (collection, id)) WITHOUT ROWID`,
+
+  // During a pull from the start: the rows that it has not brought again yet.
+  `CREATE TABLE unconfirmed (collection TEXT, id TEXT, PRIMARY KEY (collection, id)) WITHOUT ROWID`,
 
   `CREATE TABLE drafts (
     taskId TEXT PRIMARY KEY, templateId TEXT NOT NULL, mediaIds TEXT NOT NULL,
     content TEXT NOT NULL)`,
 
   `CREATE TABLE outbox (
-    position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, entity TEXT NOT NULL,
-    action TEXT NOT NULL, payload TEXT NOT NULL, replaces TEXT, updatedAt TEXT NOT NULL,
-    state TEXT NOT NULL, subject TEXT, errorCode TEXT)`,
+    position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, entity TEXT NOT NULL,
+    action TEXT NOT NULL, updatedAt TEXT NOT NULL, state TEXT NOT NULL DEFAULT 'pending',
+    subject TEXT, targetId TEXT, errorCode TEXT, requeuedBy TEXT, settledAt INTEGER,
+    payload TEXT NOT NULL, replaces TEXT)`,
   `CREATE INDEX outboxByState ON outbox (state, position)`,
+  `CREATE INDEX outboxByAge ON outbox (settledAt) WHERE settledAt IS NOT NULL`,
 
   `CREATE TABLE uploads (
-    mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL, kind TEXT NOT NULL, mime TEXT NOT NULL,
-    bytes INTEGER NOT NULL, state TEXT NOT NULL, subject TEXT, errorCode TEXT,
-    failures INTEGER NOT NULL DEFAULT 0, nextTryAt INTEGER)`,
+    mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL, operationId TEXT NOT NULL,
+    kind TEXT NOT NULL, mime TEXT NOT NULL, bytes INTEGER NOT NULL,
+    state TEXT NOT NULL DEFAULT 'Pending', subject TEXT, errorCode TEXT,
+    failures INTEGER NOT NULL DEFAULT 0, nextTryAt INTEGER, settledAt INTEGER)`,
+
+  // The visit for whose sake each file is on the device.
+  `CREATE TABLE visitFiles (mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL)`,
+
+  `CREATE TABLE lastImport (addressId TEXT PRIMARY KEY) WITHOUT ROWID`,
 ];

@@ -7,7 +7,7 @@ import {
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
 import { columnsOf, fromRow, toRows, type RecordRow } from '../recordTables';
-import { chunks, insertRows, marks, type Clause } from '../sql.utils';
+import { forIds, insertRows, type Clause } from '../sql.utils';
 
 /** Whole records. The clause is all that follows WHERE, so it may also order and limit. */
 export async function findRecords<C extends Collection>(
@@ -29,12 +29,7 @@ export async function findByField<C extends Collection>(
   values: readonly string[],
 ): Promise<Records[C][]> {
   const parts = await Promise.all(
-    chunks(values).map(part =>
-      findRecords(reader, collection, [
-        `${field} IN (${marks(part.length)})`,
-        part,
-      ]),
-    ),
+    forIds(field, values).map(part => findRecords(reader, collection, part)),
   );
   return parts.flat() as Records[C][];
 }
@@ -72,8 +67,5 @@ export function deleteRecords(
   collection: Collection,
   ids: readonly string[],
 ): Statement[] {
-  return chunks(ids).map(part => [
-    `DELETE FROM ${collection} WHERE id IN (${marks(part.length)})`,
-    part,
-  ]);
+  return forIds(`DELETE FROM ${collection} WHERE id`, ids);
 }

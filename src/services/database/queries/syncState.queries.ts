@@ -1,0 +1,49 @@
+import type { Statement } from '../../device/sql.types';
+import type { Reader } from '../database.service';
+
+type Flag = 0 | 1;
+
+/** The one row that says where this database stands with the server. */
+export interface SyncState {
+  /** Names the cursor, which is kept outside the database. Without one, a pull starts afresh. */
+  databaseId: string | null;
+  mark: string | null;
+  /** When the server last accepted the session, by the device's clock. */
+  acceptedAt: number | null;
+  lastSyncAt: number | null;
+  clockOffsetMs: number;
+  isMidPull: Flag;
+  /** The record tables still show an operation that was refused, or lack one that was requeued. */
+  isViewStale: Flag;
+}
+
+export async function readSyncState(reader: Reader): Promise<SyncState> {
+  const [state] = await reader.all<SyncState>('SELECT * FROM syncState');
+  if (!state) {
+    throw new Error('The database has no sync state.');
+  }
+  return state;
+}
+
+export function updateSyncState(fields: Partial<SyncState>): Statement {
+  const columns = Object.keys(fields).map(column => `${column} = ?`);
+  return [`UPDATE syncState SET ${columns.join()}`, Object.values(fields)];
+}
+
+/** Answers can overtake one another, so the mark with the highest number stays. */
+export function noteMark(mark: string): Statement {
+  const number = Number(mark.split('.').at(-1));
+  return [
+    'UPDATE syncState SET mark = ?, markNumber = ? WHERE markNumber <= ?',
+    [mark, number, number],
+  ];
+}
+
+export const FORGET_SERVER: Statement = [
+  'UPDATE syncState SET databaseId = NULL, mark = NULL, markNumber = 0',
+];
+
+/** Deleted rows stay readable in the journal until it is emptied. */
+export async function emptyJournal(reader: Reader): Promise<void> {
+  await reader.all('PRAGMA wal_checkpoint(TRUNCATE)');
+}

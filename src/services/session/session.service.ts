@@ -1,0 +1,186 @@
+import { logIn, logOut } from '../api/auth.api';
+import { createClient } from '../api/client';
+import { send, toApi, type Link } from '../api/http';
+import { toServerAddress } from '../api/serverAddress';
+import { readSyncState } from '../database/queries/syncState.queries';
+import type { Device } from '../device/device.types';
+import { errorCodeOf } from '../failure';
+import { createLifetime } from '../lifetime';
+import { createObservable } from '../observable';
+import type { Credentials, Services, SessionState } from '../services.types';
+import { openAccount, type OpenAccount } from './account';
+import {
+  eraseAccount,
+  eraseOfficeData,
+  placesOf,
+  type Identity,
+} from './accountData';
+import { appealExpiry, hasExpired } from './expiry';
+import { flushAccount } from './flush';
+import {
+  loadSession,
+  saveSession,
+  type Ending,
+  type SavedSession,
+} from './savedSession';
+
+const ERASE = { signOut: eraseAccount, lostPhone: eraseOfficeData };
+const LOCKED_BY = { signOut: undefined, lostPhone: 'lostPhone' } as const;
+
+function isSamePerson(one: Identity, other: Identity): boolean {
+  return (
+    one.serverAddress === other.serverAddress && one.user.id === other.user.id
+  );
+}
+
+/** Opens the saved session, if there is one, without waiting for the network. */
+export async function startSession(
+  device: Device,
+): Promise<Pick<Services, 'session' | 'stop'>> {
+  const lifetime = createLifetime(device.clock);
+  const exclusively = lifetime.lock();
+  let saved = await loadSession(device.settings);
+  let current: OpenAccount | undefined;
+  const state = createObservable<SessionState>({
+    remembered: saved.remembered,
+  });
+
+  const linkTo = (typed: string): Link => ({
+    device,
+    serverAddress: toServerAddress(typed),
+    lifetime,
+  });
+
+  async function save(next: SavedSession) {
+    await saveSession(device.settings, next);
+    saved = next;
+  }
+
+  function publish(lockedBy?: SessionState['lockedBy']) {
+    const account = current?.account;
+    current?.start();
+    state.set({ account, remembered: saved.remembered, lockedBy });
+    device.lifecycle.setBackgroundSync(Boolean(account)).catch(errorCodeOf);
+  }
+
+  /** For what the session does by itself: it is skipped if a sign-in or sign-out came first. */
+  function unlessOvertaken(work: () => Promise<void>) {
+    const since = saved;
+    return () =>
+      exclusively(async () => {
+        if (saved === since && !lifetime.hasEnded()) {
+          await work();
+        }
+      }).catch(errorCodeOf);
+  }
+
+  const open = (identity: Identity) =>
+    openAccount(device, identity, () =>
+      unlessOvertaken(() => end('lostPhone'))(),
+    );
+
+  async function close() {
+    const closing = current;
+    current = undefined;
+    await closing?.close();
+  }
+
+  async function erase(ending: Ending) {
+    const { identity, remembered } = saved;
+    try {
+      if (identity) {
+        await ERASE[ending](device, identity);
+        await save({ remembered, ending });
+      }
+    } finally {
+      publish(LOCKED_BY[ending]);
+    }
+  }
+
+  /** The ending is saved first, so that the next start finishes one that was cut short. */
+  async function end(ending: Ending) {
+    const { identity } = saved;
+    await save({ ...saved, ending });
+    await close();
+    if (identity && ending === 'signOut') {
+      const link = linkTo(identity.serverAddress);
+      const client = createClient(link, placesOf(identity).secretKey);
+      await logOut(client).catch(errorCodeOf);
+    }
+    await erase(ending);
+  }
+
+  async function signIn({ serverAddress, ...request }: Credentials) {
+    const link = linkTo(serverAddress);
+    const { user, ...tokens } = await logIn(link, request);
+    const identity = { serverAddress: link.serverAddress, user };
+    const former = saved.identity;
+    const next =
+      current && isSamePerson(current.identity, identity)
+        ? current
+        : await open(identity);
+    const previous = current;
+    try {
+      await next.authorise(tokens);
+      const { organisation, login } = request;
+      await save({
+        identity,
+        remembered: { serverAddress: link.serverAddress, organisation, login },
+      });
+      current = next;
+      publish();
+    } finally {
+      await [previous, next].find(one => one && one !== current)?.close();
+    }
+    if (former && !isSamePerson(former, identity)) {
+      await device.secrets.removeItem(placesOf(former).secretKey);
+    }
+  }
+
+  async function reopen(identity: Identity) {
+    current = await open(identity);
+    const syncState = await readSyncState(current.account.database);
+    if (!hasExpired(syncState, device.clock.now())) {
+      return publish();
+    }
+    await close();
+    publish('expiry');
+    appealExpiry(
+      linkTo(identity.serverAddress),
+      syncState,
+      unlessOvertaken(async () => {
+        current = await open(identity);
+        publish();
+      }),
+    );
+  }
+
+  if (saved.ending) {
+    await erase(saved.ending);
+  } else if (saved.identity) {
+    await reopen(saved.identity);
+  }
+
+  return {
+    session: {
+      state,
+      signIn: credentials => exclusively(() => signIn(credentials)),
+      flush: async () =>
+        current
+          ? flushAccount(current.account)
+          : { drafts: 0, pending: 0, failed: 0 },
+      signOut: () =>
+        exclusively(async () => {
+          if (current) {
+            await end('signOut');
+          }
+        }),
+      publicApi: serverAddress =>
+        toApi(async call => send(linkTo(serverAddress), call)),
+    },
+    async stop() {
+      await lifetime.end();
+      await close();
+    },
+  };
+}

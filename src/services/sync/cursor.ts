@@ -1,0 +1,46 @@
+import type { AccountParts } from '../accountParts';
+import {
+  FORGET_SERVER,
+  readSyncState,
+  updateSyncState,
+} from '../database/queries/syncState.queries';
+import type { Device } from '../device/device.types';
+import type { Statement } from '../device/sql.types';
+
+type Stores = Pick<AccountParts, 'database' | 'device'>;
+
+/** Under the database's own id, a cursor can never outlive the rows that it stands for. */
+const keyOf = (databaseId: string) => `cursor.${databaseId}`;
+
+export async function openCursor(
+  { database, device: { settings, random } }: Stores,
+  knownId: string | null,
+) {
+  const databaseId = knownId ?? random.uuid();
+  if (!knownId) {
+    await database.write([updateSyncState({ databaseId })]);
+  }
+  return {
+    read: async () => (await settings.getItem(keyOf(databaseId))) ?? '',
+    write: (cursor: string) => settings.setItem(keyOf(databaseId), cursor),
+  };
+}
+
+/** Makes the next pull begin at the start, in one transaction with the writes that need it to. */
+export async function startOver(
+  { database, device }: Stores,
+  alongside: Statement[],
+): Promise<void> {
+  const { databaseId } = await readSyncState(database);
+  await database.write([...alongside, FORGET_SERVER]);
+  await removeCursor(device, databaseId);
+}
+
+export async function removeCursor(
+  { settings }: Device,
+  databaseId: string | null,
+): Promise<void> {
+  if (databaseId) {
+    await settings.removeItem(keyOf(databaseId));
+  }
+}

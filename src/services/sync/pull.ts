@@ -1,0 +1,158 @@
+import type { PullResponse } from '../../../domain/protocol';
+import { put, type Collection, type Records } from '../../../domain/records';
+import { DAY } from '../../../domain/time';
+import type { AccountParts } from '../accountParts';
+import { pullPage } from '../api/sync.api';
+import type { Reader } from '../database/database.service';
+import { ageSentWork, settleSent } from '../database/queries/outbox.queries';
+import { putRecords } from '../database/queries/record.queries';
+import {
+  canSweep,
+  noteRemovals,
+  REMOVE_UNCONFIRMED,
+  SWEEP_REMOVALS,
+} from '../database/queries/removal.queries';
+import {
+  findLooseEnds,
+  findShadowed,
+  putShadows,
+  SIDE_TABLES,
+  strikeFrom,
+} from '../database/queries/shadow.queries';
+import {
+  noteMark,
+  readSyncState,
+  updateSyncState,
+} from '../database/queries/syncState.queries';
+import { COLLECTIONS } from '../database/recordTables';
+import type { Statement } from '../device/sql.types';
+import { openCursor } from './cursor';
+import { planRebase } from './rebase';
+
+/** For a server restored from a backup. It counts by the server's clock, which does not jump. */
+const SENT_WORK_KEPT = 7 * DAY;
+
+type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
+
+interface Page extends PullResponse {
+  receivedAt: number;
+  clockOffsetMs: number;
+}
+
+async function fetchPage(
+  { client, device: { clock } }: AccountParts,
+  cursor: string,
+  mark: string | null,
+): Promise<Page> {
+  const askedAt = clock.now();
+  const answer = await pullPage(client, cursor, mark);
+  const receivedAt = clock.now();
+  const serverTime = Date.parse(answer.serverTime);
+  // The answer may have waited for hours while the app was suspended.
+  const isPlausible = askedAt <= serverTime && serverTime <= receivedAt;
+  const clockOffsetMs = isPlausible ? 0 : serverTime - receivedAt;
+  return { ...answer, receivedAt, clockOffsetMs };
+}
+
+/**
+ * While an operation is pending, a touched row changes only in its shadow. With none pending, a
+ * pulled row already holds all that this device did to it, and takes its place at once.
+ */
+async function planArrivals<C extends Collection>(
+  reader: Reader,
+  ends: LooseEnds,
+  collection: C,
+  records: Records[C][],
+): Promise<Statement[]> {
+  const ids = records.map(({ id }) => id);
+  const held = ends.pending
+    ? await findShadowed(reader, collection, ids)
+    : new Set<string>();
+  return [
+    ...SIDE_TABLES.filter(table => ends[table]).flatMap(table =>
+      strikeFrom(table, collection, ids),
+    ),
+    ...putShadows(
+      'REPLACE',
+      records
+        .filter(({ id }) => held.has(id))
+        .map(record => put<Collection>(collection, record)),
+    ),
+    ...putRecords(
+      collection,
+      records.filter(({ id }) => !held.has(id)),
+    ),
+  ];
+}
+
+async function storePage(parts: AccountParts, page: Page): Promise<void> {
+  const { database } = parts;
+  const { changes, removed, more, receivedAt, clockOffsetMs } = page;
+  const ends = await findLooseEnds(database);
+  const statements = [
+    noteMark(page.mark),
+    updateSyncState({
+      acceptedAt: receivedAt,
+      clockOffsetMs,
+      ...(more ? { isMidPull: 1 } : { isMidPull: 0, lastSyncAt: receivedAt }),
+    }),
+  ];
+  for (const collection of COLLECTIONS) {
+    const records = changes[collection] ?? [];
+    statements.push(
+      ...noteRemovals(collection, removed[collection] ?? []),
+      ...(await planArrivals(database, ends, collection, records)),
+    );
+  }
+  if (more) {
+    return database.write(statements);
+  }
+
+  const serverTime = Date.parse(page.serverTime);
+  const hasRemovals =
+    ends.unconfirmed || Object.values(removed).some(ids => ids.length > 0);
+  await database.write([
+    ...statements,
+    ...(hasRemovals ? [...REMOVE_UNCONFIRMED, ...SWEEP_REMOVALS] : []),
+    ...(await ageSentWork(database, serverTime, serverTime - SENT_WORK_KEPT)),
+  ]);
+  // A push never runs during a pull, so this pull began after every operation that is sent.
+  if (ends.shadows || ends.sent || ends.pending) {
+    await database.write([
+      ...(await planRebase(parts, ['pending'])),
+      settleSent(serverTime),
+    ]);
+  }
+  if ((hasRemovals || ends.removals) && (await canSweep(database))) {
+    await database.write(SWEEP_REMOVALS);
+  }
+}
+
+/** Brings the record tables up to date, fetching each page while the one before it is stored. */
+export async function pull(parts: AccountParts): Promise<void> {
+  const { database, exclusively, status } = parts;
+  const { mark, databaseId } = await readSyncState(database);
+  const cursor = await openCursor(parts, databaseId);
+  let page: Page | undefined = await fetchPage(
+    parts,
+    await cursor.read(),
+    mark,
+  );
+
+  while (page) {
+    const current: Page = page;
+    const { more, receivedAt, clockOffsetMs } = current;
+    status.report({ phase: 'syncing', clockOffsetMs });
+    const next = more
+      ? fetchPage(parts, current.cursor, current.mark)
+      : undefined;
+    // Should storing fail, nobody waits for the next page.
+    next?.catch(() => {});
+    await exclusively(() => storePage(parts, current));
+    await cursor.write(current.cursor);
+    if (!more) {
+      status.report({ lastSyncAt: receivedAt });
+    }
+    page = await next;
+  }
+}

@@ -1,0 +1,113 @@
+import type { ErrorCode } from '../../../domain/errors';
+import { LIMITS } from '../../../domain/limits';
+import type { OperationResult, PushResponse } from '../../../domain/protocol';
+import type { AccountParts } from '../accountParts';
+import { pushOperations } from '../api/sync.api';
+import {
+  dropOperation,
+  listOperations,
+  markFailed,
+  markSent,
+  requeueFailed,
+  type QueuedOperation,
+} from '../database/queries/outbox.queries';
+import { noteMark, readSyncState } from '../database/queries/syncState.queries';
+import type { Statement } from '../device/sql.types';
+import { Failure, isRefusal } from '../failure';
+
+/** Well under the server's limit, so that little is sent twice when a weak link drops. */
+const BATCH_CHARACTERS = 2 ** 19;
+
+const PASSING_STATUSES = [401, 408, 429];
+const MISSING_RECORD: ErrorCode[] = ['not_found', 'record_incomplete'];
+
+function toJson(operation: QueuedOperation): string {
+  const { id, entity, action, updatedAt, payload, replaces } = operation;
+  const head = JSON.stringify({ id, entity, action, updatedAt }).slice(0, -1);
+  return `${head},"payload":${payload}${replaces ? `,"replaces":${replaces}` : ''}}`;
+}
+
+function firstBatch(operations: QueuedOperation[]): QueuedOperation[] {
+  let characters = 0;
+  return operations.filter(({ payload, replaces }, index) => {
+    characters += payload.length + (replaces?.length ?? 0);
+    return index === 0 || characters <= BATCH_CHARACTERS;
+  });
+}
+
+function isFinal({ status }: OperationResult): boolean {
+  return (
+    status === 200 ||
+    (status >= 400 && status < 500 && !PASSING_STATUSES.includes(status))
+  );
+}
+
+function noteRefusal(
+  { position, action, requeuedBy }: QueuedOperation,
+  code: ErrorCode = 'internal',
+): Statement[] {
+  // After a restore, the device that made the missing record may yet send it again.
+  if (requeuedBy === 'restore' && MISSING_RECORD.includes(code)) {
+    return [];
+  }
+  // A start holds nothing that a person could lose, and the visit does not depend on it.
+  return action === 'start'
+    ? dropOperation(position)
+    : markFailed(position, code);
+}
+
+/** Stores the results, and gives the position after which the next batch begins. */
+async function storeResults(
+  { database, exclusively }: AccountParts,
+  batch: QueuedOperation[],
+  { results, mark }: PushResponse,
+): Promise<number | undefined> {
+  const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
+  const accepted = batch.filter(({ id }) => byId.get(id)?.status === 200);
+  const retried = accepted.find(({ requeuedBy }) => requeuedBy === 'retry');
+  await exclusively(() =>
+    database.write([
+      noteMark(mark),
+      // What failed after it may have failed only for the lack of it.
+      ...(retried ? requeueFailed({ after: retried.position }) : []),
+      ...markSent(accepted.map(({ position }) => position)),
+      ...batch.flatMap(operation => {
+        const result = byId.get(operation.id);
+        return result && result.status !== 200
+          ? noteRefusal(operation, result.error?.code)
+          : [];
+      }),
+    ]),
+  );
+  if (batch.some(({ id }) => !byId.has(id))) {
+    throw new Failure('unreachable');
+  }
+  return (retried ?? batch.at(-1))?.position;
+}
+
+/** Sends the pending operations in order. It rejects at the first batch that gets no results. */
+export async function push(parts: AccountParts): Promise<void> {
+  const { database, client, status } = parts;
+  let limit: number = LIMITS.operationsPerPush;
+  let after: number | undefined;
+
+  for (;;) {
+    const batch = firstBatch(
+      await listOperations(database, ['pending'], { after, limit }),
+    );
+    if (batch.length === 0) {
+      return;
+    }
+    const { mark } = await readSyncState(database);
+    try {
+      const answer = await pushOperations(client, batch.map(toJson), mark);
+      status.report({ phase: 'syncing' });
+      after = await storeResults(parts, batch, answer);
+    } catch (error) {
+      if (!isRefusal(error, 'too_large') || batch.length === 1) {
+        throw error;
+      }
+      limit = Math.ceil(batch.length / 2);
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { dequal } from 'dequal';
+import type { Database } from '../database/database.service';
+import { countUnsent } from '../database/queries/outbox.queries';
+import { readSyncState } from '../database/queries/syncState.queries';
+import type { Lifetime } from '../lifetime';
+import { createObservable, type Observable } from '../observable';
+import type { SyncStatus } from '../services.types';
+
+export interface StatusBoard extends Observable<SyncStatus> {
+  report(news: Partial<SyncStatus>): void;
+  /** Resolves once the counts include every write made so far. */
+  counted(): Promise<void>;
+}
+
+export async function createStatusBoard(
+  database: Database,
+  lifetime: Lifetime,
+): Promise<StatusBoard> {
+  const { lastSyncAt, clockOffsetMs } = await readSyncState(database);
+  const { get, set, subscribe } = createObservable<SyncStatus>({
+    phase: 'syncing',
+    pendingOperations: 0,
+    pendingFiles: 0,
+    failedOperations: 0,
+    failedFiles: 0,
+    lastSyncAt: lastSyncAt ?? undefined,
+    clockOffsetMs,
+    ...(await countUnsent(database)),
+  });
+
+  function report(news: Partial<SyncStatus>) {
+    const next = { ...get(), ...news };
+    if (!lifetime.hasEnded() && !dequal(next, get())) {
+      set(next);
+    }
+  }
+
+  const recount = lifetime.job(async () => report(await countUnsent(database)));
+  let counting = Promise.resolve();
+  database.onChange(tables => {
+    if (tables.has('outbox') || tables.has('uploads')) {
+      counting = recount();
+    }
+  });
+
+  return { get, subscribe, report, counted: () => counting };
+}

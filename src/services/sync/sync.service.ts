@@ -1,0 +1,101 @@
+import type { TaskNews } from '../../../domain/protocol';
+import { MINUTE } from '../../../domain/time';
+import type { AccountParts } from '../accountParts';
+import { backoffDelay } from '../api/backoff';
+import type { Unsubscribe } from '../device/device.types';
+import { errorCodeOf } from '../failure';
+import { createEmitter } from '../observable';
+import type { Sync, SyncStatus } from '../services.types';
+import { exchange } from './exchange';
+
+const SYNC_INTERVAL = 15 * MINUTE;
+
+export interface SyncEngine extends Sync {
+  /** Syncs after a local change, unless it is plain that the server cannot take it. */
+  sendSoon(): void;
+  /** Syncs, and passes the news on once a pull has brought what it speaks of. */
+  hear(news: TaskNews[]): void;
+  /** Each `true` is a new link, as after a move from Wi-Fi to mobile data. */
+  setOnline(isOnline: boolean): void;
+  /** Ends a pause. */
+  resume(): void;
+  onRunEnd(listener: () => void): Unsubscribe;
+}
+
+function phaseAfter(
+  error: SyncStatus['error'],
+  phase: SyncStatus['phase'],
+): SyncStatus['phase'] {
+  if (error === 'unauthenticated' || (error && phase === 'paused')) {
+    return 'paused';
+  }
+  return error === 'unreachable' ? 'offline' : 'idle';
+}
+
+export function createSync(parts: AccountParts): SyncEngine {
+  const { device, lifetime, status } = parts;
+  const nextRun = lifetime.timer();
+  const runEnd = createEmitter();
+  const taskNews = createEmitter<TaskNews[]>();
+  const unreported: TaskNews[] = [];
+  let failures = 0;
+  let isOnline = true;
+
+  const run = lifetime.job(async () => {
+    const newsCount = unreported.length;
+    // Offline and paused last until the server answers, so that retries do not flicker.
+    if (status.get().phase === 'idle') {
+      status.report({ phase: 'syncing' });
+    }
+    const error = await exchange(parts).then(() => undefined, errorCodeOf);
+    await status.counted();
+    const phase = phaseAfter(error, status.get().phase);
+    isOnline ||= !error;
+    failures = error ? failures + 1 : 0;
+    nextRun.set(
+      error && isOnline && phase !== 'paused'
+        ? backoffDelay(failures - 1, device.random)
+        : SYNC_INTERVAL,
+      run,
+    );
+    status.report({ phase, error });
+    if (!error && newsCount > 0) {
+      taskNews.emit(unreported.splice(0, newsCount));
+    }
+    runEnd.emit();
+  });
+
+  return {
+    status,
+    run,
+    onTaskNews: taskNews.subscribe,
+    onRunEnd: runEnd.subscribe,
+
+    sendSoon() {
+      if (isOnline && status.get().phase !== 'paused') {
+        void run();
+      }
+    },
+
+    hear(news) {
+      news.forEach(item => unreported.push(item));
+      void run();
+    },
+
+    setOnline(isOnlineNow) {
+      isOnline = isOnlineNow;
+      if (status.get().phase !== 'paused') {
+        status.report({ phase: isOnline ? 'syncing' : 'offline' });
+      }
+      if (isOnline) {
+        failures = 0;
+        void run();
+      }
+    },
+
+    resume() {
+      status.report({ phase: 'syncing', error: undefined });
+      void run();
+    },
+  };
+}
