@@ -5,6 +5,7 @@ import { campaignRoutes } from '../../features/campaigns';
 import { followUpRoutes } from '../../features/follow-ups';
 import { handOutRoutes } from '../../features/hand-out';
 import { importRoutes } from '../../features/import';
+import { progressRoutes } from '../../features/progress';
 import { reviewRoutes } from '../../features/review';
 import { sessionRoutes } from '../../features/session';
 import { syncRoutes } from '../../features/sync';
@@ -31,6 +32,7 @@ const ROUTES: Route[] = [
   ...addressRoutes,
   ...importRoutes,
   ...handOutRoutes,
+  ...progressRoutes,
   ...syncRoutes,
 ];
 

@@ -3,29 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ATTEMPT_RESULTS } from '../../../../domain/attempt';
 import {
-  listAgents,
-  listCampaignChoices,
-} from '../../../services/database/queries/choice.queries';
-import {
   TASK_STATES,
   type WorkFilter,
 } from '../../../services/database/queries/workList.queries';
 import {
   Button,
-  Columns,
   FilterPills,
   Pill,
   Row,
+  ScopePickers,
   SearchBar,
-  SelectField,
   Sheet,
 } from '../../../shared/components';
-import { useIsDesk, useLiveQuery } from '../../../shared/hooks';
+import { useIsDesk } from '../../../shared/hooks';
 import { Space } from '../../../theme';
 import type { FilterParams } from '../hooks/useWorkList';
 
 const ANY = 'any';
-const unlessAny = (value: string) => (value === ANY ? undefined : value);
 
 interface WorkFiltersProps {
   filter: WorkFilter;
@@ -37,36 +31,10 @@ export function WorkFilters({ filter, onSearch, onChange }: WorkFiltersProps) {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const campaigns = useLiveQuery(listCampaignChoices).data ?? [];
-  const agents = useLiveQuery(listAgents).data ?? [];
   const attempt = ATTEMPT_RESULTS.find(result => result === filter.attempt);
   const any = { value: ANY, label: t('common.all') };
 
-  const pickers = (
-    <Columns narrowest={200}>
-      <SelectField
-        label={t('workList.campaign')}
-        options={[
-          any,
-          ...campaigns.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={filter.campaignId ?? ANY}
-        onChange={value => onChange({ campaignId: unlessAny(value) })}
-      />
-      <SelectField
-        label={t('workList.agent')}
-        options={[
-          any,
-          ...agents.map(({ id, displayName }) => ({
-            value: id,
-            label: displayName,
-          })),
-        ]}
-        value={filter.agentId ?? ANY}
-        onChange={value => onChange({ agentId: unlessAny(value) })}
-      />
-    </Columns>
-  );
+  const pickers = <ScopePickers scope={filter} onChange={onChange} />;
 
   return (
     <>
@@ -102,7 +70,9 @@ export function WorkFilters({ filter, onSearch, onChange }: WorkFiltersProps) {
           })),
         ]}
         value={filter.state ?? ANY}
-        onChange={value => onChange({ status: unlessAny(value) })}
+        onChange={value =>
+          onChange({ status: value === ANY ? undefined : value })
+        }
       />
       {Boolean(filter.street ?? attempt) && (
         <Row>
