@@ -13,6 +13,7 @@ import { sqlDriver } from './sql/sqlDriver';
 import { createCameraView } from './views/CameraView';
 import { DateInput } from './views/DateInput';
 import { PageEvents } from './views/PageEvents';
+import { RefreshControl } from './views/RefreshControl';
 import { SignaturePad } from './views/SignaturePad';
 
 export function createBrowserDevice(): Device {
@@ -37,6 +38,7 @@ export function createBrowserDevice(): Device {
       SignaturePad,
       DateInput,
       PageEvents,
+      RefreshControl,
     },
     locate,
     openDirections,

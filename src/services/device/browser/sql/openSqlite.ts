@@ -25,7 +25,7 @@ export async function openSqlite(directory: string) {
   // A first start that was cut short leaves too few files for database, journal and WAL.
   await pool.reserveMinimumCapacity(options.initialCapacity);
   const database = new pool.OpfsSAHPoolDb('/database');
-  const run = createStatementRunner(sqlite, database);
+  const { run, finalize } = createStatementRunner(sqlite, database);
   let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** The pool passes a write that the browser has no room for on as an I/O error. */
@@ -67,6 +67,7 @@ export async function openSqlite(directory: string) {
     },
     close() {
       clearTimeout(checkpointTimer);
+      finalize();
       database.close();
       pool.pauseVfs();
     },

@@ -104,7 +104,7 @@ export function createStatementRunner(
     return rows;
   }
 
-  return function run(sql: string, values: readonly SqlValue[] = []) {
+  function run(sql: string, values: readonly SqlValue[] = []) {
     const statement = prepare(sql);
     const texts = wasm.alloc(
       values.reduce<number>((sum, value) => sum + roomFor(value), 1),
@@ -117,5 +117,10 @@ export function createStatementRunner(
       native.sqlite3_clear_bindings(statement.pointer);
       wasm.dealloc(texts);
     }
-  };
+  }
+
+  /** A database that still has statements stays open, whatever `close` says. */
+  const finalize = () => cache.forEach(statement => statement.finalize());
+
+  return { run, finalize };
 }
