@@ -84,10 +84,12 @@ export function listMembers(store: Store, orgId: string) {
   return store.all<MemberRow>(`${MEMBERS} WHERE org_id = ?`, orgId);
 }
 
+/** One who is only invited does not count, since their code may never arrive. */
 export function hasOtherActivePlanner(store: Store, { orgId, id }: UserRow) {
   return Boolean(
     store.get(
-      `SELECT 1 FROM members WHERE org_id = ? AND id <> ? AND role = 'planner' AND active`,
+      `SELECT 1 FROM members WHERE org_id = ? AND id <> ?
+       AND role = 'planner' AND active AND password_hash IS NOT NULL`,
       orgId,
       id,
     ),

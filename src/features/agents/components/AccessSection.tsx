@@ -21,7 +21,9 @@ export function AccessSection({ person, team }: AccessSectionProps) {
     ({ id, role, active }) =>
       active && role === person.role && id !== person.id,
   );
-  const isLastPlanner = person.role === 'planner' && peers.length === 0;
+  const isLastPlanner =
+    person.role === 'planner' &&
+    peers.every(peer => peer.hasPassword === false);
 
   return (
     <Section title={t('agents.access')}>
