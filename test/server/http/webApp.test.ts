@@ -15,7 +15,7 @@ beforeAll(async () => {
     join(webRoot, 'assets/app.1a2b.js.gz'),
     gzipSync('its compressed twin'),
   );
-  server = await startTestServer({ webRoot });
+  server = await startTestServer({ webRoot, now: () => 0 });
 });
 afterAll(async () => {
   await server.stop();
@@ -32,7 +32,7 @@ test.each([
     'its compressed twin',
     'public, max-age=31536000, immutable',
   ],
-  ['/health', '{"status":"ok"}', 'no-store'],
+  ['/health', '{"serverTime":"1970-01-01T00:00:00.000Z"}', 'no-store'],
 ])('%s gives %s, cached as %s', async (path, text, caching) => {
   const response = await fetch(server.url + path);
   expect([
