@@ -39,6 +39,9 @@ export function openStore(file: string): Store {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   connection.pragma('temp_store = MEMORY');
+  // Random ids scatter writes over the indexes: 64 MB of cache and of log spare most rewrites.
+  connection.pragma('cache_size = 16000');
+  connection.pragma('wal_autocheckpoint = 16000');
   connection.exec(OPEN_EPOCH);
 
   const statements = new Map<string, Sqlite.Statement>();

@@ -1,9 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdirSync, rmSync } from 'node:fs';
-import { open, rename, rm, writeFile } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { FILE_HEAD_BYTES, mediaTypeOf } from '../../domain/fileType';
 import type { MediaType } from '../../domain/media';
+import { flushToDisk } from '../flushToDisk';
+
+export const MEDIA_FOLDER = 'media';
 
 /** What a file's own content says about it. */
 export interface FileFacts {
@@ -49,19 +52,9 @@ async function writeAndMeasure(
   };
 }
 
-/** A rename is on disk only once its folder has been flushed. */
-async function flushFolder(path: string): Promise<void> {
-  const folder = await open(path);
-  try {
-    await folder.sync();
-  } finally {
-    await folder.close();
-  }
-}
-
 /** Also clears away the uploads that the last stop cut off. */
 export function openMediaFolder(dataDir: string): MediaFolder {
-  const path = resolve(dataDir, 'media');
+  const path = resolve(dataDir, MEDIA_FOLDER);
   const incoming = resolve(dataDir, 'incoming');
   rmSync(incoming, { recursive: true, force: true });
   for (const folder of [path, incoming]) {
@@ -78,7 +71,7 @@ export function openMediaFolder(dataDir: string): MediaFolder {
       },
       async keepAs(remoteKey) {
         await rename(partial, join(path, remoteKey));
-        await flushFolder(path);
+        await flushToDisk(path);
       },
       async discard() {
         await Promise.allSettled([writing]);

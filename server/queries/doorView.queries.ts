@@ -1,5 +1,6 @@
 import type { Collection } from '../../domain/records';
 import type { Tenant } from '../database/store';
+import { POSITION_OF } from './record.queries';
 
 /** One record that an agent may see, whole or abridged. */
 export type Sight = `${Collection}/${string}${'' | '/abridged'}`;
@@ -21,8 +22,9 @@ export function findDoorViews(
     expiresAt: number | null;
   }>(
     `SELECT user_id AS userId, sights, expires_at AS expiresAt FROM door_views
-     WHERE address_id = ? AND org_id = ?`,
+     WHERE address = ${POSITION_OF}`,
     addressId,
+    'addresses',
     orgId,
   );
   return new Map(
@@ -40,10 +42,11 @@ export function saveDoorView(
   { sights, expiresAt }: DoorView,
 ): void {
   store.run(
-    `INSERT INTO door_views (address_id, org_id, user_id, sights, expires_at)
-     VALUES (?, ?, ?, ?, ?)
+    `INSERT INTO door_views (address, user_id, sights, expires_at)
+     VALUES (${POSITION_OF}, ?, ?, ?)
      ON CONFLICT DO UPDATE SET sights = excluded.sights, expires_at = excluded.expires_at`,
     addressId,
+    'addresses',
     orgId,
     userId,
     JSON.stringify([...sights]),
@@ -57,8 +60,9 @@ export function deleteDoorView(
   userId: string,
 ): void {
   store.run(
-    'DELETE FROM door_views WHERE address_id = ? AND org_id = ? AND user_id = ?',
+    `DELETE FROM door_views WHERE address = ${POSITION_OF} AND user_id = ?`,
     addressId,
+    'addresses',
     orgId,
     userId,
   );
@@ -71,7 +75,7 @@ export function findExpiredDoors(
 ): string[] {
   return store
     .all<{ addressId: string }>(
-      `SELECT address_id AS addressId FROM door_views
+      `SELECT id AS addressId FROM door_views CROSS JOIN records ON position = address
        WHERE user_id = ? AND org_id = ? AND expires_at <= ?`,
       userId,
       orgId,

@@ -1,6 +1,6 @@
 import type { Collection } from '../../domain/records';
 import type { Tenant } from '../database/store';
-import type { PullRow } from './record.queries';
+import { POSITION_OF, type PullRow } from './record.queries';
 
 export interface FeedEntry {
   userId: string;
@@ -8,22 +8,30 @@ export interface FeedEntry {
   id: string;
 }
 
+/** How many more, or fewer, of an agent's door views name a record. */
+export interface Shift extends FeedEntry {
+  isAbridged: boolean;
+  holds: number;
+}
+
+/** The values for `POSITION_OF` and `sent_as`. A summary is its visit under another name. */
+function keyOf(orgId: string, collection: Collection, id: string): string[] {
+  const storedAs = collection === 'visitSummaries' ? 'visits' : collection;
+  return [id, storedAs, orgId, collection];
+}
+
 /** A record that the agent already has in this form keeps its place, so it is not sent again. */
 export function holdEntry(
   { store, orgId }: Tenant,
-  { userId, collection, id }: FeedEntry,
-  holds: number,
+  { userId, collection, id, holds, isAbridged }: Shift,
   seq: number,
-  isAbridged = false,
 ): void {
   store.run(
-    `INSERT INTO feed (id, collection, org_id, user_id, holds, abridged, seq)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO feed (record, sent_as, user_id, holds, abridged, seq)
+     VALUES (${POSITION_OF}, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET holds = holds + excluded.holds, abridged = excluded.abridged,
        seq = iif(holds > 0 AND abridged = excluded.abridged, seq, excluded.seq)`,
-    id,
-    collection,
-    orgId,
+    ...keyOf(orgId, collection, id),
     userId,
     holds,
     Number(isAbridged),
@@ -33,19 +41,16 @@ export function holdEntry(
 
 export function releaseEntry(
   { store, orgId }: Tenant,
-  { userId, collection, id }: FeedEntry,
-  holds: number,
+  { userId, collection, id, holds }: Shift,
   seq: number,
 ): void {
   store.run(
-    `UPDATE feed SET holds = holds - ?, seq = iif(holds > ?, seq, ?)
-     WHERE id = ? AND collection = ? AND org_id = ? AND user_id = ?`,
+    `UPDATE feed SET holds = holds + ?, seq = iif(holds + ? > 0, seq, ?)
+     WHERE record = ${POSITION_OF} AND sent_as = ? AND user_id = ?`,
     holds,
     holds,
     seq,
-    id,
-    collection,
-    orgId,
+    ...keyOf(orgId, collection, id),
     userId,
   );
 }
@@ -56,12 +61,9 @@ export function moveEntry(
   seq: number,
 ): void {
   store.run(
-    `UPDATE feed SET seq = ?
-     WHERE id = ? AND collection = ? AND org_id = ? AND user_id = ?`,
+    `UPDATE feed SET seq = ? WHERE record = ${POSITION_OF} AND sent_as = ? AND user_id = ?`,
     seq,
-    id,
-    collection,
-    orgId,
+    ...keyOf(orgId, collection, id),
     userId,
   );
 }
@@ -74,10 +76,8 @@ export function findViewers(
 ): { userId: string; holds: number }[] {
   return store.all(
     `SELECT user_id AS userId, holds FROM feed
-     WHERE id = ? AND collection = ? AND org_id = ? AND holds > 0`,
-    id,
-    collection,
-    orgId,
+     WHERE record = ${POSITION_OF} AND sent_as = ? AND holds > 0`,
+    ...keyOf(orgId, collection, id),
   );
 }
 
@@ -88,10 +88,9 @@ export function readFeed(
   removalsAfter: number,
 ): Iterable<PullRow> {
   return store.iterate(
-    `SELECT feed.seq, feed.collection, feed.id, abridged, body FROM feed
-     LEFT JOIN records ON holds > 0 AND records.id = feed.id AND records.org_id = feed.org_id
-       AND records.collection = iif(feed.collection = 'visitSummaries', 'visits', feed.collection)
-     WHERE user_id = ? AND feed.org_id = ? AND feed.seq > ? AND (body IS NOT NULL OR feed.seq > ?)
+    `SELECT feed.seq, sent_as AS collection, id, abridged, iif(holds > 0, body, NULL) AS body
+     FROM feed CROSS JOIN records ON position = record
+     WHERE user_id = ? AND org_id = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
      ORDER BY feed.seq`,
     userId,
     orgId,

@@ -16,6 +16,10 @@ export interface PullRow {
   abridged?: number;
 }
 
+/** A subquery that takes a record's id, collection and organisation. */
+export const POSITION_OF =
+  '(SELECT position FROM records WHERE id = ? AND collection = ? AND org_id = ?)';
+
 export function findRecord<C extends Collection>(
   { store, orgId }: Tenant,
   collection: C,

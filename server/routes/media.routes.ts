@@ -59,11 +59,7 @@ export function mediaRoutes(parts: SyncParts): Router {
     );
     response.sendFile(remoteKey, {
       root: folder.path,
-      headers: {
-        'Content-Type': mime,
-        'X-Content-Type-Options': 'nosniff',
-        'Cache-Control': 'no-store',
-      },
+      headers: { 'Content-Type': mime },
     });
   });
 

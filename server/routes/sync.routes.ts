@@ -1,6 +1,4 @@
 import { promisify } from 'node:util';
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import { Router } from 'express';
 import { parseOrRefuse } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
@@ -13,13 +11,9 @@ import type { SyncParts } from '../sync/syncParts';
 
 export function syncRoutes(parts: SyncParts): Router {
   const readPush = promisify(jsonBody(LIMITS.pushBytes));
-  const compress = compression({
-    level: 1,
-    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-  });
   const router = Router();
 
-  router.post('/sync/push', compress, async (request, response) => {
+  router.post('/sync/push', async (request, response) => {
     // Taken before the body is read, so that a slow link is not mistaken for a slow clock.
     const arrivedAt = parts.now();
     const caller = callerOf(request, parts.gate);
@@ -27,14 +21,14 @@ export function syncRoutes(parts: SyncParts): Router {
     response.json(await push(parts, caller, request.body, arrivedAt));
   });
 
-  router.get('/sync/pull', compress, (request, response) => {
+  router.get('/sync/pull', (request, response) => {
     const { user } = callerOf(request, parts.gate);
     const page = pull(
       parts,
       user,
       parseOrRefuse(pullRequestSchema, request.query),
     );
-    response.type('json').set('Cache-Control', 'no-store').end(page);
+    response.type('json').end(page);
   });
 
   return router;

@@ -12,16 +12,11 @@ import {
   moveEntry,
   releaseEntry,
   type FeedEntry,
+  type Shift,
 } from '../queries/feed.queries';
 import { findChildIds } from '../queries/record.queries';
 import type { Ledger, Revision } from './ledger';
 import { viewsOfDoor } from './scope';
-
-/** How many more, or fewer, of an agent's door views name a record. */
-interface Shift extends FeedEntry {
-  isAbridged: boolean;
-  holds: number;
-}
 
 /** The address whose views a revision can change. */
 function doorOf({ collection, record, before }: Revision): string[] {
@@ -140,13 +135,13 @@ export function updateFeeds(
   const removals = shifts.filter(({ holds }) => holds < 0).reverse();
 
   for (const shift of arrivals) {
-    holdEntry(ledger, shift, shift.holds, ledger.nextSeq(), shift.isAbridged);
+    holdEntry(ledger, shift, ledger.nextSeq());
   }
   for (const entry of edits) {
     moveEntry(ledger, entry, ledger.nextSeq());
   }
   for (const shift of removals) {
-    releaseEntry(ledger, shift, -shift.holds, ledger.nextSeq());
+    releaseEntry(ledger, shift, ledger.nextSeq());
   }
   return [...arrivals, ...edits, ...removals];
 }

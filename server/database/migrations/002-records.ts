@@ -7,6 +7,7 @@ export const records = `
   ) STRICT;
 
   -- Every synced record, as the JSON that a pull sends. A deleted one has no body.
+  -- Other tables name a record by its position: unlike ids, those of one job lie together on disk.
   CREATE TABLE records (
     position INTEGER PRIMARY KEY,
     org_id TEXT NOT NULL,
@@ -31,28 +32,26 @@ export const records = `
 
   -- What an agent may see because of one address, and when time alone changes that.
   CREATE TABLE door_views (
-    address_id TEXT NOT NULL,
-    org_id TEXT NOT NULL,
+    address INTEGER NOT NULL,
     user_id TEXT NOT NULL,
     sights TEXT NOT NULL,
     expires_at INTEGER,
-    PRIMARY KEY (address_id, org_id, user_id)
+    PRIMARY KEY (address, user_id)
   ) STRICT;
-  CREATE INDEX door_views_by_expiry ON door_views (user_id, org_id, expires_at)
+  CREATE INDEX door_views_by_expiry ON door_views (user_id, expires_at)
     WHERE expires_at IS NOT NULL;
 
   -- What an agent pulls. A row that no door view holds any longer is a removal.
   CREATE TABLE feed (
-    id TEXT NOT NULL,
-    collection TEXT NOT NULL,
-    org_id TEXT NOT NULL,
+    record INTEGER NOT NULL,
+    sent_as TEXT NOT NULL,
     user_id TEXT NOT NULL,
     holds INTEGER NOT NULL,
     abridged INTEGER NOT NULL,
     seq INTEGER NOT NULL,
-    PRIMARY KEY (id, collection, org_id, user_id)
+    PRIMARY KEY (record, sent_as, user_id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX feed_by_seq ON feed (user_id, org_id, seq, holds, abridged);
+  CREATE INDEX feed_by_seq ON feed (user_id, seq, holds, abridged);
 
   -- Every declared file. It has a remote key once it has arrived.
   CREATE TABLE media (

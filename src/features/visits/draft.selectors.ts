@@ -52,6 +52,9 @@ export const selectProblems = createSelector(
   draftProblems,
 );
 
+export const selectProblemsAt = (state: WithDraft, step: VisitStep) =>
+  selectProblems(state).filter(problem => problem.step === step);
+
 export const problemKey = ({ step, field }: Omit<VisitProblem, 'code'>) =>
   `${step}.${field}`;
 
@@ -70,9 +73,8 @@ export const selectFlaggedCodes = createSelector(
 
 export function selectLacksConsent(state: WithDraft): boolean {
   const { consentTexts } = selectTemplate(state);
-  return selectProblems(state).some(
-    ({ step, field }) =>
-      step === 'consent' && consentTexts.some(({ id }) => id === field),
+  return selectProblemsAt(state, 'consent').some(({ field }) =>
+    consentTexts.some(({ id }) => id === field),
   );
 }
 

@@ -10,7 +10,7 @@ import { errorCodeOf } from '../../services/failure';
 import type { Services } from '../../services/services.types';
 import {
   selectOpen,
-  selectProblems,
+  selectProblemsAt,
   selectStep,
   type WithDraft,
 } from './draft.selectors';
@@ -96,10 +96,7 @@ export function moveBy(offset: 1 | -1): DraftThunk<boolean> {
 
 export function finishStep(): DraftThunk {
   return (dispatch, getState) => {
-    const current = selectStep(getState());
-    const problems = selectProblems(getState()).filter(
-      ({ step }) => step === current,
-    );
+    const problems = selectProblemsAt(getState(), selectStep(getState()));
     if (problems.length > 0) {
       dispatch(flagged(problems));
     } else {

@@ -68,6 +68,7 @@ export const sync: typeof english = {
   file: '{{kind}} von {{subject}}',
   retryItem: 'Wiederholen: {{item}}',
   discard: 'Verwerfen',
+  discardConfirm: 'Änderung verwerfen',
   discardItem: 'Verwerfen: {{item}}',
   discardQuestion: {
     title: 'Diese Änderung verwerfen?',

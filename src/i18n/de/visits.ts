@@ -110,7 +110,7 @@ export const visits: typeof english = {
   },
   media: {
     count: '{{used}} von {{most}}',
-    hint: 'PDF-Dateien und Bilder bis je 15 MB.',
+    hint: 'PDF-Dateien und Bilder bis je 15 MB. Foto-Antworten zählen zu den 20.',
     inPreview: 'Hier werden beim Besuch Fotos aufgenommen oder ausgewählt.',
     caption: 'Beschriftung',
     captionOf: 'Beschriftung für {{name}}',
@@ -144,14 +144,16 @@ export const visits: typeof english = {
     covers: 'Das unterschreiben Sie',
     address: 'Adresse',
     signedAt: 'Unterschrieben am {{when}}',
+    tooEarly:
+      'Vervollständigen Sie zuerst das Ergebnis. Eine spätere Änderung löscht die Unterschrift.',
     outdated:
       'Das Büro hat die Adresse nach der Unterschrift geändert. Der Besuch muss neu unterschrieben werden.',
     warning: {
       title: 'Unterschriebene Angaben ändern?',
       message:
         'Diese Änderung löscht die Unterschrift. Der Haushalt muss erneut unterschreiben.',
-      keep: 'Nicht ändern',
-      change: 'Ändern und löschen',
+      keep: 'Behalten',
+      change: 'Ändern',
     },
   },
   content: {

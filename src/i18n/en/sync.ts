@@ -61,6 +61,7 @@ export const sync = {
   file: '{{kind}} from {{subject}}',
   retryItem: 'Retry: {{item}}',
   discard: 'Discard',
+  discardConfirm: 'Discard change',
   discardItem: 'Discard: {{item}}',
   discardQuestion: {
     title: 'Discard this change?',

@@ -106,7 +106,7 @@ export const visits = {
   },
   media: {
     count: '{{used}} of {{most}}',
-    hint: 'PDF files and images, up to 15 MB each.',
+    hint: 'PDF files and images, up to 15 MB each. Photo answers count towards the 20.',
     inPreview: 'The agent takes or picks photos here.',
     caption: 'Caption',
     captionOf: 'Caption for {{name}}',
@@ -140,14 +140,16 @@ export const visits = {
     covers: 'What you are signing',
     address: 'Address',
     signedAt: 'Signed {{when}}',
+    tooEarly:
+      'Complete the outcome first. Changing it later clears the signature.',
     outdated:
       'The office has changed the address since this visit was signed, so it needs a new signature.',
     warning: {
       title: 'Change what was signed?',
       message:
         'This change clears the signature. The household will have to sign again.',
-      keep: 'Keep as signed',
-      change: 'Change and clear',
+      keep: 'Keep',
+      change: 'Change',
     },
   },
   content: {

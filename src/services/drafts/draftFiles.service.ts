@@ -78,7 +78,7 @@ export async function keepPickedFile(
 ): Promise<DeclaredMedia> {
   try {
     const mime = await checkedType(device, file, isImageWanted);
-    const name = file.name.slice(-LIMITS.nameLength);
+    const name = file.name.slice(-LIMITS.nameLength) || undefined;
     const keepAsItIs = () =>
       keep(account, device, file.uri, { kind: 'file', mime, name });
     if (!isImage({ mime })) {

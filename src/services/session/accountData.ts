@@ -2,10 +2,7 @@ import { v5 } from 'uuid';
 import type { User } from '../../../domain/user';
 import { openDatabase, type Database } from '../database/database.service';
 import { DELETE_SENT_WORK } from '../database/queries/outbox.queries';
-import {
-  deleteOfficeData,
-  DOUBT_ALL_RECORDS,
-} from '../database/queries/removal.queries';
+import { deleteOfficeData } from '../database/queries/removal.queries';
 import { DELETE_SHADOWS } from '../database/queries/shadow.queries';
 import {
   emptyJournal,
@@ -72,7 +69,6 @@ export async function eraseOfficeData(
       ...deleteOfficeData(),
       DELETE_SHADOWS,
       ...DELETE_SENT_WORK,
-      ...DOUBT_ALL_RECORDS,
       updateSyncState({ lastSyncAt: null, isMidPull: 1 }),
     ]);
     await emptyJournal(database);

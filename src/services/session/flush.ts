@@ -1,4 +1,4 @@
-import { listDraftedTasks } from '../database/queries/removal.queries';
+import { listDraftClaims } from '../database/queries/file.queries';
 import type { Account, UnsentWork } from '../services.types';
 
 export async function flushAccount({
@@ -15,7 +15,7 @@ export async function flushAccount({
   }
   const status = sync.status.get();
   return {
-    drafts: (await listDraftedTasks(database)).length,
+    drafts: (await listDraftClaims(database)).length,
     pending: status.pendingOperations + status.pendingFiles,
     failed: status.failedOperations + status.failedFiles,
   };

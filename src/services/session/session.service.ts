@@ -63,21 +63,23 @@ export async function startSession(
     device.lifecycle.setBackgroundSync(Boolean(account)).catch(errorCodeOf);
   }
 
-  /** For what the session does by itself: it is skipped if a sign-in or sign-out came first. */
-  function unlessOvertaken(work: () => Promise<void>) {
-    const since = saved;
+  /** For what the session does by itself, which a sign-in or sign-out may have overtaken. */
+  function provided(isStillDue: () => boolean, work: () => Promise<void>) {
     return () =>
       exclusively(async () => {
-        if (saved === since && !lifetime.hasEnded()) {
+        if (isStillDue() && !lifetime.hasEnded()) {
           await work();
         }
       }).catch(errorCodeOf);
   }
 
-  const open = (identity: Identity) =>
-    openAccount(device, identity, () =>
-      unlessOvertaken(() => end('lostPhone'))(),
+  function open(identity: Identity) {
+    const handleDeviceLost = provided(
+      () => current?.identity === identity,
+      () => end('lostPhone'),
     );
+    return openAccount(device, identity, handleDeviceLost);
+  }
 
   async function close() {
     const closing = current;
@@ -148,10 +150,13 @@ export async function startSession(
     appealExpiry(
       linkTo(identity.serverAddress),
       syncState,
-      unlessOvertaken(async () => {
-        current = await open(identity);
-        publish();
-      }),
+      provided(
+        () => saved.identity === identity,
+        async () => {
+          current = await open(identity);
+          publish();
+        },
+      ),
     );
   }
 

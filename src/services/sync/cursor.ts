@@ -1,4 +1,5 @@
 import type { AccountParts } from '../accountParts';
+import { DOUBT_ALL_RECORDS } from '../database/queries/removal.queries';
 import {
   FORGET_SERVER,
   readSyncState,
@@ -12,17 +13,22 @@ type Stores = Pick<AccountParts, 'database' | 'device'>;
 /** Under the database's own id, a cursor can never outlive the rows that it stands for. */
 const keyOf = (databaseId: string) => `cursor.${databaseId}`;
 
+/** A pull from the start names no removals, so each row that is here must come again or go. */
 export async function openCursor(
   { database, device: { settings, random } }: Stores,
   knownId: string | null,
 ) {
   const databaseId = knownId ?? random.uuid();
-  if (!knownId) {
-    await database.write([updateSyncState({ databaseId })]);
+  const since = (await settings.getItem(keyOf(databaseId))) ?? '';
+  if (!since) {
+    await database.write([
+      updateSyncState({ databaseId }),
+      ...DOUBT_ALL_RECORDS,
+    ]);
   }
   return {
-    read: async () => (await settings.getItem(keyOf(databaseId))) ?? '',
-    write: (cursor: string) => settings.setItem(keyOf(databaseId), cursor),
+    since,
+    moveTo: (cursor: string) => settings.setItem(keyOf(databaseId), cursor),
   };
 }
 

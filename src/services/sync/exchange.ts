@@ -1,6 +1,5 @@
 import type { AccountParts } from '../accountParts';
 import { REQUEUE_SENT_WORK } from '../database/queries/outbox.queries';
-import { DOUBT_ALL_RECORDS } from '../database/queries/removal.queries';
 import { isRefusal } from '../failure';
 import { startOver } from './cursor';
 import { pull } from './pull';
@@ -28,9 +27,7 @@ export async function exchange(parts: AccountParts): Promise<void> {
     if (!isRefusal(error, 'server_restored', 'invalid_cursor')) {
       throw error;
     }
-    await parts.exclusively(() =>
-      startOver(parts, [...REQUEUE_SENT_WORK, ...DOUBT_ALL_RECORDS]),
-    );
+    await parts.exclusively(() => startOver(parts, REQUEUE_SENT_WORK));
     await pushThenPull(parts);
   }
 }

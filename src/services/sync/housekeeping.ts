@@ -1,9 +1,11 @@
+import { dequal } from 'dequal';
 import type { AccountParts } from '../accountParts';
-import { listNamedFiles } from '../database/queries/file.queries';
+import {
+  dropErasedUploads,
+  listDraftClaims,
+  listNamedFiles,
+} from '../database/queries/file.queries';
 import { canSweep, SWEEP_REMOVALS } from '../database/queries/removal.queries';
-
-const HOLD_RECORDS = ['drafts', 'outbox'];
-const NAME_FILES = ['drafts', 'uploads', 'visits', 'visitFiles'];
 
 /** Deletes those of the candidates that no draft, upload or visit names. Gives the named files. */
 export async function deleteUnnamedFiles(
@@ -31,24 +33,32 @@ export async function startHousekeeping(parts: AccountParts): Promise<void> {
   // it is from before this start, or has been named since.
   let deletable: Iterable<string> = await device.files.list(folder);
 
-  const sweepFiles = lifetime.job(async () => {
+  let draftClaims = await listDraftClaims(database);
+
+  const sweep = lifetime.job(async () => {
+    if (await canSweep(database)) {
+      await exclusively(() => database.write(SWEEP_REMOVALS));
+    }
+    await database.write(await dropErasedUploads(database));
     deletable = await deleteUnnamedFiles(parts, deletable);
   });
 
-  const sweepRecords = lifetime.job(async () => {
-    if (await canSweep(database)) {
-      await exclusively(() => database.write(SWEEP_REMOVALS));
+  // A draft is saved at each keystroke, which must stay cheap.
+  const checkDrafts = lifetime.job(async () => {
+    const earlier = draftClaims;
+    draftClaims = await listDraftClaims(database);
+    if (!dequal(earlier, draftClaims)) {
+      void sweep();
     }
   });
 
   database.onChange(tables => {
-    if (HOLD_RECORDS.some(table => tables.has(table))) {
-      void sweepRecords();
+    if (tables.has('drafts')) {
+      void checkDrafts();
     }
-    if (NAME_FILES.some(table => tables.has(table))) {
-      void sweepFiles();
+    if (['outbox', 'visits', 'visitFiles'].some(table => tables.has(table))) {
+      void sweep();
     }
   });
-  void sweepRecords();
-  void sweepFiles();
+  void sweep();
 }

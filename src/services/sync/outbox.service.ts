@@ -12,6 +12,9 @@ import { planCommit } from './commit';
 import { refreshView } from './rebase';
 import type { SyncEngine } from './sync.service';
 
+/** The rest of a commit's time goes to its one write. */
+const SHARE_OF_PLANNING = 0.7;
+
 export function createOutbox(parts: AccountParts, sync: SyncEngine): Outbox {
   const { database, exclusively, status } = parts;
 
@@ -22,9 +25,13 @@ export function createOutbox(parts: AccountParts, sync: SyncEngine): Outbox {
 
   return {
     async commit(intents, { alongside = [], onProgress } = {}) {
-      await change(async () =>
-        (await planCommit(parts, intents, onProgress)).concat(alongside),
-      );
+      await change(async () => [
+        ...(await planCommit(parts, intents, fraction =>
+          onProgress?.(fraction * SHARE_OF_PLANNING),
+        )),
+        ...alongside,
+      ]);
+      onProgress?.(1);
       sync.sendSoon();
     },
 

@@ -110,7 +110,9 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
 
   const serverTime = Date.parse(page.serverTime);
   const hasRemovals =
-    ends.unconfirmed || Object.values(removed).some(ids => ids.length > 0);
+    ends.unconfirmed ||
+    Object.values(removed).some(ids => ids.length > 0) ||
+    (ends.removals && (await canSweep(database)));
   await database.write([
     ...statements,
     ...(hasRemovals ? [...REMOVE_UNCONFIRMED, ...SWEEP_REMOVALS] : []),
@@ -121,10 +123,8 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
     await database.write([
       ...(await planRebase(parts, ['pending'])),
       settleSent(serverTime),
+      ...(hasRemovals || ends.removals ? SWEEP_REMOVALS : []),
     ]);
-  }
-  if ((hasRemovals || ends.removals) && (await canSweep(database))) {
-    await database.write(SWEEP_REMOVALS);
   }
 }
 
@@ -133,11 +133,7 @@ export async function pull(parts: AccountParts): Promise<void> {
   const { database, exclusively, status } = parts;
   const { mark, databaseId } = await readSyncState(database);
   const cursor = await openCursor(parts, databaseId);
-  let page: Page | undefined = await fetchPage(
-    parts,
-    await cursor.read(),
-    mark,
-  );
+  let page: Page | undefined = await fetchPage(parts, cursor.since, mark);
 
   while (page) {
     const current: Page = page;
@@ -149,7 +145,7 @@ export async function pull(parts: AccountParts): Promise<void> {
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
     await exclusively(() => storePage(parts, current));
-    await cursor.write(current.cursor);
+    await cursor.moveTo(current.cursor);
     if (!more) {
       status.report({ lastSyncAt: receivedAt });
     }

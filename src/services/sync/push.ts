@@ -64,7 +64,7 @@ async function storeResults(
 ): Promise<number | undefined> {
   const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
   const accepted = batch.filter(({ id }) => byId.get(id)?.status === 200);
-  const retried = accepted.find(({ requeuedBy }) => requeuedBy === 'retry');
+  const retried = accepted.find(({ requeuedBy }) => requeuedBy);
   await exclusively(() =>
     database.write([
       noteMark(mark),

@@ -3,15 +3,13 @@ import { Refusal } from '../../../domain/errors';
 import type { Change, Collection } from '../../../domain/records';
 import type { AccountParts } from '../accountParts';
 import type { Reader } from '../database/database.service';
+import { listDraftClaims } from '../database/queries/file.queries';
 import {
   listOperations,
   type OutboxState,
 } from '../database/queries/outbox.queries';
 import { findByField } from '../database/queries/record.queries';
-import {
-  listDraftedTasks,
-  noteRemovals,
-} from '../database/queries/removal.queries';
+import { noteRemovals } from '../database/queries/removal.queries';
 import {
   DELETE_SHADOWS,
   listShadows,
@@ -61,9 +59,9 @@ async function spareDraftedTasks(
   reader: Reader,
   tasks: Versions = new Map(),
 ): Promise<Statement[]> {
-  const ids = (await listDraftedTasks(reader)).filter(
-    id => tasks.has(id) && !tasks.get(id),
-  );
+  const ids = (await listDraftClaims(reader))
+    .map(({ taskId }) => taskId)
+    .filter(id => tasks.has(id) && !tasks.get(id));
   ids.forEach(id => tasks.delete(id));
   return noteRemovals('tasks', ids);
 }

@@ -41,14 +41,24 @@ export function createUploads(
     await database.write([markUploaded(mediaId), noteMark(answer.mark)]);
   }
 
-  async function noteFailure(upload: Upload, error: unknown) {
-    const isFileBlameless =
-      lifetime.hasEnded() ||
-      isRefusal(error, 'unauthenticated', 'device_lost', 'server_restored');
-    if (!isFileBlameless) {
-      await database.write([
-        noteFailedTry(afterFailure(upload, errorCodeOf(error), clock.now())),
-      ]);
+  /** Resolves to false when the fault lies with the session or the server's history, not the file. */
+  async function attempt(upload: Upload): Promise<boolean> {
+    try {
+      await send(upload).finally(() => status.report({ upload: undefined }));
+      return true;
+    } catch (error) {
+      const counts =
+        !lifetime.hasEnded() &&
+        !isRefusal(error, 'unauthenticated', 'device_lost', 'server_restored');
+      if (counts) {
+        const failed = afterFailure(upload, errorCodeOf(error), clock.now());
+        await database.write([noteFailedTry(failed)]);
+      }
+      // A sync shows whether the link is down, which keeps the other files off the ladder.
+      if (!status.get().error) {
+        await sync.run();
+      }
+      return counts;
     }
   }
 
@@ -60,28 +70,24 @@ export function createUploads(
     );
   }
 
-  const run = lifetime.job(async () => {
-    while (!lifetime.hasEnded()) {
-      const waiting = (await listSendableUploads(database)).filter(mayTry);
-      const now = clock.now();
-      const delays = waiting.map(upload => timeUntilDue(upload, now));
-      const due = waiting[delays.indexOf(0)];
-      if (!due) {
-        if (delays.length > 0) {
-          nextRun.set(Math.min(...delays), run);
-        }
-        break;
-      }
-      try {
-        await send(due).finally(() => status.report({ upload: undefined }));
-      } catch (error) {
-        await noteFailure(due, error);
-        // If the link or the session is at fault, this keeps the other files off the ladder.
-        await sync.run();
+  const delayOf = (upload: Upload) => timeUntilDue(upload, clock.now());
+
+  async function sendDueFiles(): Promise<void> {
+    const waiting = (await listSendableUploads(database)).filter(mayTry);
+    const due = waiting.filter(upload => delayOf(upload) === 0);
+    for (const upload of due) {
+      if (mayTry(upload) && !(await attempt(upload))) {
+        return;
       }
     }
-    await status.counted();
-  });
+    if (due.length > 0) {
+      await sendDueFiles();
+    } else if (waiting.length > 0) {
+      nextRun.set(Math.min(...waiting.map(delayOf)), run);
+    }
+  }
+
+  const run = lifetime.job(() => sendDueFiles().finally(status.counted));
 
   sync.onRunEnd(run);
 

@@ -124,7 +124,7 @@ export function createTestNetwork({ readKept, writeKept }: Storage) {
     requests,
     /** Every message that a socket has brought. */
     heard,
-    /** The open sockets. `pause()` stalls one without closing it, as a dead link does. */
+    /** The open sockets. */
     sockets,
     setOnline(isOnline: boolean) {
       connectivity.set(isOnline);

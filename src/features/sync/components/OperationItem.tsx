@@ -38,7 +38,7 @@ export function OperationItem({
     const isSure = await confirm({
       title: t('sync.discardQuestion.title'),
       message: t('sync.discardQuestion.message', { item }),
-      confirmLabel: t('sync.discard'),
+      confirmLabel: t('sync.discardConfirm'),
       kind: 'danger',
     });
     if (isSure) {

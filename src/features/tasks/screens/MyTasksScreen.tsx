@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useAccount, useAction } from '../../../shared/hooks';
+import { usePullToSync } from '../../../shared/hooks/usePullToSync';
 import { Size, Space } from '../../../theme';
 import { AttemptSheet } from '../../attempts';
 import { HomeBanner } from '../../sync';
@@ -17,8 +17,7 @@ const COUNTS = ['toDo', 'tried', 'visited', 'overdue'] as const;
 
 export function MyTasksScreen() {
   const { t } = useTranslation();
-  const { sync } = useAccount();
-  const refresh = useAction(() => sync.run());
+  const refreshControl = usePullToSync();
   const list = useMyTasks();
   const { actions, isSettling, sheetTaskId, closeSheet } = useDoorActions();
   const { today, setOpen } = list;
@@ -45,8 +44,7 @@ export function MyTasksScreen() {
         initialNumToRender={7}
         maxToRenderPerBatch={4}
         windowSize={5}
-        refreshing={refresh.isBusy}
-        onRefresh={refresh.run}
+        refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { errorCodeOf } from '../../../services/failure';
 import { IconButton } from '../../../shared/components';
-import { useToast } from '../../../shared/hooks';
+import { useAction } from '../../../shared/hooks';
+import { useErrorToast } from '../../../shared/hooks/useErrorToast';
 import { Palette } from '../../../theme';
 import { useDeleteDraft } from '../hooks/useDeleteDraft';
 import { useDraftValue } from '../hooks/useDraft';
@@ -12,24 +12,19 @@ export function DeleteDraftButton() {
   const taskId = useDraftValue('taskId');
   const deleteDraft = useDeleteDraft();
   const goHome = useGoHome();
-  const toast = useToast();
-
-  async function handlePress() {
-    try {
-      if (await deleteDraft(taskId)) {
-        goHome();
-      }
-    } catch (error) {
-      toast({ message: t(`errors.${errorCodeOf(error)}`) });
+  const deletion = useAction(async () => {
+    if (await deleteDraft(taskId)) {
+      goHome();
     }
-  }
+  });
+  useErrorToast(deletion.error);
 
   return (
     <IconButton
       icon="trash-can-outline"
       label={t('visits.deletion.action')}
       colour={Palette.quietInk}
-      onPress={handlePress}
+      onPress={deletion.run}
     />
   );
 }

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { VISIT_STEPS } from '../../../../domain/submitConditions';
 import { Text } from '../../../shared/components';
 import { Corner, Palette, Size, Space } from '../../../theme';
-import { selectFurthestStep, selectStep } from '../draft.selectors';
+import {
+  selectFurthestStep,
+  selectProblemsAt,
+  selectStep,
+} from '../draft.selectors';
 import { useDraftSelector, useEditDraft } from '../hooks/useDraft';
 
 export function StepCircles() {
@@ -11,6 +16,14 @@ export function StepCircles() {
   const edit = useEditDraft();
   const current = VISIT_STEPS.indexOf(useDraftSelector(selectStep));
   const furthest = VISIT_STEPS.indexOf(useDraftSelector(selectFurthestStep));
+  const isDone = useDraftSelector(
+    state =>
+      VISIT_STEPS.map(
+        (step, index) =>
+          index < current && selectProblemsAt(state, step).length === 0,
+      ),
+    shallowEqual,
+  );
 
   const lineInto = (index: number) => [
     styles.line,
@@ -41,7 +54,7 @@ export function StepCircles() {
           <View
             style={[
               styles.circle,
-              index < current && styles.walked,
+              isDone[index] && styles.walked,
               index === current && styles.current,
               index > furthest && styles.closed,
             ]}
@@ -51,7 +64,7 @@ export function StepCircles() {
               maxFontSizeMultiplier={1.2}
               style={[
                 styles.number,
-                index < current && styles.walkedNumber,
+                isDone[index] && styles.walkedNumber,
                 index === current && styles.currentNumber,
               ]}
             >

@@ -1,8 +1,9 @@
 import type { AttemptResult } from '../../../../domain/attempt';
 import type { OutcomeKind } from '../../../../domain/campaign';
+import { foldForSearch, searchWords } from '../../../../domain/search';
 import type { CalendarDate, Instant } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import { allOf, matchesSearch } from '../sql.utils';
+import { allOf, chunks, countOf, marks } from '../sql.utils';
 import { listAgents } from './choice.queries';
 import { findRecord } from './record.queries';
 import { findOutcomeLabels, visitsMatching } from './review.queries';
@@ -114,21 +115,51 @@ export interface StreetDoors extends DoorCounts {
   city: string;
 }
 
-export function countDoorsPerStreet(
+/** Up to this many tasks, following each to its address is quicker than reading every address. */
+const FEW_TASKS = 20_000;
+
+/** In alphabetical order. Those of a large campaign come with the organisation's other streets. */
+async function findStreets(reader: Reader, campaignId: string, search: string) {
+  const tasks = 'tasks WHERE campaignId = ?';
+  const isSmall = (await countOf(reader, tasks, [campaignId])) <= FEW_TASKS;
+  const [where, values] = allOf(
+    isSmall && [`id IN (SELECT addressId FROM ${tasks})`, [campaignId]],
+  );
+  const rows = await reader.all<{ street: string }>(
+    `SELECT DISTINCT street FROM addresses WHERE ${where}`,
+    values,
+  );
+  const words = searchWords(search);
+  return rows
+    .map(({ street }) => ({ street, folded: foldForSearch(street) }))
+    .filter(({ folded }) => words.every(word => folded.includes(word)))
+    .sort((a, b) => (a.folded < b.folded ? -1 : 1))
+    .map(({ street }) => street);
+}
+
+const STREETS_AT_ONCE = 100;
+
+/** Counts only as many streets as it takes to fill the table. */
+export async function countDoorsPerStreet(
   reader: Reader,
   campaignId: string,
   search: string,
   limit: number,
 ): Promise<StreetDoors[]> {
-  const [where, values] = allOf(
-    ['tasks.campaignId = ?', [campaignId]],
-    [Live],
-    matchesSearch(search, 'addresses.search'),
-  );
-  return reader.all(
-    `SELECT street, city, count(*) AS Live, total(${Done}) AS Done, total(${Open}) AS Open
-     FROM tasks JOIN addresses ON addresses.id = tasks.addressId
-     WHERE ${where} GROUP BY street, city ORDER BY street, city LIMIT ?`,
-    [...values, limit],
-  );
+  const streets = await findStreets(reader, campaignId, search);
+  const table: StreetDoors[] = [];
+  for (const part of chunks(streets, STREETS_AT_ONCE)) {
+    const rows = await reader.all<StreetDoors>(
+      `SELECT street, city, count(*) AS Live, total(${Done}) AS Done, total(${Open}) AS Open
+       FROM addresses CROSS JOIN tasks INDEXED BY tasksByAddress ON addressId = addresses.id
+       WHERE street IN (${marks(part.length)}) AND campaignId = ? AND ${Live}
+       GROUP BY street, city`,
+      [...part, campaignId],
+    );
+    table.push(...part.flatMap(name => rows.filter(row => row.street === name)));
+    if (table.length >= limit) {
+      break;
+    }
+  }
+  return table.slice(0, limit);
 }

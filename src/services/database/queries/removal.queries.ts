@@ -39,11 +39,6 @@ function sweepable(collection: Collection): string {
   return `removals WHERE collection = '${collection}' AND ${unless(NEEDED[collection])}`;
 }
 
-export async function listDraftedTasks(reader: Reader): Promise<string[]> {
-  const drafts = await reader.all<{ taskId: string }>(DRAFTED);
-  return drafts.map(({ taskId }) => taskId);
-}
-
 export function noteRemovals(
   collection: Collection,
   ids: readonly string[],

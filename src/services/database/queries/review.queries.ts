@@ -28,7 +28,8 @@ export const VISIT_LIST_SQL = {
   Returned: `visits.review = 'Returned'`,
   Dismissed: `visits.review = 'Dismissed'`,
   Counted: `visits.review IN ('Accepted', 'Pending') AND (visits.late IS NULL OR visits.review = 'Accepted')`,
-  All: '1',
+  // Spelt out, so that the index on `review` gives the order.
+  All: `visits.review IN ('Pending', 'Accepted', 'Returned', 'Dismissed')`,
 };
 export type VisitList = keyof typeof VISIT_LIST_SQL;
 
@@ -58,14 +59,27 @@ function submittedOn(day: CalendarDate): Clause {
   ];
 }
 
-/** A condition on the table `visits` alone. */
-export function visitsMatching(filter: VisitFilter) {
-  const { list, search = '', street, city, day } = filter;
-  const [door, doorValues] = allOf(
-    matchesSearch(search, 'search'),
-    equals('street', street),
-    equals('city', city),
+function doorsMatching({ search = '', street, city }: VisitFilter) {
+  return allOf(
+    matchesSearch(search, 'addresses.search'),
+    equals('addresses.street', street),
+    equals('addresses.city', city),
   );
+}
+
+/** From this many on, it is quicker to look up each visit's address than to gather the addresses. */
+const MANY_DOORS = 5000;
+
+async function matchesManyDoors(reader: Reader, filter: VisitFilter) {
+  const [where, values] = doorsMatching(filter);
+  const some = `(SELECT 1 FROM addresses WHERE ${where} LIMIT ${MANY_DOORS})`;
+  return values.length > 0 && (await countOf(reader, some, values)) === MANY_DOORS;
+}
+
+/** A condition on the table `visits` alone. `hasManyDoors` changes only how fast it runs. */
+export function visitsMatching(filter: VisitFilter, hasManyDoors = false) {
+  const { list, day } = filter;
+  const [door, doorValues] = doorsMatching(filter);
   return allOf(
     [VISIT_LIST_SQL[list]],
     equals('visits.campaignId', filter.campaignId),
@@ -75,7 +89,7 @@ export function visitsMatching(filter: VisitFilter) {
     equals('visits.serviceTier', filter.tier),
     day && submittedOn(day),
     doorValues.length > 0 && [
-      `visits.addressId IN (SELECT id FROM addresses WHERE ${door})`,
+      hasManyDoors ? `EXISTS (SELECT 1 FROM addresses WHERE id = visits.addressId AND ${door})` : `visits.addressId IN (SELECT id FROM addresses WHERE ${door})`,
       doorValues,
     ],
   );
@@ -129,12 +143,15 @@ export async function listVisits(
   filter: VisitFilter,
   limit: number,
 ): Promise<Page<VisitRow>> {
-  const [where, values] = visitsMatching(filter);
+  const hasManyDoors = await matchesManyDoors(reader, filter);
+  const [where, values] = visitsMatching(filter, hasManyDoors);
+  // Going by date, the look-ups stop as soon as the page is full.
+  const index = hasManyDoors ? 'INDEXED BY visitsByReview' : '';
   // The queue is worked through from its oldest visit; the other lists open with their newest.
   const direction = filter.list === 'Pending' ? 'ASC' : 'DESC';
   const order = `ORDER BY submittedAt ${direction}, visits.rowid ${direction}`;
   const visits = await findRecords(reader, 'visits', [
-    `rowid IN (SELECT rowid FROM visits WHERE ${where} ${order} LIMIT ?) ${order}`,
+    `rowid IN (SELECT rowid FROM visits ${index} WHERE ${where} ${order} LIMIT ?) ${order}`,
     [...values, limit],
   ]);
   const [rows, total] = await Promise.all([

@@ -9,6 +9,11 @@ import { useEditDraft } from '../../hooks/useDraft';
 import { useMediaName } from '../../hooks/useMediaName';
 import { MediaThumbnail } from './MediaThumbnail';
 
+/** Keeps both ends of a long file name, since the end often tells files apart. */
+function abridged(name: string): string {
+  return name.length > 28 ? `${name.slice(0, 16)}…${name.slice(-10)}` : name;
+}
+
 interface AttachmentRowProps {
   item: Attachment;
   number: number;
@@ -47,7 +52,7 @@ export function AttachmentRow({ item, number }: AttachmentRowProps) {
       <MediaThumbnail item={item} name={name} style={styles.thumbnail} />
       <View style={styles.caption}>
         <TextField
-          label={name}
+          label={abridged(name)}
           aria-label={t('visits.media.captionOf', { name })}
           placeholder={t('visits.media.caption')}
           value={item.caption ?? ''}

@@ -9,14 +9,9 @@ import {
 } from 'react-native';
 import { Image } from 'expo-image';
 import { isImage } from '../../../../../domain/media';
-import { errorCodeOf } from '../../../../services/failure';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import {
-  useAccount,
-  useAction,
-  useFormat,
-  useToast,
-} from '../../../../shared/hooks';
+import { useAccount, useAction, useFormat } from '../../../../shared/hooks';
+import { useErrorToast } from '../../../../shared/hooks/useErrorToast';
 import { Corner, Palette, Space, Surfaces } from '../../../../theme';
 import { useMediaUri, type ShownMedia } from '../../hooks/useMediaUri';
 import { PhotoViewer } from './PhotoViewer';
@@ -38,16 +33,12 @@ export function MediaThumbnail({ item, name, style }: MediaThumbnailProps) {
   const { t } = useTranslation();
   const { media } = useAccount();
   const format = useFormat();
-  const toast = useToast();
   const [isDrawable, setIsDrawable] = useState(isImage(item));
   const [isViewing, setIsViewing] = useState(false);
   const { state, uri, retry } = useMediaUri(item);
   const picture = isDrawable ? uri : undefined;
-  const open = useAction(() =>
-    media
-      .open(item)
-      .catch(error => toast({ message: t(`errors.${errorCodeOf(error)}`) })),
-  );
+  const open = useAction(() => media.open(item));
+  useErrorToast(open.error);
   const trouble =
     (state === 'awaited' || state === 'failed') && t(`visits.media.${state}`);
   const show = picture ? () => setIsViewing(true) : open.run;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Answer } from '../../../../../domain/answer';
 import { LIMITS } from '../../../../../domain/limits';
 import type { Question, QuestionType } from '../../../../../domain/question';
@@ -21,6 +21,10 @@ const NO_ANSWER = '';
 
 /** As many digits as a number holds exactly. */
 const LONGEST_NUMBER = 15;
+
+/** The decimal pad has no minus sign. */
+const SIGNED_KEYPAD =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 interface AnswerInputProps {
   question: Question;
@@ -62,8 +66,7 @@ function NumberAnswer({
             })
           : String(answer)
       }
-      // An iPhone's decimal pad has no minus sign.
-      keyboardType={min >= 0 ? 'decimal-pad' : 'numbers-and-punctuation'}
+      keyboardType={min >= 0 ? 'decimal-pad' : SIGNED_KEYPAD}
       autoComplete="off"
       maxLength={LONGEST_NUMBER}
       onChangeText={onChange}

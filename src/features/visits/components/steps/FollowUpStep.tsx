@@ -77,11 +77,11 @@ export function FollowUpStep() {
         isInline
         label={t('visits.followUp.type')}
         options={[
-          { value: 'None', label: t('visits.followUp.none') },
           ...FOLLOW_UP_TYPES.map(value => ({
             value,
             label: t(`terms.followUpType.${value}`),
           })),
+          { value: 'None', label: t('visits.followUp.none') },
         ]}
         value={type ?? 'None'}
         onChange={chosen => setType(chosen === 'None' ? undefined : chosen)}

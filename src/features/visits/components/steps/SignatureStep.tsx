@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Section } from '../../../../shared/components';
-import { selectHasConsent } from '../../draft.selectors';
+import { Banner, Section } from '../../../../shared/components';
+import { selectHasConsent, selectProblemsAt } from '../../draft.selectors';
 import { useDraftSelector, useDraftValue } from '../../hooks/useDraft';
 import { SignedSummary } from '../content/SignedSummary';
 import { DraftTextField, NAME_INPUT } from '../DraftTextField';
@@ -10,11 +9,16 @@ import type { StepProps } from './step.types';
 
 export function SignatureStep({ onDrawingChange }: StepProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const givenBy = useDraftValue('givenBy');
   const isRequired = useDraftSelector(selectHasConsent);
+  const isTooEarly = useDraftSelector(
+    state => selectProblemsAt(state, 'outcome').length > 0,
+  );
   return (
     <>
+      {isTooEarly && (
+        <Banner tone="warning" message={t('visits.signature.tooEarly')} />
+      )}
       <Section title={t('visits.steps.signature')}>
         <DraftTextField
           step="signature"
@@ -23,9 +27,7 @@ export function SignatureStep({ onDrawingChange }: StepProps) {
           isRequired={isRequired}
           {...NAME_INPUT}
         />
-        {/* A narrower pad would crop the ink, so a new width shows the saved picture instead. */}
         <SignatureField
-          key={width}
           isRequired={isRequired}
           onDrawingChange={onDrawingChange}
         />

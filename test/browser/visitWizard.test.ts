@@ -1,0 +1,171 @@
+import {
+  drawSignature,
+  expectAccessible,
+  pickFile,
+  startStage,
+} from '../support/browser';
+import {
+  assignDoor,
+  button,
+  choose,
+  field,
+  nextTo,
+  pictureSize,
+  press,
+  signAndSubmit,
+  startVisit,
+  untilStep,
+} from '../support/browser/visit';
+
+let stage;
+
+beforeAll(async () => {
+  stage = await startStage();
+});
+
+afterAll(() => stage.stop());
+
+async function openAgent(index) {
+  const agent = stage.organisation.agents[index];
+  const door = await assignDoor(stage, agent);
+  return { door, page: await stage.open(agent) };
+}
+
+/** 1800×1200 and white in its left half, tagged to be turned clockwise: upright, white is on top. */
+async function sidewaysJpeg(page) {
+  const dataUri = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas, { width: 1800, height: 1200 });
+    const pen = canvas.getContext('2d');
+    pen.fillStyle = 'white';
+    pen.fillRect(0, 0, 900, 1200);
+    return canvas.toDataURL('image/jpeg');
+  });
+  const jpeg = Buffer.from(dataUri.split(',')[1], 'base64');
+  const orientation6 = Buffer.from(
+    'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
+    'hex',
+  );
+  return Buffer.concat([jpeg.subarray(0, 2), orientation6, jpeg.subarray(2)]);
+}
+
+/** Where a picture's dark pixels begin and end, as shares of its width and height. */
+function darkArea(page, name) {
+  return page.getByRole('img', { name, exact: true }).evaluate(async img => {
+    await img.decode();
+    const { naturalWidth: width, naturalHeight: height } = img;
+    const pen = new OffscreenCanvas(width, height).getContext('2d');
+    pen.drawImage(img, 0, 0);
+    const { data } = pen.getImageData(0, 0, width, height);
+    const area = { top: 1, left: 1, right: 0 };
+    for (let pixel = 0; pixel < width * height; pixel++) {
+      if (data[pixel * 4] < 128) {
+        area.top = Math.min(area.top, pixel / width / height);
+        area.left = Math.min(area.left, (pixel % width) / width);
+        area.right = Math.max(area.right, (pixel % width) / width);
+      }
+    }
+    return area;
+  });
+}
+
+test('an interested household on a three-question form takes at most 16 taps', async () => {
+  const { page, door } = await openAgent(0);
+  await page.evaluate(() => {
+    window.taps = 0;
+    const count = ({ target }) => (window.taps += target.tagName !== 'CANVAS');
+    document.addEventListener('pointerdown', count, true);
+  });
+
+  await startVisit(page);
+  await choose(page, 'Yes');
+  for (const [name, text] of [
+    ['Metres to the street', '12,5'],
+    ['Current provider', 'Kabel Nord'],
+  ]) {
+    await field(page, name).click();
+    await page.keyboard.type(text);
+  }
+  await nextTo(page, 'Consent');
+  await page.getByRole('checkbox').check();
+  await nextTo(page, 'Attachments');
+  await signAndSubmit(page);
+
+  expect(await page.evaluate(() => window.taps)).toBe(15);
+  await page.getByText('0 pending').waitFor();
+  const { visits } = (await door.office.pull()).changes;
+  expect(visits.map(({ answers }) => answers)).toEqual([
+    { owner: true, distance: 12.5, provider: 'Kabel Nord' },
+  ]);
+});
+
+describe('in the course of one visit', () => {
+  let page;
+
+  beforeAll(async () => {
+    ({ page } = await openAgent(1));
+    await press(page, 'Start visit at Eschenstraße 4');
+  });
+
+  test('a refused location does not block the way', async () => {
+    await press(page, 'Record location');
+    await page.getByText('Location access is off').waitFor();
+    await expectAccessible(page);
+    await press(page, 'Confirm address');
+    await untilStep(page, 'Questions');
+  });
+
+  test('the focus moves to the first answer that is wrong', async () => {
+    await choose(page, 'No');
+    const metres = field(page, 'Metres to the street');
+    await metres.fill('501');
+    await press(page, 'Next');
+    await metres.and(page.locator(':focus')).waitFor();
+    await page.getByText('Enter a number from 0 to 500.').waitFor();
+    await expectAccessible(page);
+
+    await metres.fill('0');
+    await nextTo(page, 'Consent');
+  });
+
+  test('a photo stored sideways is kept upright, at 1067×1600, without its metadata', async () => {
+    await page.getByRole('checkbox').check();
+    await nextTo(page, 'Attachments');
+    const buffer = await sidewaysJpeg(page);
+    await pickFile(page, /^File$/, {
+      name: 'a.jpg',
+      mimeType: 'image/jpeg',
+      buffer,
+    });
+
+    expect(await pictureSize(page, 'Photo 1')).toEqual([1067, 1600]);
+    expect((await darkArea(page, 'Photo 1')).top).toBeCloseTo(0.5);
+    const kept = await page
+      .getByRole('img', { name: 'Photo 1' })
+      .evaluate(async ({ src }) => (await fetch(src)).text());
+    expect(kept).toMatch('JFIF');
+    expect(kept).not.toMatch('Exif');
+  });
+
+  test('the signature stays whole when the keyboard opens and the window narrows', async () => {
+    await page.setViewportSize({ width: 740, height: 740 });
+    await press(page, 'Step 7: Signature');
+    await drawSignature(page);
+    await expectAccessible(page);
+    await page.setViewportSize({ width: 320, height: 420 });
+    // The dot on an i saves the pad once more, at its new size.
+    await page.getByRole('img', { name: 'Signature pad' }).click();
+    await nextTo(page, 'Review');
+
+    const { left, right } = await darkArea(page, 'Signature');
+    expect(left).toBeCloseTo(0.1, 1);
+    expect(right).toBeCloseTo(0.9, 1);
+  });
+
+  test('a reload brings the draft back, with its photo and signature', async () => {
+    await page.reload();
+    await untilStep(page, 'Review');
+    await button(page, 'Open Signature').waitFor();
+    expect(await pictureSize(page, 'Photo 1')).toEqual([1067, 1600]);
+  });
+});

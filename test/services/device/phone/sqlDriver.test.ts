@@ -1,0 +1,30 @@
+import { bootPhone, PLATFORMS } from '../../../support/phone';
+import { SQL_CONTRACT } from '../../../support/sqlContract';
+
+describe.each(PLATFORMS)('the SQL driver on %s', os => {
+  let phone;
+  const driver = () => phone.load('sqlDriver').sqlDriver;
+
+  beforeAll(() => {
+    phone = bootPhone(os);
+  });
+
+  test.each(SQL_CONTRACT)('$name', async ({ run, expected }) => {
+    expect(await run(driver())).toEqual(expected);
+    expect(phone.sqlite.files()).toEqual([]);
+  });
+
+  test('drops half a batch that an ended background sync left open', async () => {
+    const before = await driver().open('user');
+    await before.batch([['CREATE TABLE doors (id TEXT)']]);
+    await before.all('BEGIN');
+    await before.all("INSERT INTO doors VALUES ('half')");
+
+    phone.restart();
+    const after = await driver().open('user');
+    await after.batch([["INSERT INTO doors VALUES ('whole')"]]);
+
+    expect(await after.all('SELECT id FROM doors')).toEqual([{ id: 'whole' }]);
+    await after.close();
+  });
+});

@@ -1,0 +1,75 @@
+import { cpSync, rmSync } from 'node:fs';
+import { DAY } from '../../../domain/time';
+import { newDoor, PNG } from '../../support/samples';
+import { makeTempDir, startTestServer } from '../../support/server';
+import { afterTest, dropped, startField } from '../field';
+
+test('after a restore, the day’s work comes back whichever device reconnects first', async () => {
+  const [dataDir, backup] = [makeTempDir(), makeTempDir()];
+  afterTest(() =>
+    [dataDir, backup].forEach(path => rmSync(path, { recursive: true })),
+  );
+  const { server, office, agent, agents } = await startField({ dataDir });
+  const { port } = server;
+  await server.stop();
+  cpSync(dataDir, backup, { recursive: true });
+
+  const today = await startTestServer({ dataDir, port });
+  afterTest(today.stop);
+  const door = newDoor(agents[0].user.id);
+  await office.send(...door.intents);
+  await agent.sync();
+  const visit = await agent.submit(door, { photos: 1 });
+  await agent.sync();
+  expect(agent.status.pendingFiles).toBe(0);
+  [office, agent].forEach(app => app.setOnline(false));
+  await today.stop();
+  afterTest((await startTestServer({ dataDir: backup, port })).stop);
+
+  agent.on('GET /sync/pull', ({ url }, passOn) =>
+    new URL(url).searchParams.get('since') ? passOn() : dropped(),
+  );
+  agent.setOnline(true);
+  await agent.sync();
+  expect(await agent.count('tasks')).toBe(2);
+
+  agent.intercept();
+  await agent.sync();
+  expect(await agent.find('visits', visit.id)).toBeDefined();
+  expect(agent.status).toMatchObject({
+    pendingOperations: 1,
+    pendingFiles: 2,
+    failedOperations: 0,
+  });
+
+  office.setOnline(true);
+  await office.sync();
+  await agent.sync();
+  await office.sync();
+  expect((await office.find('tasks', door.taskId)).status).toBe('Submitted');
+  for (const file of visit.media) {
+    const uri = await office.account.media.load(file);
+    expect(Buffer.from(await office.device.files.read(uri))).toEqual(PNG);
+  }
+  expect(await agent.count('removals')).toBe(0);
+});
+
+test('sent work is kept for seven days of the server’s clock, whatever the phone’s does', async () => {
+  let daysPassed = 0;
+  const { agent, door } = await startField({
+    now: () => Date.now() + daysPassed * DAY,
+  });
+  const [file] = (await agent.submit(door)).media;
+  await agent.sync();
+  async function keptAfter(days: number) {
+    daysPassed = days;
+    await agent.sync();
+    return [await agent.count('outbox'), await agent.count('uploads')];
+  }
+
+  expect(await keptAfter(0)).toEqual([1, 1]);
+  agent.clock.jump(3000 * DAY);
+  expect(await keptAfter(6.9)).toEqual([1, 1]);
+  expect(await keptAfter(7.1)).toEqual([0, 0]);
+  expect(await agent.hasFile(file.id)).toBe(true);
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { EVENT_SOURCE } from './common';
+
+/** Jest resolves a library's platform files for iOS only. */
+function chooseDatePickerFiles(os) {
+  const folder = dirname(require.resolve('@react-native-community/datetimepicker'));
+  for (const name of ['DateTimePickerAndroid', 'picker', 'datepicker', 'timepicker']) {
+    const file = `${folder}/${name}`;
+    const twin = [`${file}.${os}.js`, `${file}.js`].find(existsSync);
+    jest.doMock(file, () => jest.requireActual(twin), { virtual: true });
+  }
+}
+
+export function createSystem({ os, emit }) {
+  const system = {
+    /** Android's date dialog. */
+    dateDialog: jest.fn(),
+    setAppState: (state: string) => emit('appStateDidChange', { app_state: state }),
+
+    installGlobals() {
+      jest.dontMock('react-native/Libraries/AppState/AppState');
+      chooseDatePickerFiles(os);
+      Object.assign(globalThis, {
+        NitroModulesProxy: undefined,
+        FormData: require('react-native/Libraries/Network/FormData').default,
+        expo: {
+          EventEmitter,
+          NativeModule: EventEmitter,
+          SharedObject: EventEmitter,
+          SharedRef: EventEmitter,
+          modules: {},
+          getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
+        },
+      });
+      Object.defineProperty(globalThis, 'XMLHttpRequest', {
+        configurable: true,
+        get: () => require('react-native/Libraries/Network/XMLHttpRequest').default,
+      });
+    },
+
+    modules: {
+      AppState: {
+        ...EVENT_SOURCE,
+        getConstants: () => ({ initialAppState: 'active' }),
+        getCurrentAppState() {},
+      },
+      RNCSafeAreaContext: {
+        getConstants: () => ({
+          initialWindowMetrics: {
+            frame: { x: 0, y: 0, width: 360, height: 740 },
+            insets: { top: 44, right: 0, bottom: 34, left: 0 },
+          },
+        }),
+      },
+      RNCTimePicker: {},
+      RNCDatePicker: { open: options => system.dateDialog(options) },
+    },
+
+    expoModules: {
+      ExpoAsset: {},
+      ExponentConstants: {},
+      ExpoCrypto: { randomUUID },
+      ExpoCryptoAES: { EncryptionKey: Object, SealedData: Object },
+      ExpoImage: { clearMemoryCache: jest.fn(async () => true) },
+      ExpoLocalization: { getLocales: () => [{ languageTag: 'en-GB' }] },
+    },
+  };
+  return system;
+}
