@@ -18,7 +18,10 @@ async function main() {
     web: web.router,
     messengers: { mail: printingMailbox, sms: printingMailbox },
   });
-  const port = await server.listen(Number(process.env.PORT ?? 3000), '127.0.0.1');
+  const port = await server.listen(
+    Number(process.env.PORT ?? 3000),
+    '127.0.0.1',
+  );
   console.log(`
 Lintel is running. Each address keeps its own sign-in, so open both:
 

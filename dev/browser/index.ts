@@ -1,4 +1,7 @@
-import { createBrowserDevice, mountApp } from '../../src/services/device/browser';
+import {
+  createBrowserDevice,
+  mountApp,
+} from '../../src/services/device/browser';
 import { withDevTools } from '../withDevTools';
 
 const { DevApp, device } = withDevTools(createBrowserDevice());

@@ -52,7 +52,9 @@ export function DevBar({ switchboard, serverAddress }: DevBarProps) {
           <BarButton
             label="Airplane mode"
             isOn={Boolean(switches.airplaneMode)}
-            onPress={() => switchboard.turn('airplaneMode', !switches.airplaneMode)}
+            onPress={() =>
+              switchboard.turn('airplaneMode', !switches.airplaneMode)
+            }
           />
         )}
         <BarButton label="Dev tools" onPress={() => setIsDialogOpen(true)} />

@@ -1,8 +1,14 @@
 import { SURVEY, type SampleCampaign } from './campaigns';
 import { pick } from './pick';
 
-const FIRST_NAMES = 'Sabine Thomas Aylin Jürgen Katrin Minh Renate Lukas Olga Stefan Heike'.split(' ');
-const LAST_NAMES = 'Schneider Krüger Yılmaz Hoffmann Neumann Tran Köhler Wagner Petrenko Lehmann Böhme Richter Kaminski'.split(' ');
+const FIRST_NAMES =
+  'Sabine Thomas Aylin Jürgen Katrin Minh Renate Lukas Olga Stefan Heike'.split(
+    ' ',
+  );
+const LAST_NAMES =
+  'Schneider Krüger Yılmaz Hoffmann Neumann Tran Köhler Wagner Petrenko Lehmann Böhme Richter Kaminski'.split(
+    ' ',
+  );
 const FLATS = ['Ground floor', '1st floor', '2nd floor'];
 const ACCESS_NOTES = [
   'Dog in the garden. Ring at the gate.',

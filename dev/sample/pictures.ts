@@ -62,12 +62,22 @@ export function drawWallBox(seed: number): Uint8Array {
 export function drawSignature(seed: number): Uint8Array {
   const { box, toPng } = createCanvas(600, 220);
   box('#ffffff', 0, 0, 600, 220);
-  for (const [start, letters] of [[70, 3], [260, 5 + (seed % 3)]] as const) {
+  for (const [start, letters] of [
+    [70, 3],
+    [260, 5 + (seed % 3)],
+  ] as const) {
     for (let along = 0; along < letters; along += 0.003) {
       const turn = along * 2 * Math.PI;
-      const rise = 55 * Math.exp(-along * 1.5) + 16 + 9 * Math.sin(seed + along * 2.3);
+      const rise =
+        55 * Math.exp(-along * 1.5) + 16 + 9 * Math.sin(seed + along * 2.3);
       const y = Math.cos(turn) * rise;
-      box('#1f2937', start + along * 36 + Math.sin(turn) * 14 - y * 0.35, 125 + y - along * 3, 3, 3);
+      box(
+        '#1f2937',
+        start + along * 36 + Math.sin(turn) * 14 - y * 0.35,
+        125 + y - along * 3,
+        3,
+        3,
+      );
     }
   }
   return toPng();

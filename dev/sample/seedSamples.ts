@@ -11,13 +11,16 @@ const DEMO = 'demo';
  */
 export async function seedSamples(options: Omit<ServerOptions, 'now'>) {
   let now = Date.now();
-  const { accounts, listen, close } = createServer({ ...options, now: () => now });
+  const { accounts, listen, close } = createServer({
+    ...options,
+    now: () => now,
+  });
 
   async function playWeek() {
     const url = `http://127.0.0.1:${await listen(0, '127.0.0.1')}`;
     const [planner, ...agents] = await Promise.all(
-      ACCOUNTS.filter(({ organisation }) => organisation === DEMO).map(account =>
-        signIn(url, account),
+      ACCOUNTS.filter(({ organisation }) => organisation === DEMO).map(
+        account => signIn(url, account),
       ),
     );
     const week = sampleWeek(agents.map(({ user }) => user.id));

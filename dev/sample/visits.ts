@@ -27,9 +27,9 @@ export function sampleVisit(door: VisitedDoor, startedAt: number) {
   const submittedAt = startedAt + (4 + (seed % 5)) * MINUTE;
   const at = toInstant(submittedAt);
   const drawing = picture('signature', drawSignature(seed));
-  const photos = (campaign === SURVEY ? [drawHouse, drawWallBox] : [drawHouse]).map(
-    draw => picture('photo', draw(seed)),
-  );
+  const photos = (
+    campaign === SURVEY ? [drawHouse, drawWallBox] : [drawHouse]
+  ).map(draw => picture('photo', draw(seed)));
   const files = [drawing, ...photos];
   const { next, ...findings } = campaign.findings(
     seed,
@@ -49,7 +49,11 @@ export function sampleVisit(door: VisitedDoor, startedAt: number) {
       givenBy: customerName,
       at,
     })),
-    followUp: next && { ...next, id: randomUUID(), dueDate: dayFromToday((seed % 7) - 1) },
+    followUp: next && {
+      ...next,
+      id: randomUUID(),
+      dueDate: dayFromToday((seed % 7) - 1),
+    },
     signature: {
       id: randomUUID(),
       signerName: customerName,

@@ -19,9 +19,15 @@ export interface Deed {
 
 const TIME_PER_DOOR = 12 * MINUTE;
 const TIME_TO_REVIEW = 180 * MINUTE;
-const RETURN_COMMENT = 'The house number cannot be seen in the photo. Please take another.';
+const RETURN_COMMENT =
+  'The house number cannot be seen in the photo. Please take another.';
 
-function deedsAt(door: VisitedDoor, fate: Fate, by: number, at: number): Deed[] {
+function deedsAt(
+  door: VisitedDoor,
+  fate: Fate,
+  by: number,
+  at: number,
+): Deed[] {
   const id = door.taskId;
   const start: Deed = { at, by, intents: [intent('task/start', { id })] };
 
@@ -36,7 +42,12 @@ function deedsAt(door: VisitedDoor, fate: Fate, by: number, at: number): Deed[] 
   }
 
   function knock(): Deed[] {
-    const attempt = { id: randomUUID(), taskId: id, result: fate, at: toInstant(at) };
+    const attempt = {
+      id: randomUUID(),
+      taskId: id,
+      result: fate,
+      at: toInstant(at),
+    };
     return [{ at, by, intents: [intent('attempt/record', attempt)] }];
   }
 
@@ -46,7 +57,9 @@ function deedsAt(door: VisitedDoor, fate: Fate, by: number, at: number): Deed[] 
     submitted: visit,
     accepted: () => visit('visit/accept'),
     returned: () => visit('visit/return', RETURN_COMMENT),
-    cancelled: () => [{ at, by: 'planner', intents: [intent('task/cancel', { id })] }],
+    cancelled: () => [
+      { at, by: 'planner', intents: [intent('task/cancel', { id })] },
+    ],
     NoAnswer: knock,
     NoAccess: knock,
     Declined: knock,
@@ -67,7 +80,11 @@ export function sampleWeek(agentIds: string[]): Deed[] {
     startDate: dayFromToday(30),
     endDate: dayFromToday(90),
   });
-  const planning: Deed = { at: now - 6 * DAY, by: 'planner', intents: [canvass, survey, draft] };
+  const planning: Deed = {
+    at: now - 6 * DAY,
+    by: 'planner',
+    intents: [canvass, survey, draft],
+  };
   let seed = 0;
 
   const fieldWork = ROUNDS.flatMap(([agent, day, campaign, street, fates]) => {

@@ -25,7 +25,10 @@ export function withStagedUploads(
       }
       request.onProgress(step / STEPS);
     }
-    return network.upload({ ...request, onProgress: () => request.onProgress(1) });
+    return network.upload({
+      ...request,
+      onProgress: () => request.onProgress(1),
+    });
   }
 
   return { ...device, network: { ...network, upload } };

@@ -17,7 +17,11 @@ beforeAll(async () => {
   const campaign = newCampaign({ name: 'Autumn' });
   await office.must([campaign]);
   // Auckland's clocks went back on 5 April 2020: just before that day, its start, and its 25th hour.
-  for (const submittedAt of ['2020-04-04T10:59:59Z', '2020-04-04T11:00:00Z', '2020-04-05T11:59:00Z']) {
+  for (const submittedAt of [
+    '2020-04-04T10:59:59Z',
+    '2020-04-04T11:00:00Z',
+    '2020-04-05T11:59:00Z',
+  ]) {
     await submitVisit(office, anna, { campaign, visit: { submittedAt } });
   }
   page = await stage.open(planners[0], { timezone: 'Pacific/Auckland' });
@@ -31,7 +35,10 @@ const openCampaign = async name => {
 
 async function countBehind(name) {
   await press(page, name);
-  const line = await page.getByRole('status').filter({ hasText: /^\d+ (task|visit)s?$/ }).innerText();
+  const line = await page
+    .getByRole('status')
+    .filter({ hasText: /^\d+ (task|visit)s?$/ })
+    .innerText();
   await page.goBack();
   return line;
 }

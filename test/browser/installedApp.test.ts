@@ -4,7 +4,12 @@ import { Router } from 'express';
 import accounts from '../../dev/accounts.json';
 import { serveWebApp } from '../../server/http/webApp';
 import { expectAccessible, startStage } from '../support/browser';
-import { assignDoor, button, field, startVisit } from '../support/browser/visit';
+import {
+  assignDoor,
+  button,
+  field,
+  startVisit,
+} from '../support/browser/visit';
 import { makeTempDir } from '../support/server';
 
 const { WEB_ROOT } = process.env;
@@ -15,7 +20,9 @@ let stage, agent, nextRelease;
 
 beforeEach(async () => {
   nextRelease = Router();
-  stage = await startStage({ web: Router().use(nextRelease, serveWebApp(WEB_ROOT)) });
+  stage = await startStage({
+    web: Router().use(nextRelease, serveWebApp(WEB_ROOT)),
+  });
   [agent] = stage.organisation.agents;
   await assignDoor(stage, agent);
 });
@@ -34,7 +41,9 @@ it('opens with its draft after the browser was quit, with no server', async () =
   const before = await stage.open(agent, { profile });
   await typeHalfAnAnswer(before);
   const devTools = await before.context().newCDPSession(before);
-  expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+  expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({
+    installabilityErrors: [],
+  });
   await before.context().close();
   await stage.server.stop();
 
@@ -67,12 +76,20 @@ it('offers a new release, and updates without losing the draft', async () => {
   await typeHalfAnAnswer(page);
   nextRelease
     .get('/index.html', (_request, response) =>
-      response.send(built('index.html').replace('<body', '<body data-release="next"')),
+      response.send(
+        built('index.html').replace('<body', '<body data-release="next"'),
+      ),
     )
     .get('/service-worker.js', (_request, response) =>
-      response.type('js').send(built('service-worker.js').replace(/revision['"]?: ?['"]/g, '$&next')),
+      response
+        .type('js')
+        .send(
+          built('service-worker.js').replace(/revision['"]?: ?['"]/g, '$&next'),
+        ),
     );
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
 
   await button(page, 'Update').click();
   await page.locator('body[data-release=next]').waitFor();
@@ -81,19 +98,27 @@ it('offers a new release, and updates without losing the draft', async () => {
 
 it('opens a new task from its notification', async () => {
   const profile = makeTempDir();
-  const page = await stage.open(agent, { profile, permissions: ['notifications'] });
+  const page = await stage.open(agent, {
+    profile,
+    permissions: ['notifications'],
+  });
   await button(page, 'Start visit at Eschenstraße 4').waitFor();
   await assignDoor(stage, agent, { address: { number: '6' } });
 
   // Nothing can tap the system's notification, so the tap is sent to the service worker.
-  await page.context().serviceWorkers()[0].evaluate(async () => {
-    let notification;
-    while (!notification) {
-      [notification] = await self.registration.getNotifications();
-    }
-    const tap = new NotificationEvent('notificationclick', { notification });
-    self.dispatchEvent(Object.assign(tap, { waitUntil: work => work.catch(() => {}) }));
-  });
+  await page
+    .context()
+    .serviceWorkers()[0]
+    .evaluate(async () => {
+      let notification;
+      while (!notification) {
+        [notification] = await self.registration.getNotifications();
+      }
+      const tap = new NotificationEvent('notificationclick', { notification });
+      self.dispatchEvent(
+        Object.assign(tap, { waitUntil: work => work.catch(() => {}) }),
+      );
+    });
   await heading(page, 'Eschenstraße 6').first().waitFor();
   expect(page.url()).toContain('/task/');
   await page.context().close();
@@ -105,7 +130,9 @@ it("shows Sign-in within 700 kB, without SQLite, in the browser's language", asy
   await button(page, 'Anmelden').waitFor();
   const bytes = await page.evaluate(async () => {
     await document.fonts.ready;
-    return performance.getEntries().reduce((sum, { transferSize = 0 }) => sum + transferSize, 0);
+    return performance
+      .getEntries()
+      .reduce((sum, { transferSize = 0 }) => sum + transferSize, 0);
   });
   expect(await page.locator('html').getAttribute('lang')).toBe('de-AT');
   expect(page.workers()).toEqual([]);
@@ -120,7 +147,15 @@ it('is built with nothing of the development tools', () => {
   const marks = [
     'Use Lintel here',
     ...accounts.flatMap(({ login, password }) => [login, password]),
-    ...['Dev tools', 'airplaneMode', 'sampleCamera', 'failingUploads', 'timedEvents'],
+    ...[
+      'Dev tools',
+      'airplaneMode',
+      'sampleCamera',
+      'failingUploads',
+      'timedEvents',
+    ],
   ];
-  expect(marks.filter(mark => code.includes(mark))).toEqual(['Use Lintel here']);
+  expect(marks.filter(mark => code.includes(mark))).toEqual([
+    'Use Lintel here',
+  ]);
 });

@@ -13,12 +13,14 @@ test('a planner works through the queue by keyboard, and never accepts a visit u
   const { planners, agents } = stage.organisation;
   const office = await signIn(stage.server.url, planners[1]);
   const agent = await signIn(stage.server.url, agents[0]);
-  const submit = (number, visit?) => submitVisit(office, agent, { address: { number }, visit });
+  const submit = (number, visit?) =>
+    submitVisit(office, agent, { address: { number }, visit });
   for (const number of ['1', '2', '3', '4', '5']) {
     await submit(number);
   }
   const page = await stage.open(planners[0]);
-  const untilOpen = number => page.getByRole('heading', { name: `Eschenstraße ${number}` }).waitFor();
+  const untilOpen = number =>
+    page.getByRole('heading', { name: `Eschenstraße ${number}` }).waitFor();
   async function keyTo(key, number) {
     await page.keyboard.press(key);
     await untilOpen(number);
@@ -41,11 +43,15 @@ test('a planner works through the queue by keyboard, and never accepts a visit u
   expect(await field(page, 'Comment').inputValue()).toBe('a dark jar');
   await press(page, 'Return visit');
   await untilOpen(4);
-  await page.getByRole('button', { name: 'Accept', exact: true }).dblclick({ delay: 80 });
+  await page
+    .getByRole('button', { name: 'Accept', exact: true })
+    .dblclick({ delay: 80 });
   await untilOpen(5);
 
   await page.getByRole('radio', { name: 'Accepted' }).click();
   await page.getByText('2 visits').waitFor();
-  const rows = await page.getByRole('button', { name: /^Eschenstraße/ }).allInnerTexts();
+  const rows = await page
+    .getByRole('button', { name: /^Eschenstraße/ })
+    .allInnerTexts();
   expect(rows.map(text => /straße (\d)/.exec(text)[1])).toEqual(['4', '2']);
 });

@@ -13,7 +13,11 @@ const dataDir = makeTempDir();
 let server;
 
 beforeAll(async () => {
-  const options = { dataDir, log: pino({ level: 'error' }), hashCost: QUICK_HASH };
+  const options = {
+    dataDir,
+    log: pino({ level: 'error' }),
+    hashCost: QUICK_HASH,
+  };
   await seedSamples(options);
   await seedSamples(options);
   server = await startTestServer({ dataDir });
@@ -31,16 +35,27 @@ async function pullAs(organisation, role) {
   return (await (await signIn(server.url, account)).pull()).changes;
 }
 
-const valuesOf = (records, field) => new Set(records.map(record => record[field]));
+const valuesOf = (records, field) =>
+  new Set(records.map(record => record[field]));
 
 it('makes one week with every kind of work in it, however often it starts', async () => {
-  const { campaigns, tasks, visits, attempts } = await pullAs('demo', 'planner');
+  const { campaigns, tasks, visits, attempts } = await pullAs(
+    'demo',
+    'planner',
+  );
   expect(campaigns).toHaveLength(3);
   expect(valuesOf(campaigns, 'type')).toEqual(new Set(CAMPAIGN_TYPES));
   expect(valuesOf(tasks, 'status')).toEqual(new Set(TASK_STATUSES));
   expect(valuesOf(attempts, 'result')).toEqual(new Set(ATTEMPT_RESULTS));
-  expect(valuesOf(visits.flatMap(({ media }) => media), 'uploadState')).toEqual(new Set(['Done']));
-  expect(visits.filter(({ receivedAt }) => Date.parse(receivedAt) > Date.now())).toEqual([]);
+  expect(
+    valuesOf(
+      visits.flatMap(({ media }) => media),
+      'uploadState',
+    ),
+  ).toEqual(new Set(['Done']));
+  expect(
+    visits.filter(({ receivedAt }) => Date.parse(receivedAt) > Date.now()),
+  ).toEqual([]);
 });
 
 it('gives the first agent a full day, and follow-ups', async () => {

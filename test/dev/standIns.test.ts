@@ -2,7 +2,10 @@ import { createServices } from '../../src/services/createServices';
 import { withAirplaneMode } from '../../dev/standIns/airplaneMode';
 import { STEP_MS, withStagedUploads } from '../../dev/standIns/stagedUploads';
 import { createSwitchboard } from '../../dev/standIns/switchboard';
-import { EVENT_INTERVAL_MS, withTimedEvents } from '../../dev/standIns/timedEvents';
+import {
+  EVENT_INTERVAL_MS,
+  withTimedEvents,
+} from '../../dev/standIns/timedEvents';
 import { createTestDevice } from '../support/device';
 import { newDoor, newVisit, PNG } from '../support/samples';
 import { startTestServer } from '../support/server';
@@ -64,7 +67,10 @@ it('holds work back in airplane mode, and sends it when that ends', async () => 
 
   switchboard.turn('airplaneMode', false);
   await until(({ pendingFiles }) => pendingFiles === 0);
-  expect(account.sync.status.get()).toMatchObject({ pendingOperations: 0, failedFiles: 0 });
+  expect(account.sync.status.get()).toMatchObject({
+    pendingOperations: 0,
+    failedFiles: 0,
+  });
 });
 
 it('is still in airplane mode after a restart', async () => {
@@ -76,7 +82,9 @@ it('is still in airplane mode after a restart', async () => {
 
 it('breaks an upload off halfway on demand, and then reports its progress to the end', async () => {
   const fractions = new Set();
-  account.sync.status.subscribe(({ upload }) => fractions.add(upload?.fraction ?? 0));
+  account.sync.status.subscribe(({ upload }) =>
+    fractions.add(upload?.fraction ?? 0),
+  );
   switchboard.turn('slowUploads', true);
   switchboard.turn('failingUploads', true);
   await submitVisit();
@@ -95,7 +103,9 @@ it('emits the three task events in turn, and only while switched on', async () =
   const events = [];
   const { network, sql } = withTimedEvents(real, switchboard);
   const database = await sql.open('events');
-  await database.batch([["CREATE TABLE tasks AS SELECT 'door' AS id, 'Assigned' AS status"]]);
+  await database.batch([
+    ["CREATE TABLE tasks AS SELECT 'door' AS id, 'Assigned' AS status"],
+  ]);
   const socket = network.openSocket(`${server.url.replace('http', 'ws')}/ws`, {
     onOpen() {},
     onClose() {},

@@ -10,8 +10,13 @@ const northOfDoor = (metres, accuracyM = 10) => ({
 
 test('distance follows the globe, also across the date line', () => {
   const geo = { lat: 60, lng: 179.999 };
-  expect(metresFromDoor({ geo }, { lat: 60, lng: -179.999 })).toBeCloseTo(111, 0);
-  expect(metresFromDoor({ geo: { lat: 1, lng: 0 } }, { lat: 0, lng: 0 })).toBeCloseTo(111_195, 0);
+  expect(metresFromDoor({ geo }, { lat: 60, lng: -179.999 })).toBeCloseTo(
+    111,
+    0,
+  );
+  expect(
+    metresFromDoor({ geo: { lat: 1, lng: 0 } }, { lat: 0, lng: 0 }),
+  ).toBeCloseTo(111_195, 0);
 });
 
 test.each([
@@ -31,5 +36,10 @@ test('a visit carries every mark that applies', () => {
     clockOffsetMs: -86_400_000,
     media: [{ uploadState: 'Done' }, { uploadState: 'Pending' }],
   };
-  expect(visitFlags(visit, DOOR)).toEqual(['late', 'filesMissing', 'farAway', 'wrongClock']);
+  expect(visitFlags(visit, DOOR)).toEqual([
+    'late',
+    'filesMissing',
+    'farAway',
+    'wrongClock',
+  ]);
 });

@@ -28,15 +28,24 @@ export async function runCampaign(office, anna, ben) {
   const at = (street, number) => ({ campaign, address: { street, number } });
 
   await submitVisit(office, anna, at('Ölweg', '1'));
-  await submitVisit(office, anna, { ...at('Ölweg', '2'), visit: { serviceTier: 'Fibre 1000' } });
-  await submitVisit(office, ben, { ...at('Parkallee', '1'), visit: { outcomeCode: 'no', serviceTier: null } });
+  await submitVisit(office, anna, {
+    ...at('Ölweg', '2'),
+    visit: { serviceTier: 'Fibre 1000' },
+  });
+  await submitVisit(office, ben, {
+    ...at('Parkallee', '1'),
+    visit: { outcomeCode: 'no', serviceTier: null },
+  });
   await submitVisit(office, ben, {
     ...at('Parkallee', '2'),
     meanwhile: ({ taskId }) => [intent('task/cancel', { id: taskId })],
   });
   const returned = await submitVisit(office, ben, at('Parkallee', '3'));
   const declined = newDoor(ben.user.id, at('Parkallee', '4'));
-  const overdue = newDoor(ben.user.id, { ...at('Parkallee', '5'), task: { dueDate: '2020-01-01' } });
+  const overdue = newDoor(ben.user.id, {
+    ...at('Parkallee', '5'),
+    task: { dueDate: '2020-01-01' },
+  });
   await office.must([
     intent('visit/return', { id: returned.visitId, comment: 'Measure again' }),
     ...declined.intents,
@@ -44,7 +53,16 @@ export async function runCampaign(office, anna, ben) {
   ]);
 
   const knock = ({ taskId }, result) =>
-    intent('attempt/record', { id: randomUUID(), taskId, result, at: new Date().toISOString() });
-  await ben.must([knock(declined, 'Declined'), knock(overdue, 'NoAnswer'), knock(overdue, 'NoAnswer')]);
+    intent('attempt/record', {
+      id: randomUUID(),
+      taskId,
+      result,
+      at: new Date().toISOString(),
+    });
+  await ben.must([
+    knock(declined, 'Declined'),
+    knock(overdue, 'NoAnswer'),
+    knock(overdue, 'NoAnswer'),
+  ]);
   return campaign;
 }

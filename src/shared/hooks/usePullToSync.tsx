@@ -8,5 +8,11 @@ export function usePullToSync() {
   const { RefreshControl = NativeRefreshControl } = useDevice().views;
   const { sync } = useAccount();
   const { run, isBusy } = useAction(() => sync.run());
-  return <RefreshControl colors={[Palette.brand]} refreshing={isBusy} onRefresh={run} />;
+  return (
+    <RefreshControl
+      colors={[Palette.brand]}
+      refreshing={isBusy}
+      onRefresh={run}
+    />
+  );
 }

@@ -35,8 +35,12 @@ test('a new address is saved with its customer, and leaving first asks', async (
   await press('Save address');
   await screen.findByText('1 address');
 
-  expect(await onServer('addresses')).toMatchObject([{ street: 'Am See', postcode: '01067', lat: 51.05 }]);
-  expect(await onServer('customers')).toMatchObject([{ name: 'Household Novák', connectionStatus: 'Planned' }]);
+  expect(await onServer('addresses')).toMatchObject([
+    { street: 'Am See', postcode: '01067', lat: 51.05 },
+  ]);
+  expect(await onServer('customers')).toMatchObject([
+    { name: 'Household Novák', connectionStatus: 'Planned' },
+  ]);
 });
 
 test("an edit keeps a colleague's edit of another field, and an unused address can be deleted", async () => {
@@ -45,7 +49,9 @@ test("an edit keeps a colleague's edit of another field, and an unused address c
   const { onServer } = await openAddresses();
   await press(/^Eschenstraße 4/);
   await type('Unit', '');
-  await stage.office.must([intent('address/save', { id: address.payload.id, accessNotes: 'Dog' })]);
+  await stage.office.must([
+    intent('address/save', { id: address.payload.id, accessNotes: 'Dog' }),
+  ]);
   await press('Save address');
   await screen.findByText('Address saved');
   const [saved] = await onServer('addresses');
@@ -60,7 +66,10 @@ test("an edit keeps a colleague's edit of another field, and an unused address c
 
 test('an import with unknown headings saves its good rows, and offers the rest to mend', async () => {
   const { device, onServer } = await openAddresses();
-  device.controls.pickNext('Straße;Nr;PLZ;Ort\nWeg;1;12621;Berlin\nPlatz;;12621;Berlin', 'ost.csv');
+  device.controls.pickNext(
+    'Straße;Nr;PLZ;Ort\nWeg;1;12621;Berlin\nPlatz;;12621;Berlin',
+    'ost.csv',
+  );
   await press('Import CSV');
   await press('Choose file');
   await choose('Street', 'Straße · Weg');
@@ -73,6 +82,10 @@ test('an import with unknown headings saves its good rows, and offers the rest t
   await press('Save as CSV');
   await press('Import good rows');
   await screen.findByText('The server has it all.');
-  expect(await onServer('addresses')).toMatchObject([{ street: 'Weg', number: '1' }]);
-  expect(String(device.controls.offered[0].content)).toContain('Number is missing.;Platz;;12621;Berlin');
+  expect(await onServer('addresses')).toMatchObject([
+    { street: 'Weg', number: '1' },
+  ]);
+  expect(String(device.controls.offered[0].content)).toContain(
+    'Number is missing.;Platz;;12621;Berlin',
+  );
 });

@@ -53,7 +53,9 @@ test('a new campaign says what is wrong beside each field, and saves once it is 
   await press('Save');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   expect(screen.getByText('Enter 1 or more.')).toBeOnTheScreen();
-  expect(screen.getByText('The maximum is below the minimum.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The maximum is below the minimum.'),
+  ).toBeOnTheScreen();
 
   await type('Name', 'Ducts');
   await type('Tries per door', '5');
@@ -92,7 +94,9 @@ test('saving makes the next version, and keeps what a colleague changed meanwhil
   await confirm('Delete this from the form?', 'Delete');
   await press('Add outcome');
   await type('Label', 'Moving out');
-  await stage.office.must([intent('campaign/save', { id, offer: 'A free router' })]);
+  await stage.office.must([
+    intent('campaign/save', { id, offer: 'A free router' }),
+  ]);
   await app.sync();
 
   expect(await save()).toMatchObject([
@@ -111,9 +115,15 @@ test('a move or a deletion that would break a condition is refused, with the rea
   await press(/^2\. Metres to the street/);
   await choose('When to ask', 'Depending on 1. Do you own the home?');
   await choose('Only if the answer is', 'No');
-  for (const action of ['Move question 2 up', 'Move question 1 down', 'Delete question 1']) {
+  for (const action of [
+    'Move question 2 up',
+    'Move question 1 down',
+    'Delete question 1',
+  ]) {
     await press(action);
-    expect(screen.getByText(/^Question 2 depends on question 1,/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Question 2 depends on question 1,/),
+    ).toBeOnTheScreen();
   }
 
   const [{ questions }] = await save();
@@ -127,7 +137,10 @@ test('a move or a deletion that would break a condition is refused, with the rea
 test('a duplicate is a new draft with the same form, conditions and tiny numbers included', async () => {
   const showIf = { questionId: 'distance', equals: 0 };
   await openStored({
-    questions: [...QUESTIONS, { id: 'loss', label: 'Loss', type: 'number', min: 1e-7, showIf }],
+    questions: [
+      ...QUESTIONS,
+      { id: 'loss', label: 'Loss', type: 'number', min: 1e-7, showIf },
+    ],
   });
   await press('Activate');
   await screen.findByText('Campaign activated');
@@ -135,7 +148,9 @@ test('a duplicate is a new draft with the same form, conditions and tiny numbers
   await screen.findByDisplayValue('Spring fibre (copy)');
 
   const campaigns = await save();
-  const [original, copy] = campaigns.sort((a, b) => a.name.length - b.name.length);
+  const [original, copy] = campaigns.sort(
+    (a, b) => a.name.length - b.name.length,
+  );
   expect([original.status, copy.status]).toEqual(['Active', 'Draft']);
   expect(copy.questions).toEqual(original.questions);
   expect(copy.consentTexts).toEqual(original.consentTexts);
@@ -156,7 +171,9 @@ test('an active campaign can be closed, but not deleted', async () => {
   await confirm('Close “Spring fibre”?', 'Close campaign');
   await screen.findByRole('button', { name: 'Reopen' });
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
-  expect(await onServer()).toMatchObject([{ status: 'Closed', templateVersion: 1 }]);
+  expect(await onServer()).toMatchObject([
+    { status: 'Closed', templateVersion: 1 },
+  ]);
 });
 
 test('leaving with unsaved changes asks first', async () => {

@@ -12,7 +12,10 @@ test('progress counts doors, results and attempts of its own campaign, offline',
   await runCampaign(office, anna, await signIn(server.url, agents[1]));
   const other = newCampaign({ name: 'Autumn' });
   await office.must([other]);
-  await submitVisit(office, anna, { campaign: other, address: { street: 'Ölweg' } });
+  await submitVisit(office, anna, {
+    campaign: other,
+    address: { street: 'Ölweg' },
+  });
   const { device } = await stage.open(stage.planners[0]);
   device.controls.intercept(() => {
     throw new Error('No network');
@@ -37,10 +40,9 @@ test('progress counts doors, results and attempts of its own campaign, offline',
   ]) {
     expect(await screen.findByLabelText(name)).toBeOnTheScreen();
   }
-  expect(screen.getAllByText(/, Berlin$/).map(({ props }) => props.children)).toEqual([
-    'Ölweg, Berlin',
-    'Parkallee, Berlin',
-  ]);
+  expect(
+    screen.getAllByText(/, Berlin$/).map(({ props }) => props.children),
+  ).toEqual(['Ölweg, Berlin', 'Parkallee, Berlin']);
   await type('Search streets', 'berlin');
   await screen.findByText('Nothing matches');
 

@@ -15,7 +15,8 @@ beforeEach(async () => {
 
 const submit = options => submitVisit(stage.office, agent, options);
 const cancel = ({ taskId }) => [intent('task/cancel', { id: taskId })];
-const photos = count => Array.from({ length: count }, () => declareMedia('photo'));
+const photos = count =>
+  Array.from({ length: count }, () => declareMedia('photo'));
 
 async function openReview() {
   app = await stage.open(stage.planners[0]);
@@ -39,7 +40,10 @@ test('accepting a visit ends its task and moves it to the accepted ones', async 
   await openVisit();
   await press('Accept');
   await screen.findByText('Nothing to review');
-  expect(await onServer(door)).toEqual({ review: 'Accepted', task: 'Accepted' });
+  expect(await onServer(door)).toEqual({
+    review: 'Accepted',
+    task: 'Accepted',
+  });
 
   await press('Accepted', 'radio');
   await press(/^Eschenstraße 4/);
@@ -71,7 +75,10 @@ test('a return needs a comment, and the resubmitted visit shows it with what cha
   await type('Comment', 'Measure again');
   await press('Return visit');
   await screen.findByText('Nothing to review');
-  expect(await onServer(door)).toEqual({ review: 'Returned', task: 'Returned' });
+  expect(await onServer(door)).toEqual({
+    review: 'Returned',
+    task: 'Returned',
+  });
 
   const answers = { owner: true, distance: 21 };
   await agent.must([newVisit(door, { answers, afterReturnOf: door.visitId })]);
@@ -89,16 +96,26 @@ test('a late visit says why, and is dismissed in place of returned', async () =>
   expect(screen.queryByRole('button', { name: 'Return' })).toBeNull();
   await press('Dismiss');
   await screen.findByText('Dismiss this visit?');
-  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Dismiss' }).at(-1));
+  await fireEventAsync.press(
+    screen.getAllByRole('button', { name: 'Dismiss' }).at(-1),
+  );
   await screen.findByText('Nothing to review');
-  expect(await onServer(door)).toEqual({ review: 'Dismissed', task: 'Cancelled' });
+  expect(await onServer(door)).toEqual({
+    review: 'Dismissed',
+    task: 'Cancelled',
+  });
 });
 
 test('a visit begun before the form changed is shown with its old questions', async () => {
-  const questions = [{ id: 'floor', label: 'Which floor?', type: 'text', required: true }];
+  const questions = [
+    { id: 'floor', label: 'Which floor?', type: 'text', required: true },
+  ];
   await submit({
     meanwhile: ({ campaignId }) => [
-      intent('campaign/save', { id: campaignId, template: { id: randomUUID(), questions } }),
+      intent('campaign/save', {
+        id: campaignId,
+        template: { id: randomUUID(), questions },
+      }),
     ],
   });
   await openVisit();
@@ -125,7 +142,12 @@ test('a bulk accept leaves out what is unticked, and every visit that deserves a
   }
   await openReview();
   await press('Select all 7');
-  for (const mark of ['Arrived late', '0 of 1 file received', 'Far from the address', 'Phone clock was wrong']) {
+  for (const mark of [
+    'Arrived late',
+    '0 of 1 file received',
+    'Far from the address',
+    'Phone clock was wrong',
+  ]) {
     expect(screen.getByText(mark)).toBeOnTheScreen();
   }
   await press('Select Eschenstraße 3', 'checkbox');
@@ -135,10 +157,9 @@ test('a bulk accept leaves out what is unticked, and every visit that deserves a
   await screen.findByText('5 visits');
 
   await onServer(doors[0]);
-  expect(doors.map(({ visitId }) => stage.office.view.visits.get(visitId).review)).toEqual([
-    ...Array(2).fill('Accepted'),
-    ...Array(5).fill('Pending'),
-  ]);
+  expect(
+    doors.map(({ visitId }) => stage.office.view.visits.get(visitId).review),
+  ).toEqual([...Array(2).fill('Accepted'), ...Array(5).fill('Pending')]);
 });
 
 test('search finds a visit by its street in plain letters', async () => {

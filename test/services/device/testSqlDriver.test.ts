@@ -26,7 +26,9 @@ describe('like Android 8, it', () => {
   afterAll(() => db.close());
 
   test("binds a query's values as text, and its null as ''", async () => {
-    expect(await db.all('SELECT ? AS whole, ? AS part, ? AS none', [5, 12.5, null])).toEqual([{ whole: '5', part: '12.5', none: '' }]);
+    expect(
+      await db.all('SELECT ? AS whole, ? AS part, ? AS none', [5, 12.5, null]),
+    ).toEqual([{ whole: '5', part: '12.5', none: '' }]);
   });
 
   test.each([

@@ -1,8 +1,15 @@
 /** Require this after `bootPhone`, so that it shares that phone's React. */
 import { Suspense } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native/pure';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native/pure';
 import { RuntimeProviders } from '../../../src/app/providers/RuntimeProviders';
 import { createStore } from '../../../src/app/store';
 import { createI18n } from '../../../src/i18n';
@@ -11,7 +18,11 @@ import { createServices } from '../../../src/services/createServices';
 export * from '@testing-library/react-native/pure';
 
 export const findButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name, disabled: false, busy: false }, { timeout: 15_000 });
+  screen.findByRole(
+    'button',
+    { name, disabled: false, busy: false },
+    { timeout: 15_000 },
+  );
 
 export async function press(...names: string[]) {
   for (const name of names) {

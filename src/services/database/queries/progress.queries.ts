@@ -156,7 +156,9 @@ export async function countDoorsPerStreet(
        GROUP BY street, city`,
       [...part, campaignId],
     );
-    table.push(...part.flatMap(name => rows.filter(row => row.street === name)));
+    table.push(
+      ...part.flatMap(name => rows.filter(row => row.street === name)),
+    );
     if (table.length >= limit) {
       break;
     }

@@ -73,7 +73,9 @@ const MANY_DOORS = 5000;
 async function matchesManyDoors(reader: Reader, filter: VisitFilter) {
   const [where, values] = doorsMatching(filter);
   const some = `(SELECT 1 FROM addresses WHERE ${where} LIMIT ${MANY_DOORS})`;
-  return values.length > 0 && (await countOf(reader, some, values)) === MANY_DOORS;
+  return (
+    values.length > 0 && (await countOf(reader, some, values)) === MANY_DOORS
+  );
 }
 
 /** A condition on the table `visits` alone. `hasManyDoors` changes only how fast it runs. */
@@ -89,7 +91,9 @@ export function visitsMatching(filter: VisitFilter, hasManyDoors = false) {
     equals('visits.serviceTier', filter.tier),
     day && submittedOn(day),
     doorValues.length > 0 && [
-      hasManyDoors ? `EXISTS (SELECT 1 FROM addresses WHERE id = visits.addressId AND ${door})` : `visits.addressId IN (SELECT id FROM addresses WHERE ${door})`,
+      hasManyDoors
+        ? `EXISTS (SELECT 1 FROM addresses WHERE id = visits.addressId AND ${door})`
+        : `visits.addressId IN (SELECT id FROM addresses WHERE ${door})`,
       doorValues,
     ],
   );

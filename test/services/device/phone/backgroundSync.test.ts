@@ -16,11 +16,15 @@ describe.each(PLATFORMS)('background sync on %s', os => {
 
   afterEach(() => jest.useRealTimers());
 
-  const share = createServices => phone.load('backgroundSync').shareWithBackgroundSync(createServices);
-  const register = () => phone.load('lifecycle').lifecycle.setBackgroundSync(true);
+  const share = createServices =>
+    phone.load('backgroundSync').shareWithBackgroundSync(createServices);
+  const register = () =>
+    phone.load('lifecycle').lifecycle.setBackgroundSync(true);
 
   function launch() {
-    const { createServices } = require('../../../../src/services/createServices');
+    const {
+      createServices,
+    } = require('../../../../src/services/createServices');
     const device = phone.load('createPhoneDevice').createPhoneDevice();
     const create = jest.fn(() => createServices(device));
     return { device, create, startServices: share(create) };
@@ -36,7 +40,10 @@ describe.each(PLATFORMS)('background sync on %s', os => {
     phone.http.setLink({ type: 'none', isConnected: false });
     const visit = newVisit(door);
     const { mediaId } = visit.payload.signature;
-    await device.files.keep(`data:image/png;base64,${PNG.toString('base64')}`, media.pathOf(mediaId));
+    await device.files.keep(
+      `data:image/png;base64,${PNG.toString('base64')}`,
+      media.pathOf(mediaId),
+    );
     await outbox.commit([visit]);
     await stop();
     phone.restart();
@@ -50,22 +57,31 @@ describe.each(PLATFORMS)('background sync on %s', os => {
       const office = await signIn(server.url, planners[0]);
       const door = newDoor(agents[0].user.id);
       await office.must(door.intents);
-      const signatureId = await submitOfflineAndQuit({ serverAddress: server.url, ...agents[0] }, door);
-      expect([...phone.tasks.registered.values()]).toEqual([{ minimumInterval: 15 }]);
+      const signatureId = await submitOfflineAndQuit(
+        { serverAddress: server.url, ...agents[0] },
+        door,
+      );
+      expect([...phone.tasks.registered.values()]).toEqual([
+        { minimumInterval: 15 },
+      ]);
 
       phone.http.setLink({ type: 'cellular', isConnected: true });
       phone.storage.isLocked = true;
       const { create, startServices } = launch();
       expect(await phone.tasks.wake()).toBe(SUCCESS);
       const { changes } = await office.pull();
-      expect(changes.visits).toMatchObject([{ media: [{ id: signatureId, uploadState: 'Done' }] }]);
+      expect(changes.visits).toMatchObject([
+        { media: [{ id: signatureId, uploadState: 'Done' }] },
+      ]);
 
       const { session } = await startServices();
       await session.signOut();
       expect(create).toHaveBeenCalledTimes(1);
       expect(phone.tasks.registered.size).toBe(0);
       expect(phone.sqlite.files()).toEqual([]);
-      expect(phone.http.requestedUrls.filter(url => !url.startsWith(server.url))).toEqual([]);
+      expect(
+        phone.http.requestedUrls.filter(url => !url.startsWith(server.url)),
+      ).toEqual([]);
     } finally {
       await server.stop();
     }
@@ -82,7 +98,10 @@ describe.each(PLATFORMS)('background sync on %s', os => {
 
   test('a start that failed can be tried again', async () => {
     const startServices = share(
-      jest.fn().mockRejectedValueOnce(new Error('Not unlocked yet')).mockResolvedValue('services'),
+      jest
+        .fn()
+        .mockRejectedValueOnce(new Error('Not unlocked yet'))
+        .mockResolvedValue('services'),
     );
     await expect(startServices()).rejects.toThrow('Not unlocked yet');
     expect(await startServices()).toBe('services');

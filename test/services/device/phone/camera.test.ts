@@ -28,11 +28,18 @@ describe.each(PLATFORMS)('the camera on %s', os => {
     [{ width: 640, height: 480, metadata: { latitude: 52.5 } }, 640, 480],
   ])('turns %j into a bare JPEG of %d × %d', async (picture, width, height) => {
     const uri = await camera.shrink(phone.camera.loosePicture(picture));
-    expect(phone.camera.pictureAt(uri)).toEqual({ width, height, format: 'JPEG', quality: 70 });
+    expect(phone.camera.pictureAt(uri)).toEqual({
+      width,
+      height,
+      format: 'JPEG',
+      quality: 70,
+    });
     expect(phone.disk.looseFiles()).toHaveLength(1);
   });
 
   test('says when a picture cannot be read', async () => {
-    await expect(camera.shrink(phone.camera.loosePicture('noise'))).rejects.toMatchObject({ code: 'file_unreadable' });
+    await expect(
+      camera.shrink(phone.camera.loosePicture('noise')),
+    ).rejects.toMatchObject({ code: 'file_unreadable' });
   });
 });

@@ -16,22 +16,34 @@ describe.each(PLATFORMS)('files on %s', os => {
   });
 
   function pick(choice) {
-    phone.documents.choice = { name: 'plan.pdf', size: null, content: PDF, ...choice };
+    phone.documents.choice = {
+      name: 'plan.pdf',
+      size: null,
+      content: PDF,
+      ...choice,
+    };
     return picker.pick('attachment');
   }
 
   test('a picked file is kept whole, out of backups, with no copy left behind', async () => {
     const picked = await pick({ name: 'Süd/100% #2.pdf' });
-    expect(picked).toMatchObject({ name: 'Süd/100% #2.pdf', bytes: PDF.length });
+    expect(picked).toMatchObject({
+      name: 'Süd/100% #2.pdf',
+      bytes: PDF.length,
+    });
     expect(textOf(await files.read(picked.uri, 4))).toBe('%PDF');
 
     expect(await files.keep(picked.uri, 'anna/media/1')).toEqual({
       bytes: PDF.length,
       sha256: createHash('sha256').update(PDF).digest('hex'),
     });
-    expect(textOf(await files.read(await files.uriOf('anna/media/1')))).toBe(PDF);
+    expect(textOf(await files.read(await files.uriOf('anna/media/1')))).toBe(
+      PDF,
+    );
     expect(phone.disk.looseFiles()).toEqual([]);
-    expect([...phone.disk.notBackedUp]).toEqual([expect.stringMatching(/anna\/media$/)]);
+    expect([...phone.disk.notBackedUp]).toEqual([
+      expect.stringMatching(/anna\/media$/),
+    ]);
   });
 
   test('a cancelled pick is no error', async () => {
@@ -55,7 +67,9 @@ describe.each(PLATFORMS)('files on %s', os => {
 
   test('a CSV file can be picked whatever its label', async () => {
     await picker.pick('csv');
-    expect(phone.documents.offeredTypes).toContain(os === 'ios' ? 'public.plain-text' : '*/*');
+    expect(phone.documents.offeredTypes).toContain(
+      os === 'ios' ? 'public.plain-text' : '*/*',
+    );
   });
 
   test('keeping a file again replaces it', async () => {
@@ -77,7 +91,9 @@ describe.each(PLATFORMS)('files on %s', os => {
 
   test('a full disk is named as such', async () => {
     phone.disk.freeBytes = 1;
-    await expect(files.keep(PDF_URI, 'anna/1')).rejects.toMatchObject({ code: 'disk_full' });
+    await expect(files.keep(PDF_URI, 'anna/1')).rejects.toMatchObject({
+      code: 'disk_full',
+    });
   });
 
   test.each([
@@ -94,24 +110,36 @@ describe.each(PLATFORMS)('files on %s', os => {
     ['scan', 'scan.pdf'],
     ['../../escape.html', '.._.._escape.pdf'],
     ['ü'.repeat(200), `${'ü'.repeat(56)}.pdf`],
-  ])('a PDF opens in the viewer under a safe name (%#)', async (name, shown) => {
-    const mime = 'application/pdf';
-    await files.keep(PDF_URI, 'anna/1');
-    await files.open('anna/1', { name, mime });
-    expect(phone.documents.handedOver).toEqual([{ name: shown, mime, content: PDF }]);
-  });
+  ])(
+    'a PDF opens in the viewer under a safe name (%#)',
+    async (name, shown) => {
+      const mime = 'application/pdf';
+      await files.keep(PDF_URI, 'anna/1');
+      await files.open('anna/1', { name, mime });
+      expect(phone.documents.handedOver).toEqual([
+        { name: shown, mime, content: PDF },
+      ]);
+    },
+  );
 
   test('a phone without a viewer says so', async () => {
     phone.documents.hasViewer = false;
     await files.keep(PDF_URI, 'anna/1');
-    await expect(files.open('anna/1', { name: 'plan', mime: 'application/pdf' })).rejects.toMatchObject({ code: 'no_viewer' });
+    await expect(
+      files.open('anna/1', { name: 'plan', mime: 'application/pdf' }),
+    ).rejects.toMatchObject({ code: 'no_viewer' });
   });
 
-  test.each(['Straße;1', Buffer.from('Straße;1')])('text or bytes go to the share sheet (%#)', async content => {
-    const label = { name: 'rows.csv', mime: 'text/csv' };
-    await files.offer(content, label);
-    expect(phone.documents.handedOver).toEqual([{ ...label, content: 'Straße;1' }]);
-  });
+  test.each(['Straße;1', Buffer.from('Straße;1')])(
+    'text or bytes go to the share sheet (%#)',
+    async content => {
+      const label = { name: 'rows.csv', mime: 'text/csv' };
+      await files.offer(content, label);
+      expect(phone.documents.handedOver).toEqual([
+        { ...label, content: 'Straße;1' },
+      ]);
+    },
+  );
 
   test('clearing the caches leaves only the kept files', async () => {
     await files.keep(PDF_URI, 'ben/1');
@@ -122,7 +150,9 @@ describe.each(PLATFORMS)('files on %s', os => {
     await files.clearCaches();
 
     expect(phone.disk.looseFiles()).toEqual([]);
-    expect(phone.system.expoModules.ExpoImage.clearMemoryCache).toHaveBeenCalled();
+    expect(
+      phone.system.expoModules.ExpoImage.clearMemoryCache,
+    ).toHaveBeenCalled();
     expect(await files.list('ben')).toEqual(['1']);
   });
 });

@@ -7,11 +7,14 @@ describe.each(PLATFORMS)('location on %s', os => {
     ['precise', HERE],
     ['rough', HERE],
     ['nothing', 'refused'],
-  ])('with %s allowed gives %j, never the previous house', async (userAllows, expected) => {
-    const phone = bootPhone(os);
-    phone.location.userAllows = userAllows;
-    expect(await phone.load('location').locate(10_000)).toEqual(expected);
-  });
+  ])(
+    'with %s allowed gives %j, never the previous house',
+    async (userAllows, expected) => {
+      const phone = bootPhone(os);
+      phone.location.userAllows = userAllows;
+      expect(await phone.load('location').locate(10_000)).toEqual(expected);
+    },
+  );
 
   test('gives up at the time limit when the phone never answers', async () => {
     const phone = bootPhone(os);

@@ -8,11 +8,22 @@ const PHOTO = 'the bytes of a photo';
 let server, origin;
 
 beforeAll(async () => {
-  const sendHalf = response => response.set('Content-Length', '8').write('half');
+  const sendHalf = response =>
+    response.set('Content-Length', '8').write('half');
   server = express()
-    .post('/echo', express.json(), ({ body }, response) => response.status(409).json(body))
-    .post('/media', multer().single('file'), ({ body, file, headers }, response) =>
-      response.json({ ...body, file: `${file.buffer}`, mime: file.mimetype, token: headers.authorization }),
+    .post('/echo', express.json(), ({ body }, response) =>
+      response.status(409).json(body),
+    )
+    .post(
+      '/media',
+      multer().single('file'),
+      ({ body, file, headers }, response) =>
+        response.json({
+          ...body,
+          file: `${file.buffer}`,
+          mime: file.mimetype,
+          token: headers.authorization,
+        }),
     )
     .post('/silent', () => {})
     .get('/photo', (_request, response) => response.send(PHOTO))
@@ -44,14 +55,22 @@ describe.each(PLATFORMS)('the network on %s', os => {
 
   async function upload(route, onProgress?) {
     await files.keep(`data:image/jpeg;base64,${btoa(PHOTO)}`, 'anna/1');
-    return network.upload({ ...transfer(route, onProgress), fields: { id: '1' }, mime: 'image/jpeg' });
+    return network.upload({
+      ...transfer(route, onProgress),
+      fields: { id: '1' },
+      mime: 'image/jpeg',
+    });
   }
 
   test('a compressed body arrives, and a refusal is an answer', async () => {
     const answer = await network.send({
       method: 'POST',
       url: `${origin}/echo`,
-      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip', Connection: 'close' },
+      headers: {
+        'Content-Type': 'application/json',
+        'Content-Encoding': 'gzip',
+        Connection: 'close',
+      },
       body: new Uint8Array(gzipSync('{"street":"Süd"}')),
       signal: aborter.signal,
     });
@@ -61,7 +80,12 @@ describe.each(PLATFORMS)('the network on %s', os => {
   test('an upload arrives unchanged, and reports its progress', async () => {
     const onProgress = jest.fn();
     const { text } = await upload('/media', onProgress);
-    expect(JSON.parse(text)).toEqual({ id: '1', file: PHOTO, mime: 'image/jpeg', token: 'Bearer t' });
+    expect(JSON.parse(text)).toEqual({
+      id: '1',
+      file: PHOTO,
+      mime: 'image/jpeg',
+      token: 'Bearer t',
+    });
     expect(onProgress).toHaveBeenCalledWith(0.5);
   });
 
@@ -71,28 +95,41 @@ describe.each(PLATFORMS)('the network on %s', os => {
 
   test('a download is kept', async () => {
     expect(await network.download(transfer('/photo'))).toEqual({ status: 200 });
-    expect(`${Buffer.from(await files.read(await files.uriOf('anna/1')))}`).toBe(PHOTO);
+    expect(
+      `${Buffer.from(await files.read(await files.uriOf('anna/1')))}`,
+    ).toBe(PHOTO);
   });
 
   test('a refused download keeps nothing', async () => {
-    expect(await network.download(transfer('/missing'))).toEqual({ status: 404 });
+    expect(await network.download(transfer('/missing'))).toEqual({
+      status: 404,
+    });
     expect(await files.list('anna')).toEqual([]);
   });
 
   test.each([
     ['is aborted', () => aborter.abort()],
     ['loses its link', () => server.closeAllConnections()],
-  ])('a download that %s halfway fails and leaves nothing', async (_how, cut) => {
-    await expect(network.download(transfer('/half', cut))).rejects.toThrow();
-    expect(await files.list('anna')).toEqual([]);
-    expect(phone.disk.looseFiles()).toEqual([]);
-  });
+  ])(
+    'a download that %s halfway fails and leaves nothing',
+    async (_how, cut) => {
+      await expect(network.download(transfer('/half', cut))).rejects.toThrow();
+      expect(await files.list('anna')).toEqual([]);
+      expect(phone.disk.looseFiles()).toEqual([]);
+    },
+  );
 
   test('each change of link is reported once, and no host is probed', async () => {
     const reports = [];
-    const stop = network.watchConnectivity(origin, isOnline => reports.push(isOnline));
+    const stop = network.watchConnectivity(origin, isOnline =>
+      reports.push(isOnline),
+    );
     await new Promise(setImmediate);
-    phone.http.setLink({ type: 'wifi', isConnected: true, details: { strength: 40 } });
+    phone.http.setLink({
+      type: 'wifi',
+      isConnected: true,
+      details: { strength: 40 },
+    });
     phone.http.setLink({ type: 'cellular', isConnected: true });
     phone.http.setLink({ type: 'none', isConnected: false });
     stop();

@@ -16,7 +16,9 @@ describe.each(PLATFORMS)('notifications on %s', os => {
   test('are shown, and cleared', async () => {
     expect(await notifications.requestPermission()).toBe(true);
     await notifications.show(NOTICE);
-    expect(tray.shown).toMatchObject([{ title: 'New task', body: 'Eschenstraße 4' }]);
+    expect(tray.shown).toMatchObject([
+      { title: 'New task', body: 'Eschenstraße 4' },
+    ]);
     await notifications.clear();
     expect(tray.shown).toEqual([]);
   });
@@ -30,17 +32,22 @@ describe.each(PLATFORMS)('notifications on %s', os => {
 
   test('show an address as text, not as markup', async () => {
     await notifications.show({ title: '2 tasks', body: '<b>Hof & Co' });
-    expect(tray.shown[0].body).toBe(os === 'ios' ? '<b>Hof & Co' : '&lt;b>Hof &amp; Co');
+    expect(tray.shown[0].body).toBe(
+      os === 'ios' ? '<b>Hof & Co' : '&lt;b>Hof &amp; Co',
+    );
   });
 
-  test.each(['active', 'background'])('open their task from an app that is %s', async appState => {
-    const openTask = jest.fn();
-    notifications.onPress(openTask);
-    await notifications.show(NOTICE);
-    tray.tap(tray.shown[0], appState);
-    await settle();
-    expect(openTask.mock.calls).toEqual([['task-1']]);
-  });
+  test.each(['active', 'background'])(
+    'open their task from an app that is %s',
+    async appState => {
+      const openTask = jest.fn();
+      notifications.onPress(openTask);
+      await notifications.show(NOTICE);
+      tray.tap(tray.shown[0], appState);
+      await settle();
+      expect(openTask.mock.calls).toEqual([['task-1']]);
+    },
+  );
 
   test('open their task once from a cold start, when the screens are ready', async () => {
     const openTask = jest.fn();

@@ -16,7 +16,9 @@ describe.each(PLATFORMS)('a token on %s', os => {
   });
 
   test('is in the keychain of this phone, and nowhere else', () => {
-    expect(storage.keychain.get('session').accessible).toMatch(/ThisDeviceOnly$/);
+    expect(storage.keychain.get('session').accessible).toMatch(
+      /ThisDeviceOnly$/,
+    );
     expect([...storage.settings.values()]).not.toContain('token');
   });
 

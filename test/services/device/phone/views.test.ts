@@ -23,7 +23,9 @@ describe.each(PLATFORMS)('on %s', os => {
       const { onCapture } = await openCamera();
       await testing.press('Take photo', 'Retake', 'Take photo', 'Use photo');
 
-      expect(phone.camera.pictureAt(onCapture.mock.calls[0][0]).format).toBe('jpeg');
+      expect(phone.camera.pictureAt(onCapture.mock.calls[0][0]).format).toBe(
+        'jpeg',
+      );
       expect(phone.disk.looseFiles()).toHaveLength(1);
     });
 
@@ -52,11 +54,21 @@ describe.each(PLATFORMS)('on %s', os => {
   describe('the signature pad', () => {
     const pad = () => testing.screen.getByLabelText('Signature');
     const page = () => pad().findByType('RNCWebView');
-    const layOut = width => testing.fireEventAsync(pad(), 'layout', { nativeEvent: { layout: { width } } });
-    const post = data => testing.act(async () => page().props.onMessage({ nativeEvent: { data } }));
+    const layOut = width =>
+      testing.fireEventAsync(pad(), 'layout', {
+        nativeEvent: { layout: { width } },
+      });
+    const post = data =>
+      testing.act(async () =>
+        page().props.onMessage({ nativeEvent: { data } }),
+      );
 
     async function openPad() {
-      const props = { label: 'Signature', onStroke: jest.fn(), onDrawingChange: jest.fn() };
+      const props = {
+        label: 'Signature',
+        onStroke: jest.fn(),
+        onDrawingChange: jest.fn(),
+      };
       await testing.renderView(device, 'SignaturePad', props);
       await layOut(600);
       return props;
@@ -69,7 +81,12 @@ describe.each(PLATFORMS)('on %s', os => {
       await post('data:image/png;base64,AAAA');
 
       expect(onStroke.mock.calls).toEqual([
-        [{ imageUri: 'data:image/png;base64,AAAA', strokes: [[{ x: 1, y: 2 }]] }],
+        [
+          {
+            imageUri: 'data:image/png;base64,AAAA',
+            strokes: [[{ x: 1, y: 2 }]],
+          },
+        ],
       ]);
     });
 
@@ -79,15 +96,21 @@ describe.each(PLATFORMS)('on %s', os => {
       await layOut(300);
 
       expect(page().props.newSource.html).toBe(newSource.html);
-      expect(pad().findByProps({ minDistance: 2 }).props.style).toEqual({ width: 600, transform: [{ scale: 0.5 }] });
+      expect(pad().findByProps({ minDistance: 2 }).props.style).toEqual({
+        width: 600,
+        transform: [{ scale: 0.5 }],
+      });
     });
 
-    test.each(['touchEnd', 'touchCancel'])('lets the form scroll again after %s', async ending => {
-      const { onDrawingChange } = await openPad();
-      await testing.fireEventAsync(pad(), 'touchStart');
-      await testing.fireEventAsync(pad(), ending);
-      expect(onDrawingChange.mock.calls).toEqual([[true], [false]]);
-    });
+    test.each(['touchEnd', 'touchCancel'])(
+      'lets the form scroll again after %s',
+      async ending => {
+        const { onDrawingChange } = await openPad();
+        await testing.fireEventAsync(pad(), 'touchStart');
+        await testing.fireEventAsync(pad(), ending);
+        expect(onDrawingChange.mock.calls).toEqual([[true], [false]]);
+      },
+    );
   });
 
   describe('the date field', () => {
@@ -95,17 +118,26 @@ describe.each(PLATFORMS)('on %s', os => {
 
     async function openField(props) {
       const onChange = jest.fn();
-      await testing.renderView(device, 'DateInput', { label: 'Due date', onChange, ...props });
+      await testing.renderView(device, 'DateInput', {
+        label: 'Due date',
+        onChange,
+        ...props,
+      });
       return onChange;
     }
 
     /** Without a timestamp the user accepts the day that the picker opens on. */
     async function pickDate(timestamp?: number) {
-      phone.system.dateDialog.mockImplementation(async ({ value }) => ({ action: 'dateSetAction', timestamp: timestamp ?? value }));
+      phone.system.dateDialog.mockImplementation(async ({ value }) => ({
+        action: 'dateSetAction',
+        timestamp: timestamp ?? value,
+      }));
       await testing.press('Due date');
       if (os === 'ios') {
         const wheel = testing.screen.UNSAFE_getByType('RNDateTimePicker');
-        await testing.fireEventAsync(wheel, 'change', { nativeEvent: { timestamp } });
+        await testing.fireEventAsync(wheel, 'change', {
+          nativeEvent: { timestamp },
+        });
         await testing.press('Done');
       }
     }

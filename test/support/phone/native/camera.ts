@@ -62,7 +62,10 @@ export function createCamera(host) {
     }),
     createPhotoOutput: ({ targetResolution, containerFormat }) => ({
       capturePhotoToFile: async () => ({
-        filePath: savePicture(folders.temporary, { ...targetResolution, format: containerFormat }),
+        filePath: savePicture(folders.temporary, {
+          ...targetResolution,
+          format: containerFormat,
+        }),
       }),
     }),
     createPreviewOutput: () => ({}),
@@ -78,21 +81,43 @@ export function createCamera(host) {
     install() {
       globalThis.NitroModulesProxy = {
         version: require('react-native-nitro-modules/package.json').version,
-        createHybridObject: name => (name === 'CameraFactory' ? CameraFactory : {}),
+        createHybridObject: name =>
+          name === 'CameraFactory' ? CameraFactory : {},
       };
     },
   };
 
   const ImageResizer = {
-    async createResizedImage(uri, maxWidth, maxHeight, format, quality, _mode, onlyScaleDown, rotation, _folder, keepMeta) {
+    async createResizedImage(
+      uri,
+      maxWidth,
+      maxHeight,
+      format,
+      quality,
+      _mode,
+      onlyScaleDown,
+      rotation,
+      _folder,
+      keepMeta,
+    ) {
       const content = readFileSync(fileURLToPath(uri), 'utf8');
       if (!content.startsWith('{')) {
-        throw nativeError('EUNSPECIFIED', 'Unable to load source image from path');
+        throw nativeError(
+          'EUNSPECIFIED',
+          'Unable to load source image from path',
+        );
       }
       const source = JSON.parse(content);
-      const isSideways = ((source.metadata?.rotation ?? 0) + rotation) % 180 !== 0;
-      const [width, height] = isSideways ? [source.height, source.width] : [source.width, source.height];
-      const scale = Math.min(maxWidth / width, maxHeight / height, onlyScaleDown ? 1 : Infinity);
+      const isSideways =
+        ((source.metadata?.rotation ?? 0) + rotation) % 180 !== 0;
+      const [width, height] = isSideways
+        ? [source.height, source.width]
+        : [source.width, source.height];
+      const scale = Math.min(
+        maxWidth / width,
+        maxHeight / height,
+        onlyScaleDown ? 1 : Infinity,
+      );
       const path = savePicture(folders.caches, {
         width: Math.round(width * scale),
         height: Math.round(height * scale),
@@ -111,7 +136,8 @@ export function createCamera(host) {
     isRunning: false,
     torch: 'off',
     fail: () => events.emit('failed', new Error('The camera is in use.')),
-    loosePicture: picture => pathToFileURL(savePicture(folders.temporary, picture)).href,
+    loosePicture: picture =>
+      pathToFileURL(savePicture(folders.temporary, picture)).href,
     pictureAt: uri => JSON.parse(readFileSync(fileURLToPath(uri), 'utf8')),
     modules: { NitroModules, ImageResizer },
   };

@@ -9,7 +9,9 @@ export function createDisk(host) {
   const folders = foldersOf(host);
   const events = new EventEmitter();
   const downloads = new Map();
-  Object.values(folders).forEach(path => fs.mkdirSync(path, { recursive: true }));
+  Object.values(folders).forEach(path =>
+    fs.mkdirSync(path, { recursive: true }),
+  );
 
   const subscribeTo = name => listener => {
     events.on(name, listener);
@@ -19,7 +21,10 @@ export function createDisk(host) {
   async function downloadFile({ jobId, fromUrl, toFile, headers }) {
     const download = new AbortController();
     downloads.set(jobId, download);
-    const response = await nodeFetch(fromUrl, { headers, signal: download.signal });
+    const response = await nodeFetch(fromUrl, {
+      headers,
+      signal: download.signal,
+    });
     const contentLength = Number(response.headers.get('content-length') ?? -1);
     try {
       for await (const chunk of response.ok ? response.body : []) {
@@ -65,8 +70,14 @@ export function createDisk(host) {
     async writeFile(path, base64) {
       if (disk.freeBytes > 0 && disk.freeBytes < base64.length) {
         throw isIos
-          ? nativeError('ENOENT', `ENOENT: no such file or directory, open '${path}'`)
-          : nativeError('RNFS', 'write failed: ENOSPC (No space left on device)');
+          ? nativeError(
+              'ENOENT',
+              `ENOENT: no such file or directory, open '${path}'`,
+            )
+          : nativeError(
+              'RNFS',
+              'write failed: ENOSPC (No space left on device)',
+            );
       }
       fs.writeFileSync(path, base64, 'base64');
     },
@@ -97,7 +108,10 @@ export function createDisk(host) {
       ),
     modules: {
       ReactNativeFs,
-      RNDeviceInfo: { ...EVENT_SOURCE, getFreeDiskStorage: async () => disk.freeBytes },
+      RNDeviceInfo: {
+        ...EVENT_SOURCE,
+        getFreeDiskStorage: async () => disk.freeBytes,
+      },
     },
   };
   return disk;

@@ -9,7 +9,11 @@ export function createDocuments(host) {
 
   function handOver(uri, mime) {
     const path = fileURLToPath(uri);
-    documents.handedOver.push({ name: basename(path), mime, content: readFileSync(path, 'utf8') });
+    documents.handedOver.push({
+      name: basename(path),
+      mime,
+      content: readFileSync(path, 'utf8'),
+    });
   }
 
   const RNDocumentPicker = {
@@ -29,7 +33,9 @@ export function createDocuments(host) {
       }
       const path = `${mkdtempSync(`${folders.caches}/`)}/${fileName}`;
       writeFileSync(path, content);
-      return [{ status: 'success', sourceUri, localUri: pathToFileURL(path).href }];
+      return [
+        { status: 'success', sourceUri, localUri: pathToFileURL(path).href },
+      ];
     },
   };
 
@@ -50,7 +56,9 @@ export function createDocuments(host) {
     handedOver: [],
     modules: { RNDocumentPicker, RNDocumentViewer },
     expoModules: {
-      ExpoSharing: { shareAsync: async (uri, { mimeType }) => handOver(uri, mimeType) },
+      ExpoSharing: {
+        shareAsync: async (uri, { mimeType }) => handOver(uri, mimeType),
+      },
     },
   };
   return documents;

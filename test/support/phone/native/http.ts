@@ -12,16 +12,18 @@ export function createHttp({ os, emit }) {
   function request(url, options) {
     requestedUrls.push(url);
     const isReachable = link.isConnected && url.startsWith('http://127.0.0.1:');
-    return isReachable ? nodeFetch(url, options) : Promise.reject(new Error('No route to host'));
+    return isReachable
+      ? nodeFetch(url, options)
+      : Promise.reject(new Error('No route to host'));
   }
 
   class NativeResponse extends EventEmitter {
     get status() {
- return this.answer.status;
-}
- get _rawHeaders() {
- return [...this.answer.headers];
-}
+      return this.answer.status;
+    }
+    get _rawHeaders() {
+      return [...this.answer.headers];
+    }
     text() {
       return this.answer.text();
     }
@@ -35,7 +37,12 @@ export function createHttp({ os, emit }) {
     constructor(private response) {}
     async start(url, { method, headers }, body) {
       const { signal } = this.aborter;
-      this.response.answer = await request(url, { method, headers, body, signal });
+      this.response.answer = await request(url, {
+        method,
+        headers,
+        body,
+        signal,
+      });
     }
     cancel() {
       this.aborter.abort();
@@ -44,7 +51,10 @@ export function createHttp({ os, emit }) {
 
   function contentOf({ uri, type }) {
     const isReEncoded = os === 'ios' && /\.(jpg|png)$/.test(uri);
-    return new NodeBlob([isReEncoded ? 'other bytes' : readFileSync(fileURLToPath(uri))], { type });
+    return new NodeBlob(
+      [isReEncoded ? 'other bytes' : readFileSync(fileURLToPath(uri))],
+      { type },
+    );
   }
 
   async function postForm(id, { method, url, headers, data }) {
@@ -79,7 +89,11 @@ export function createHttp({ os, emit }) {
     },
     modules: {
       Networking,
-      RNCNetInfo: { ...EVENT_SOURCE, configure() {}, getCurrentState: async () => link },
+      RNCNetInfo: {
+        ...EVENT_SOURCE,
+        configure() {},
+        getCurrentState: async () => link,
+      },
     },
     expoModules: { ExpoFetchModule: { NativeRequest, NativeResponse } },
   };

@@ -9,9 +9,15 @@ export function createLocation({ os }) {
 
   const PermissionsAndroid = {
     async requestMultiplePermissions(names) {
-      isPermitted = location.userAllows !== 'nothing' && names.some(name => name.includes('COARSE'));
-      const isGranted = name => isPermitted && (name.includes('COARSE') || location.userAllows === 'precise');
-      return Object.fromEntries(names.map(name => [name, isGranted(name) ? 'granted' : 'denied']));
+      isPermitted =
+        location.userAllows !== 'nothing' &&
+        names.some(name => name.includes('COARSE'));
+      const isGranted = name =>
+        isPermitted &&
+        (name.includes('COARSE') || location.userAllows === 'precise');
+      return Object.fromEntries(
+        names.map(name => [name, isGranted(name) ? 'granted' : 'denied']),
+      );
     },
   };
 

@@ -6,7 +6,9 @@ const EVENT = 'app.notifee.notification-event';
 /** After NotifeeApiModule. */
 export function createTray({ os, emit }) {
   let initial = null;
-  const settings = async () => ({ authorizationStatus: tray.userAllows ? 1 : 0 });
+  const settings = async () => ({
+    authorizationStatus: tray.userAllows ? 1 : 0,
+  });
 
   const NotifeeApiModule = {
     ...EVENT_SOURCE,

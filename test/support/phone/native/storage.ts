@@ -6,7 +6,11 @@ export function createStorage({ os }) {
   const keychain = new Map();
 
   const RNCAsyncStorage = {
-    multiGet: (keys, done) => done(null, keys.map(key => [key, settings.get(key) ?? null])),
+    multiGet: (keys, done) =>
+      done(
+        null,
+        keys.map(key => [key, settings.get(key) ?? null]),
+      ),
     multiSet(pairs, done) {
       pairs.forEach(([key, value]) => settings.set(key, value));
       done(null);
@@ -33,7 +37,8 @@ export function createStorage({ os }) {
       }
       return entry ?? false;
     },
-    resetGenericPasswordForOptions: async ({ service }) => keychain.delete(service),
+    resetGenericPasswordForOptions: async ({ service }) =>
+      keychain.delete(service),
   };
 
   const storage = {

@@ -6,8 +6,15 @@ import { EVENT_SOURCE } from './common';
 
 /** Jest resolves a library's platform files for iOS only. */
 function chooseDatePickerFiles(os) {
-  const folder = dirname(require.resolve('@react-native-community/datetimepicker'));
-  for (const name of ['DateTimePickerAndroid', 'picker', 'datepicker', 'timepicker']) {
+  const folder = dirname(
+    require.resolve('@react-native-community/datetimepicker'),
+  );
+  for (const name of [
+    'DateTimePickerAndroid',
+    'picker',
+    'datepicker',
+    'timepicker',
+  ]) {
     const file = `${folder}/${name}`;
     const twin = [`${file}.${os}.js`, `${file}.js`].find(existsSync);
     jest.doMock(file, () => jest.requireActual(twin), { virtual: true });
@@ -18,7 +25,8 @@ export function createSystem({ os, emit }) {
   const system = {
     /** Android's date dialog. */
     dateDialog: jest.fn(),
-    setAppState: (state: string) => emit('appStateDidChange', { app_state: state }),
+    setAppState: (state: string) =>
+      emit('appStateDidChange', { app_state: state }),
 
     installGlobals() {
       jest.dontMock('react-native/Libraries/AppState/AppState');
@@ -37,7 +45,8 @@ export function createSystem({ os, emit }) {
       });
       Object.defineProperty(globalThis, 'XMLHttpRequest', {
         configurable: true,
-        get: () => require('react-native/Libraries/Network/XMLHttpRequest').default,
+        get: () =>
+          require('react-native/Libraries/Network/XMLHttpRequest').default,
       });
     },
 

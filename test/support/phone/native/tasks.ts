@@ -23,11 +23,13 @@ export function createTasks({ emit }) {
         ...EVENT_SOURCE,
         EVENT_NAME,
         isTaskRegisteredAsync: async name => registered.has(name),
-        notifyTaskFinishedAsync: async (_name, { result }) => reportFinished(result),
+        notifyTaskFinishedAsync: async (_name, { result }) =>
+          reportFinished(result),
       },
       ExpoBackgroundTask: {
         getStatusAsync: async () => AVAILABLE,
-        registerTaskAsync: async (name, options) => registered.set(name, options),
+        registerTaskAsync: async (name, options) =>
+          registered.set(name, options),
         unregisterTaskAsync: async name => registered.delete(name),
       },
     },
