@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncStatus } from '../../services/services.types';
 
+type SettledState = Exclude<SyncStatus['phase'], 'syncing'> | 'failed';
+
 const initialState: SyncStatus = {
   phase: 'idle',
   pendingOperations: 0,
@@ -22,7 +24,12 @@ export const syncSlice = createSlice({
     selectIsFirstSync: status =>
       status.lastSyncAt === undefined && status.phase === 'syncing',
     /** Nothing while a sync runs, so that routine ones are not announced. */
-    selectSettledState({ phase, error, failedOperations, failedFiles }) {
+    selectSettledState({
+      phase,
+      error,
+      failedOperations,
+      failedFiles,
+    }): SettledState | undefined {
       if (phase !== 'idle') {
         return phase === 'syncing' ? undefined : phase;
       }

@@ -22,7 +22,6 @@ export const handOut: typeof english = {
   firstDay: 'Erster Tag',
   doorsPerDay: 'Türen pro Tag',
   workingDays: 'Arbeitstage',
-  weekdays: { 0: 'So', 1: 'Mo', 2: 'Di', 3: 'Mi', 4: 'Do', 5: 'Fr', 6: 'Sa' },
   plan: 'Plan',
   noPlan:
     'Wählen Sie Türen, Kampagne und Team, um zu sehen, wer wann wohin geht.',

@@ -45,7 +45,10 @@ export const workList: typeof english = {
     reassign: 'Neu zuweisen',
     reschedule: 'Verschieben',
     prioritise: 'Priorität setzen',
+    sendAgain: 'Erneut ausgeben',
     cancel: 'Stornieren',
+    sendAgainHint:
+      'Jede Tür kommt mit allen Versuchen zurück auf die Liste im Außendienst.',
     newAgent: 'Zuweisen an',
     cancelWarning:
       'Das Stornieren ist endgültig. Ein bereits eingereichter Besuch kommt trotzdem in die Prüfung.',
@@ -63,6 +66,8 @@ export const workList: typeof english = {
       reschedule_other: '{{count, number}} Aufträge verschieben',
       prioritise_one: '{{count}} Auftrag ändern',
       prioritise_other: '{{count, number}} Aufträge ändern',
+      sendAgain_one: '{{count}} Auftrag ausgeben',
+      sendAgain_other: '{{count, number}} Aufträge ausgeben',
       cancel_one: '{{count}} Auftrag stornieren',
       cancel_other: '{{count, number}} Aufträge stornieren',
     },

@@ -19,15 +19,6 @@ export const handOut = {
   firstDay: 'First day',
   doorsPerDay: 'Doors per day',
   workingDays: 'Working days',
-  weekdays: {
-    0: 'Sun',
-    1: 'Mon',
-    2: 'Tue',
-    3: 'Wed',
-    4: 'Thu',
-    5: 'Fri',
-    6: 'Sat',
-  },
   plan: 'Plan',
   noPlan:
     'Choose doors, a campaign and agents to see who goes where, and when.',

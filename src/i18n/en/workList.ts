@@ -44,7 +44,10 @@ export const workList = {
     reassign: 'Reassign',
     reschedule: 'Reschedule',
     prioritise: 'Set priority',
+    sendAgain: 'Send out again',
     cancel: 'Cancel tasks',
+    sendAgainHint:
+      'Each door goes back on its agent’s list, with all its tries.',
     newAgent: 'New agent',
     cancelWarning:
       'Cancelling is final. A visit that an agent has already submitted still comes to Review.',
@@ -62,6 +65,8 @@ export const workList = {
       reschedule_other: 'Reschedule {{count, number}} tasks',
       prioritise_one: 'Change {{count}} task',
       prioritise_other: 'Change {{count, number}} tasks',
+      sendAgain_one: 'Send out {{count}} task',
+      sendAgain_other: 'Send out {{count, number}} tasks',
       cancel_one: 'Cancel {{count}} task',
       cancel_other: 'Cancel {{count, number}} tasks',
     },

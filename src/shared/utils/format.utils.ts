@@ -16,6 +16,10 @@ export function createFormats(locale: string) {
     month: 'short',
     timeZone: 'UTC',
   });
+  const weekday = new Intl.DateTimeFormat(locale, {
+    weekday: 'short',
+    timeZone: 'UTC',
+  });
   const time = { hour: 'numeric', minute: '2-digit' } as const;
   const clock = new Intl.DateTimeFormat(locale, time);
   const moment = new Intl.DateTimeFormat(locale, {
@@ -29,6 +33,8 @@ export function createFormats(locale: string) {
   return {
     date: (value: CalendarDate) => date.format(new Date(value)),
     day: (value: CalendarDate) => day.format(new Date(value)),
+    /** From 0 for Sunday, as the 4th of January 1970 was. */
+    weekday: (value: number) => weekday.format(Date.UTC(1970, 0, 4 + value)),
     time: (value: Instant | number) => clock.format(new Date(value)),
     moment: (value: Instant | number) => moment.format(new Date(value)),
     number: (value: number) => number.format(value),

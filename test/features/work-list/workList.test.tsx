@@ -23,6 +23,16 @@ async function openTasks(intents) {
   };
 }
 
+async function recordAttempts(...attempts) {
+  const agent = await signIn(stage.server.url, stage.agents[0]);
+  const at = new Date().toISOString();
+  await agent.must(
+    attempts.map(([{ taskId }, result]) =>
+      intent('attempt/record', { id: randomUUID(), taskId, result, at }),
+    ),
+  );
+}
+
 test('a planner finds an address and assigns it, naming its one customer', async () => {
   const address = newAddress();
   const customer = newCustomer(address.payload.id);
@@ -88,21 +98,33 @@ test('a change to all that match gives the count, and leaves out ended tasks', a
   );
 });
 
+test('doors that wait for the office are found by one filter, and sent out again together', async () => {
+  const doors = [1, 2, 3].map(() => newDoor(stage.agents[0].user.id));
+  await stage.office.must(doors.flatMap(door => door.intents));
+  await recordAttempts(
+    [doors[0], 'Declined'],
+    [doors[1], 'Declined'],
+    [doors[2], 'NoAnswer'],
+  );
+  const tasksOnServer = await openTasks([]);
+
+  await press('Waiting for the office', 'radio');
+  await press('Select all 2');
+  await press('Send out again');
+  await press('Send out 2 tasks');
+  await screen.findByText('Nothing matches');
+
+  const tried = (await tasksOnServer()).filter(task => task.attemptCount);
+  expect(tried).toMatchObject([{ id: doors[2].taskId }]);
+});
+
 test('hand-out skips doors that are taken or must not be contacted, and a second one adds nothing', async () => {
   const banned = newDoor(stage.agents[0].user.id);
   await stage.office.must([
     ...banned.intents,
     intent('campaign/save', { id: banned.campaignId, status: 'Closed' }),
   ]);
-  const agent = await signIn(stage.server.url, stage.agents[0]);
-  await agent.must([
-    intent('attempt/record', {
-      id: randomUUID(),
-      taskId: banned.taskId,
-      result: 'DoNotContact',
-      at: new Date().toISOString(),
-    }),
-  ]);
+  await recordAttempts([banned, 'DoNotContact']);
   const [single, shared, empty] = ['1', '2', '3'].map(number =>
     newAddress({ number }),
   );

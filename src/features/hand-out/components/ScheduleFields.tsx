@@ -7,7 +7,7 @@ import {
   Row,
   TextField,
 } from '../../../shared/components';
-import type { FieldErrors } from '../../../shared/hooks';
+import { useFormat, type FieldErrors } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/list.utils';
 import type { TypedTerms } from '../hooks/useHandOut';
 
@@ -25,6 +25,7 @@ export function ScheduleFields({
   onChange,
 }: ScheduleFieldsProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <>
       <Columns>
@@ -51,7 +52,7 @@ export function ScheduleFields({
             <Pill
               key={day}
               role="checkbox"
-              label={t(`handOut.weekdays.${day}`)}
+              label={format.weekday(day)}
               isOn={terms.weekdays.includes(day)}
               onPress={() =>
                 onChange({ weekdays: toggled(terms.weekdays, day) })

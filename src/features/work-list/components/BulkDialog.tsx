@@ -30,6 +30,7 @@ const BLANK_CHANGES: Record<BulkKind, BulkChange> = {
   reassign: { assigneeId: undefined },
   reschedule: { dueDate: undefined },
   prioritise: { priority: undefined },
+  sendAgain: 'sendAgain',
   cancel: 'cancel',
 };
 
@@ -65,7 +66,7 @@ export function BulkDialog({
     [chosen, change],
   );
 
-  const values = change === 'cancel' ? {} : change;
+  const values = typeof change === 'string' ? {} : change;
   const isIncomplete = Object.values(values).some(value => !value);
   const error =
     refusals > 0 && isIncomplete ? t('common.invalid.required') : undefined;
@@ -119,6 +120,7 @@ export function BulkDialog({
         onChange={priority => setChange({ priority })}
       />
     ),
+    sendAgain: <Text>{t('workList.bulk.sendAgainHint')}</Text>,
     cancel: <Text>{t('workList.bulk.cancelWarning')}</Text>,
   };
 

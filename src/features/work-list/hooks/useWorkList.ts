@@ -18,13 +18,21 @@ import type { TabParams } from '../../../shared/routes';
 
 export type FilterParams = NonNullable<TabParams['Tasks']>;
 
-export const BULK_KINDS = [
+export type BulkKind =
+  'reassign' | 'reschedule' | 'prioritise' | 'sendAgain' | 'cancel';
+
+const USUAL_KINDS: BulkKind[] = [
   'reassign',
   'reschedule',
   'prioritise',
   'cancel',
-] as const;
-export type BulkKind = (typeof BULK_KINDS)[number];
+];
+const WAITING_KINDS: BulkKind[] = [
+  'sendAgain',
+  'reassign',
+  'reschedule',
+  'cancel',
+];
 
 export interface BulkRequest {
   kind: BulkKind;
@@ -59,6 +67,7 @@ export function useWorkList() {
     total,
     selection,
     bulk,
+    bulkKinds: filter.state === 'Waiting' ? WAITING_KINDS : USUAL_KINDS,
     setSearch,
     setFilter: (changes: FilterParams) => navigation.setParams(changes),
     clearFilter() {

@@ -18,7 +18,7 @@ import { HomeBanner, selectIsFirstSync } from '../../sync';
 import { BulkDialog } from '../components/BulkDialog';
 import { WorkFilters } from '../components/WorkFilters';
 import { WorkMarks } from '../components/WorkMarks';
-import { BULK_KINDS, useWorkList } from '../hooks/useWorkList';
+import { useWorkList } from '../hooks/useWorkList';
 
 const COUNTED = ['Open', 'Overdue', 'Done'] as const;
 
@@ -160,7 +160,7 @@ export function WorkListScreen() {
         onOpen={({ id }) => navigation.navigate('TaskDetail', { taskId: id })}
       />
       <SelectionBar count={selection.count} onClear={selection.clear}>
-        {BULK_KINDS.map(kind => (
+        {work.bulkKinds.map(kind => (
           <Button
             key={kind}
             kind={kind === 'cancel' ? 'danger' : 'outline'}

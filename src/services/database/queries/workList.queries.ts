@@ -1,9 +1,6 @@
+import type { BulkCandidate } from '../../../../domain/bulkChange';
 import type { CampaignType } from '../../../../domain/campaign';
-import {
-  OPEN_STATUSES,
-  type Task,
-  type TaskStatus,
-} from '../../../../domain/task';
+import { OPEN_STATUSES, type TaskStatus } from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
 import {
@@ -93,12 +90,7 @@ function matching(filter: WorkFilter) {
   );
 }
 
-export type WorkItem = Pick<
-  Task,
-  'id' | 'status' | 'assigneeId' | 'dueDate' | 'priority'
->;
-
-export interface WorkRow extends WorkItem {
+export interface WorkRow extends BulkCandidate {
   street: string;
   number: string;
   unit: string | null;
@@ -143,10 +135,10 @@ export async function listWork(
 export function listAllWork(
   reader: Reader,
   filter: WorkFilter,
-): Promise<WorkItem[]> {
+): Promise<BulkCandidate[]> {
   const [where, values] = matching(filter);
   return reader.all(
-    `SELECT id, status, assigneeId, dueDate, priority FROM tasks WHERE ${where}`,
+    `SELECT id, status, assigneeId, dueDate, priority, attemptCount FROM tasks WHERE ${where}`,
     values,
   );
 }

@@ -7,7 +7,7 @@ export interface Column<Item> {
   title: string;
   /** Its share of the width. */
   weight?: number;
-  render(item: Item): ReactNode;
+  render: (item: Item) => ReactNode;
 }
 
 interface TableHeadProps<Item> {
