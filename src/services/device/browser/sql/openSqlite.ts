@@ -4,6 +4,8 @@ import type { Statement } from '../../sql.types';
 import { createStatementRunner } from './statementRunner';
 
 const PRAGMAS = [
+  // Each page is one call to the file system, which in a private window crosses processes.
+  'page_size = 32768',
   // This file system never plays a rollback journal back after a crash, but a WAL is recovered.
   // With no shared memory, WAL needs the exclusive mode first.
   'locking_mode = EXCLUSIVE',
