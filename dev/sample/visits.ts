@@ -37,6 +37,7 @@ export function sampleVisit(door: VisitedDoor, startedAt: number) {
   );
 
   const submit = newVisit(door, {
+    serviceTier: undefined,
     ...findings,
     startedAt: toInstant(startedAt),
     submittedAt: at,
