@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, Row, Text } from '../../../shared/components';
-import { useAccount, useFormat } from '../../../shared/hooks';
+import { useAccount, useFormat, useIsDesk } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import { SyncBadge } from './SyncBadge';
 import { SyncWarnings } from './SyncWarnings';
@@ -18,6 +18,22 @@ export function HomeBanner({ title, counts }: HomeBannerProps) {
   const format = useFormat();
   const navigation = useNavigation();
   const { user } = useAccount();
+  const isDesk = useIsDesk();
+
+  const tiles = (
+    <Row style={[styles.counts, isDesk && styles.inline]}>
+      {counts.map(({ label, value }) => (
+        <View key={label} accessible style={styles.count}>
+          <Text variant="title" colour={Palette.onDark}>
+            {value === undefined ? '–' : format.number(value)}
+          </Text>
+          <Text variant="caption" colour={Palette.onDark}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
 
   return (
     <>
@@ -39,6 +55,7 @@ export function HomeBanner({ title, counts }: HomeBannerProps) {
                   })}
                 </Text>
               </View>
+              {isDesk && tiles}
               <SyncBadge />
             </Row>
             <IconButton
@@ -48,18 +65,7 @@ export function HomeBanner({ title, counts }: HomeBannerProps) {
               onPress={() => navigation.navigate('Account')}
             />
           </View>
-          <Row style={styles.counts}>
-            {counts.map(({ label, value }) => (
-              <View key={label} accessible style={styles.count}>
-                <Text variant="title" colour={Palette.onDark}>
-                  {value === undefined ? '–' : format.number(value)}
-                </Text>
-                <Text variant="caption" colour={Palette.onDark}>
-                  {label}
-                </Text>
-              </View>
-            ))}
-          </Row>
+          {!isDesk && tiles}
         </View>
       </View>
       <SyncWarnings style={styles.warning} />
@@ -82,6 +88,7 @@ const styles = StyleSheet.create({
   heading: { flex: 1 },
   words: { maxWidth: '100%' },
   counts: { alignItems: 'stretch' },
+  inline: { flexGrow: 1, maxWidth: Size.dialog, marginLeft: 'auto' },
   count: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../../theme';
 import { useIsDesk } from '../../hooks/useIsDesk';
@@ -26,6 +32,7 @@ interface RecordListProps<Item> {
   columns?: Column<Item>[];
   /** A checkbox for each row. */
   leading?(item: Item): ReactNode;
+  /** This row is marked, and brought into view. */
   currentId?: string;
   onOpen(item: Item): void;
 }
@@ -49,6 +56,15 @@ export function RecordList<Item extends { id: string }>({
   const { data, error, retry, loadMore } = query;
   const total = data?.total ?? 0;
   const placeholder = data ? empty : <SkeletonRows />;
+  const list = useRef<FlatList<Item>>(null);
+
+  const reveal = useEffectEvent((rowId: string | undefined) => {
+    const item = data?.rows.find(({ id }) => id === rowId);
+    if (item) {
+      list.current?.scrollToItem({ item, viewPosition: 0.5 });
+    }
+  });
+  useEffect(() => reveal(currentId), [currentId]);
 
   function renderRow({ item }: { item: Item }) {
     const shared = { leading: leading?.(item), onPress: () => onOpen(item) };
@@ -69,11 +85,15 @@ export function RecordList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={list}
       data={data?.rows}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       refreshControl={refreshControl}
       onEndReached={loadMore}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        list.current?.scrollToOffset({ offset: index * averageItemLength })
+      }
       initialNumToRender={15}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

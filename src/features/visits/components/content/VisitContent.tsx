@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shownQuestions } from '../../../../../domain/answer';
 import { attachmentsIn } from '../../../../../domain/draft';
 import type { Submission } from '../../../../../domain/visit';
-import { Fact, Section } from '../../../../shared/components';
+import { Columns, Fact, Section } from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks';
 import { MediaGrid } from '../media/MediaGrid';
 import { SignaturePicture } from '../media/SignaturePicture';
@@ -28,7 +28,10 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
   const eitherHas = (read: (source: Submission) => unknown) =>
     Boolean(read(visit) || (previous && read(previous)));
 
-  return (
+  const hasFiles = eitherHas(source => looseFilesOf(source).length);
+  const hasConsents = template.consentTexts.length > 0;
+
+  const findings = (
     <>
       <Section title={t('visits.steps.outcome')}>
         <OutcomeFacts {...compared} template={template} />
@@ -73,8 +76,12 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
           <AnswerFacts {...compared} questions={questions} />
         </Section>
       )}
+    </>
+  );
 
-      {eitherHas(source => looseFilesOf(source).length) && (
+  const evidence = (
+    <>
+      {hasFiles && (
         <Section
           title={t('visits.fields.media')}
           aside={
@@ -88,7 +95,7 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
         </Section>
       )}
 
-      {template.consentTexts.length > 0 && (
+      {hasConsents && (
         <Section title={t('visits.steps.consent')}>
           <ConsentFacts {...compared} template={template} />
         </Section>
@@ -127,5 +134,12 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
         </Section>
       )}
     </>
+  );
+
+  return (
+    <Columns narrowest={380}>
+      {findings}
+      {(hasFiles || hasConsents || signature || geo) && evidence}
+    </Columns>
   );
 }
