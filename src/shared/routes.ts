@@ -14,16 +14,7 @@ export type TabParams = {
     'campaignId' | 'agentId' | 'status' | 'street' | 'city' | 'attempt'
   >;
   Review: Params<
-    | 'list'
-    | 'visitId'
-    | 'campaignId'
-    | 'agentId'
-    | 'street'
-    | 'city'
-    | 'outcome'
-    | 'kind'
-    | 'tier'
-    | 'day'
+    'list' | 'visitId' | 'campaignId' | 'agentId' | 'outcome' | 'tier' | 'day'
   >;
   Agents: undefined;
 };

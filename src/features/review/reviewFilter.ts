@@ -16,22 +16,16 @@ function isVisitList(list: string): list is VisitList {
 
 /** The URL may hold anything. What names no list or no day is passed over. */
 export function toVisitFilter(
-  {
-    list = '',
-    day,
-    campaignId,
-    agentId,
-    street,
-    city,
-    outcome,
-    kind,
-    tier,
-  }: ReviewParams,
+  { list = '', day, campaignId, agentId, outcome, tier }: ReviewParams,
   search: string,
 ): VisitFilter {
   return {
     list: isVisitList(list) ? list : 'Pending',
     day: dateField.safeParse(day).data,
-    ...{ search, campaignId, agentId, street, city, outcome, kind, tier },
+    search,
+    campaignId,
+    agentId,
+    outcome,
+    tier,
   };
 }

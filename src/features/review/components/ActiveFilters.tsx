@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { OUTCOME_KINDS } from '../../../../domain/campaign';
 import {
   nameFilter,
   type VisitFilter,
@@ -19,15 +18,11 @@ export function ActiveFilters({ filter, onChange }: ActiveFiltersProps) {
   const format = useFormat();
   const { campaignId, agentId, outcome, day } = filter;
   const names = useLiveQuery(nameFilter, { campaignId, agentId, outcome }).data;
-  const kind = OUTCOME_KINDS.find(known => known === filter.kind);
 
   const labels: [keyof VisitFilter & keyof ReviewParams, string?][] = [
     ['campaignId', names?.campaign],
     ['agentId', names?.agent],
-    ['street', filter.street],
-    ['city', filter.city],
     ['outcome', names?.outcome],
-    ['kind', kind && t(`terms.outcomeKind.${kind}`)],
     ['tier', filter.tier],
     ['day', day && format.date(day)],
   ];

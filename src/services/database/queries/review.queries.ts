@@ -38,10 +38,7 @@ export interface VisitFilter {
   search?: string;
   campaignId?: string;
   agentId?: string;
-  street?: string;
-  city?: string;
   outcome?: string;
-  kind?: string;
   tier?: string;
   day?: CalendarDate;
 }
@@ -59,12 +56,8 @@ function submittedOn(day: CalendarDate): Clause {
   ];
 }
 
-function doorsMatching({ search = '', street, city }: VisitFilter) {
-  return allOf(
-    matchesSearch(search, 'addresses.search'),
-    equals('addresses.street', street),
-    equals('addresses.city', city),
-  );
+function doorsMatching({ search = '' }: VisitFilter) {
+  return allOf(matchesSearch(search, 'addresses.search'));
 }
 
 /** From this many on, it is quicker to look up each visit's address than to gather the addresses. */
@@ -87,7 +80,6 @@ export function visitsMatching(filter: VisitFilter, hasManyDoors = false) {
     equals('visits.campaignId', filter.campaignId),
     equals('visits.agentId', filter.agentId),
     equals('visits.outcomeCode', filter.outcome),
-    equals('visits.outcomeKind', filter.kind),
     equals('visits.serviceTier', filter.tier),
     day && submittedOn(day),
     doorValues.length > 0 && [
