@@ -57,13 +57,23 @@ export function allOf(
   ];
 }
 
-/** Every word typed is in one of the `search` columns. */
-export function matchesSearch(query: string, ...columns: string[]): Clause {
-  const inAny = columns.map(column => `instr(${column}, ?)`).join(' OR ');
+/** Every word typed meets one of the conditions, each of which takes it as its one value. */
+export function forEveryWord(query: string, conditions: string[]) {
   return allOf(
     ...searchWords(query)
       .slice(0, 20)
-      .map((word): Clause => [inAny, columns.map(() => word)]),
+      .map((word): Clause => [
+        conditions.join(' OR '),
+        conditions.map(() => word),
+      ]),
+  );
+}
+
+/** Every word typed is in one of the `search` columns. */
+export function matchesSearch(query: string, ...columns: string[]): Clause {
+  return forEveryWord(
+    query,
+    columns.map(column => `instr(${column}, ?)`),
   );
 }
 

@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
 } from 'react';
 import { NavigationContext } from '@react-navigation/native';
@@ -33,6 +34,7 @@ export function useLiveQuery<Args extends unknown[], Data>(
   const [result, setResult] = useState<{ data?: Data; error?: unknown }>();
   const [round, setRound] = useState(0);
   const ask = useEffectEvent((reader: Reader) => query(reader, ...args));
+  const lastAnswer = useRef<Promise<unknown>>(undefined);
   const argsKey = JSON.stringify(args);
 
   useEffect(() => {
@@ -47,11 +49,18 @@ export function useLiveQuery<Args extends unknown[], Data>(
         return;
       }
       isRunning = true;
+      // Quick typing would otherwise queue a query for every letter.
+      await lastAnswer.current;
+      if (!isWanted) {
+        return;
+      }
       isStale = false;
-      const next = await ask(reader).then(
+      const answer = ask(reader).then(
         data => ({ data }),
         (error: unknown) => ({ error }),
       );
+      lastAnswer.current = answer;
+      const next = await answer;
       isRunning = false;
       if (isWanted) {
         setResult(next);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { risingIds } from '../../../../domain/ids';
 import {
   listKnownRecords,
   rememberImport,
@@ -36,7 +37,7 @@ interface Preview {
 export function useImport() {
   const { t } = useTranslation();
   const { database, outbox, sync } = useAccount();
-  const { picker, files, random } = useDevice();
+  const { picker, files, random, clock } = useDevice();
   const [preview, setPreview] = useState<Preview>();
   const [progress, setProgress] = useState(0);
 
@@ -49,9 +50,8 @@ export function useImport() {
     setPreview(read);
     if (!read.fault) {
       const { rows, problems } = readRows(table, places);
-      const plan = planImport(rows, await listKnownRecords(database), () =>
-        random.uuid(),
-      );
+      const newId = risingIds(clock.now(), () => random.uuid());
+      const plan = planImport(rows, await listKnownRecords(database), newId);
       setPreview({ ...read, problems, plan });
     }
   }

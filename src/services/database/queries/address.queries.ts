@@ -1,7 +1,7 @@
 import type { Address } from '../../../../domain/address';
 import type { Customer } from '../../../../domain/customer';
 import type { Reader } from '../database.service';
-import { countOf, matchesSearch, type Page } from '../sql.utils';
+import { countOf, forEveryWord, type Page } from '../sql.utils';
 import { findChildren, findRecord } from './record.queries';
 
 export interface AddressRow extends Pick<
@@ -16,19 +16,21 @@ export interface AddressRow extends Pick<
 const BY_STREET =
   'street COLLATE NOCASE, city, CAST(number AS INTEGER), number, unit';
 
-/** Finds an address by its own words, or by the name of a customer who lives there. */
+/** Every word typed is in the address, or in the name of a customer who lives there. */
+export function matchesDoor(search: string) {
+  return forEveryWord(search, [
+    'instr(addresses.search, ?)',
+    'addresses.id IN (SELECT addressId FROM customers WHERE instr(customers.search, ?))',
+  ]);
+}
+
 export async function listAddresses(
   reader: Reader,
   search: string,
   limit: number,
 ): Promise<Page<AddressRow>> {
-  const [own, words = []] = matchesSearch(search, 'addresses.search');
-  const [named] = matchesSearch(search, 'customers.search');
-  const from =
-    words.length === 0
-      ? 'addresses'
-      : `addresses WHERE (${own}) OR id IN (SELECT addressId FROM customers WHERE ${named})`;
-  const values = [...words, ...words];
+  const [where, values] = matchesDoor(search);
+  const from = `addresses WHERE ${where}`;
   const rows = await reader.all<AddressRow>(
     `SELECT id, street, number, unit, postcode, city, doNotContact,
       (SELECT group_concat(name, ', ') FROM customers WHERE addressId = addresses.id) AS customerNames

@@ -3,13 +3,8 @@ import type { CampaignType } from '../../../../domain/campaign';
 import { OPEN_STATUSES, type TaskStatus } from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import {
-  allOf,
-  countOf,
-  matchesSearch,
-  type Clause,
-  type Page,
-} from '../sql.utils';
+import { allOf, countOf, type Page } from '../sql.utils';
+import { matchesDoor } from './address.queries';
 
 function statusIn(...statuses: TaskStatus[]): string {
   return `tasks.status IN ('${statuses.join("','")}')`;
@@ -52,33 +47,17 @@ export interface WorkFilter {
   attempt?: string;
 }
 
-function matchingPlaces({ search, street, city }: WorkFilter): Clause[] {
-  const [addresses, addressWords = []] = matchesSearch(
-    search,
-    'addresses.search',
-  );
-  const [customers, nameWords = []] = matchesSearch(search, 'customers.search');
-  const [place, placeValues] = allOf(
-    street && ['street = ?', [street]],
-    city && ['city = ?', [city]],
-  );
-  const clauses: Clause[] = [
-    [
-      `tasks.addressId IN (SELECT id FROM addresses WHERE ${place})`,
-      placeValues,
-    ],
-    [
-      `tasks.addressId IN (SELECT id FROM addresses WHERE ${addresses}
-        UNION ALL SELECT addressId FROM customers WHERE ${customers})`,
-      [...addressWords, ...nameWords],
-    ],
-  ];
-  return clauses.filter(([, values]) => values?.length);
-}
-
+/**
+ * Open tasks come first, by date. A search goes through the addresses in their own order instead,
+ * which finds its first page without visiting every match.
+ */
 function matching(filter: WorkFilter) {
   const { today, state, campaignId, agentId, attempt } = filter;
-  return allOf(
+  const { search, street, city } = filter;
+  const [where, values] = allOf(
+    street && ['street = ?', [street]],
+    city && ['city = ?', [city]],
+    matchesDoor(search),
     state && [STATE_SQL[state], state in DATED_STATE_SQL ? [today] : []],
     campaignId && ['tasks.campaignId = ?', [campaignId]],
     agentId && ['tasks.assigneeId = ?', [agentId]],
@@ -86,8 +65,15 @@ function matching(filter: WorkFilter) {
       'tasks.id IN (SELECT taskId FROM attempts WHERE result = ?)',
       [attempt],
     ],
-    ...matchingPlaces(filter),
   );
+  const [tables, order] =
+    search.trim() || street || city
+      ? [
+          'addresses CROSS JOIN tasks ON tasks.addressId = addresses.id',
+          'addresses.rowid, tasks.id',
+        ]
+      : ['tasks', `NOT ${IS_OPEN}, dueDate, tasks.addressId`];
+  return { from: `${tables} WHERE ${where}`, values, order };
 }
 
 export interface WorkRow extends BulkCandidate {
@@ -107,7 +93,7 @@ export async function listWork(
   filter: WorkFilter,
   limit: number,
 ): Promise<Page<WorkRow>> {
-  const [where, values] = matching(filter);
+  const { from, values, order } = matching(filter);
   // The page is picked first, so that only its own rows are joined.
   const rows = await reader.all<WorkRow>(
     `SELECT tasks.id, tasks.status, assigneeId, dueDate, priority, street, number, unit,
@@ -119,16 +105,12 @@ export async function listWork(
     CROSS JOIN templates ON templates.id = campaigns.templateId
     LEFT JOIN customers ON customers.id = tasks.customerId
     LEFT JOIN users ON users.id = assigneeId
-    WHERE tasks.rowid IN (
-      SELECT rowid FROM tasks WHERE ${where}
-      ORDER BY NOT ${IS_OPEN}, dueDate, rowid LIMIT CAST(? AS INTEGER))
-    ORDER BY NOT ${IS_OPEN}, dueDate, tasks.rowid`,
+    WHERE tasks.rowid IN (SELECT tasks.rowid FROM ${from} ORDER BY ${order} LIMIT CAST(? AS INTEGER))
+    ORDER BY ${order}`,
     [...values, limit],
   );
   const total =
-    rows.length < limit
-      ? rows.length
-      : await countOf(reader, `tasks WHERE ${where}`, values);
+    rows.length < limit ? rows.length : await countOf(reader, from, values);
   return { rows, total };
 }
 
@@ -136,9 +118,9 @@ export function listAllWork(
   reader: Reader,
   filter: WorkFilter,
 ): Promise<BulkCandidate[]> {
-  const [where, values] = matching(filter);
+  const { from, values } = matching(filter);
   return reader.all(
-    `SELECT id, status, assigneeId, dueDate, priority, attemptCount FROM tasks WHERE ${where}`,
+    `SELECT tasks.id, status, assigneeId, dueDate, priority, attemptCount FROM ${from}`,
     values,
   );
 }
@@ -150,9 +132,9 @@ export async function countWork(
   today: CalendarDate,
 ): Promise<WorkCounts | undefined> {
   const [counts] = await reader.all<WorkCounts>(
-    `SELECT total(${IS_OPEN}) AS Open, total(${STATE_SQL.Overdue}) AS Overdue,
-      total(${STATE_SQL.Done}) AS Done
-    FROM tasks`,
+    `SELECT count(*) AS Open, total(dueDate < ?) AS Overdue,
+      (SELECT count(*) FROM tasks WHERE ${STATE_SQL.Done}) AS Done
+    FROM tasks WHERE ${IS_OPEN}`,
     [today],
   );
   return counts;

@@ -78,13 +78,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: Size.dialog,
   },
-  content: { gap: Space.md, padding: Space.xl },
+  content: { gap: Space.md, padding: Space.xl, paddingBottom: Space.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: Space.sm,
     padding: Space.xl,
-    paddingTop: 0,
+    paddingTop: Space.md,
   },
 });

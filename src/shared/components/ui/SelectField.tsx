@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
-import { Lettering, Palette, Surfaces } from '../../../theme';
+import { Lettering, Palette, Space, Surfaces } from '../../../theme';
 import { Field, type FieldBasics } from './Field';
 
 export interface Option<Value extends string> {
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     ...Surfaces.card,
     borderColor: Surfaces.input.borderColor,
     borderRadius: Surfaces.input.borderRadius,
+    paddingRight: Space.sm,
   },
   invalid: Surfaces.invalidInput,
   // iOS ignores `enabled`.
