@@ -30,6 +30,8 @@ export const operationSchema = z.object({
   updatedAt: instantField,
   /** With a save: the values that the editor was looking at, which can never beat the edit. */
   replaces: z.record(z.string(), z.unknown()).optional(),
+  /** After a restore: the proof that came with the operation's first result. */
+  proof: z.string().optional(),
 });
 export type Operation = z.output<typeof operationSchema>;
 
@@ -39,12 +41,15 @@ export const pushRequestSchema = z.object({
   operations: z.array(z.looseObject({ id: nameField })),
   /** The newest `mark` that the device has seen. A server that never reached it was restored. */
   mark: nameField.optional(),
+  wantsProofs: z.boolean().optional(),
 });
 
 export interface OperationResult {
   id: string;
   status: number;
   error?: ErrorBody;
+  /** Opaque: the server's word that it has accepted this operation. */
+  proof?: string;
 }
 
 export interface PushResponse {

@@ -58,6 +58,8 @@ export interface Task extends TaskFields {
   updatedBy: string;
   /** What has happened since the task was made. Most tasks carry none. */
   history?: TaskEvent[];
+  /** Former holders whom the history lacks, because a restore changed the order of events. */
+  alsoHeldBy?: string[];
   /** These four sum up the door attempts since the office last sent the task out. */
   attemptCount?: number;
   lastAttemptAt?: Instant;
@@ -87,7 +89,10 @@ function formerHolders({ history = [] }: Task): string[] {
 }
 
 export function wasEverHeldBy(task: Task, userId: string): boolean {
-  return task.assigneeId === userId || formerHolders(task).includes(userId);
+  return (
+    task.assigneeId === userId ||
+    [...formerHolders(task), ...(task.alsoHeldBy ?? [])].includes(userId)
+  );
 }
 
 /** The whole history, oldest first, starting with the first assignment. */

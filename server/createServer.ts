@@ -6,8 +6,9 @@ import { MINUTE, SECOND } from '../domain/time';
 import { openCore, type CoreOptions } from './core';
 import { createApp, type AppOptions } from './http/createApp';
 import { createSyncHub, type SyncHub } from './sync/hub';
+import type { PullOptions } from './sync/pull';
 
-export interface ServerOptions extends CoreOptions, AppOptions {
+export interface ServerOptions extends CoreOptions, AppOptions, PullOptions {
   tls?: { cert: Buffer; key: Buffer };
 }
 
@@ -25,7 +26,7 @@ const IDLE_SWEEP_MS = 50;
 
 export function createServer(options: ServerOptions) {
   const core = openCore(options, user => hub.publishUser(user));
-  const hub: SyncHub = createSyncHub(core.parts, core.sessions);
+  const hub: SyncHub = createSyncHub(core.parts, core.sessions, options);
   // At every start, since a database can also be put back by hand.
   core.revocations.replay();
   const app = createApp(core, hub.router, options);
@@ -56,5 +57,6 @@ export function createServer(options: ServerOptions) {
     core.close();
   }
 
-  return { app, parts: core.parts, accounts: core.accounts, listen, close };
+  const { parts, accounts } = core;
+  return { app, httpServer, parts, accounts, listen, close };
 }

@@ -4,11 +4,12 @@ import {
   campaignSchema,
   DEFAULT_MAX_ATTEMPTS,
   versionConsentTexts,
+  type Campaign,
 } from '../campaign';
 import { Refusal } from '../errors';
 import { idField } from '../fields';
-import { questionsSchema } from '../question';
-import { need, put, remove } from '../records';
+import { questionsSchema, type Question } from '../question';
+import { need, put, remove, type RecordSource } from '../records';
 import type { FormTemplate } from '../template';
 import { defineRule, idPayload, mergeEdit } from './rule';
 
@@ -21,11 +22,29 @@ const savePayload = campaignFields
       .optional(),
   });
 
+function nextSnapshot(
+  { id, questions }: { id: string; questions?: Question[] },
+  campaign: Omit<Campaign, 'templateId' | 'templateVersion'>,
+  records: RecordSource,
+): FormTemplate {
+  const current = records.get('campaigns', campaign.id);
+  const latest = current && need(records, 'templates', current.templateId);
+  return {
+    id,
+    campaignId: campaign.id,
+    version: (latest?.version ?? 0) + 1,
+    questions: questions ?? latest?.questions ?? [],
+    outcomeCodes: campaign.outcomeCodes,
+    serviceTiers: campaign.serviceTiers,
+    consentTexts: campaign.consentTexts,
+  };
+}
+
 export const campaignOperations = {
   save: defineRule({
     roles: ['planner'],
     payload: savePayload,
-    apply({ template, ...edit }, { records, actor }) {
+    apply({ template, ...edit }, { records, actor, precedent }) {
       const current = records.get('campaigns', edit.id);
       const fields = mergeEdit(campaignSchema, current, edit, {
         offer: '',
@@ -60,25 +79,22 @@ export const campaignOperations = {
       if (records.get('templates', template.id)) {
         throw new Refusal('id_taken');
       }
-      const snapshot: FormTemplate = {
-        id: template.id,
-        campaignId: campaign.id,
-        version: (current?.templateVersion ?? 0) + 1,
-        questions:
-          template.questions ??
-          (current
-            ? need(records, 'templates', current.templateId).questions
-            : []),
-        outcomeCodes: campaign.outcomeCodes,
-        serviceTiers: campaign.serviceTiers,
-        consentTexts,
-      };
+      // After a restore a snapshot comes back as it was, even if a later one came back first.
+      const snapshot =
+        precedent?.template ?? nextSnapshot(template, campaign, records);
+      const latest =
+        current && current.templateVersion >= snapshot.version
+          ? need(records, 'templates', current.templateId)
+          : snapshot;
       return [
         put('templates', snapshot),
         put('campaigns', {
           ...campaign,
-          templateId: snapshot.id,
-          templateVersion: snapshot.version,
+          outcomeCodes: latest.outcomeCodes,
+          serviceTiers: latest.serviceTiers,
+          consentTexts: latest.consentTexts,
+          templateId: latest.id,
+          templateVersion: latest.version,
         }),
       ];
     },

@@ -59,13 +59,12 @@ export const followUpOperations = {
       checkContactAllowed(followUp.addressId, context);
       checkAssignee(followUp.assigneeId, context);
       const task = taskFromFollowUp(followUp, context);
-      if (context.records.get('tasks', task.id)) {
+      const converted = put('followUps', { ...followUp, status: 'Converted' });
+      const made = context.records.get('tasks', task.id);
+      if (made && made.convertedFrom !== id) {
         throw new Refusal('id_taken');
       }
-      return [
-        put('tasks', task),
-        put('followUps', { ...followUp, status: 'Converted' }),
-      ];
+      return made ? [converted] : [put('tasks', task), converted];
     },
   }),
 };

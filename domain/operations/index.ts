@@ -9,11 +9,11 @@ import { campaignOperations } from './campaign.operations';
 import { customerOperations } from './customer.operations';
 import { followUpOperations } from './followUp.operations';
 import { reviewOperations } from './review.operations';
-import type { Context, Rule } from './rule';
+import type { Context, Precedent, Rule } from './rule';
 import { submitVisit } from './submit.operation';
 import { taskOperations } from './task.operations';
 
-export type { Context };
+export type { Context, Precedent };
 
 /** Everything that a person can do, by entity and action. */
 export const OPERATIONS = {

@@ -2,30 +2,38 @@ import { Refusal } from '../errors';
 import { noteField } from '../fields';
 import { deriveId } from '../ids';
 import { need, put, type Change } from '../records';
+import type { Task } from '../task';
 import type { ReviewState, Visit } from '../visit';
 import { defineRule, idPayload, type Context } from './rule';
+import { catchUp, standingOf } from './standing';
 import { advance } from './taskSteps';
 
-/** Gives a verdict once. The same verdict again changes nothing; another one is refused. */
+/**
+ * Gives a verdict once. The same verdict again changes nothing; another one is refused.
+ * `carryOut` gets the task only where the verdict moves it.
+ */
 function decide(
   id: string,
   review: ReviewState,
   context: Context,
-  carryOut: (visit: Visit) => Change[],
+  carryOut: (visit: Visit, task?: Task) => Change[],
 ): Change[] {
-  const visit = need(context.records, 'visits', id);
-  if (visit.review === review) {
+  const stored = need(context.records, 'visits', id);
+  if (stored.review === review) {
     return [];
   }
-  if (visit.review !== 'Pending') {
+  if (stored.review !== 'Pending') {
     throw new Refusal('visit_reviewed');
   }
-  return carryOut({
-    ...visit,
-    review,
-    reviewedBy: context.actor.id,
-    reviewedAt: context.at,
-  });
+  const { visit, task, changes = [] } = standingOf(stored, review, context);
+  const { actor, at } = context;
+  return [
+    ...changes,
+    ...carryOut(
+      { ...visit, review, reviewedBy: actor.id, reviewedAt: at },
+      task,
+    ),
+  ];
 }
 
 /** Stores an accepted visit, and brings the name and phone noted at the door to its customer. */
@@ -64,24 +72,18 @@ export const reviewOperations = {
     roles: ['planner'],
     payload: idPayload,
     apply: ({ id }, context) =>
-      decide(id, 'Accepted', context, visit => {
+      decide(id, 'Accepted', context, (visit, task) => {
         const changes = withHousehold(visit, context);
-        if (visit.late) {
+        if (!task) {
           return changes;
         }
-        const task = need(context.records, 'tasks', visit.taskId);
-        return [
-          ...changes,
-          put(
-            'tasks',
-            advance(
-              task,
-              { status: 'Accepted' },
-              [{ kind: 'Accepted', visitId: id }],
-              context,
-            ),
-          ),
-        ];
+        const accepted = advance(
+          task,
+          { status: 'Accepted' },
+          [{ kind: 'Accepted', visitId: id }],
+          context,
+        );
+        return [...changes, put('tasks', accepted)];
       }),
   }),
 
@@ -89,19 +91,24 @@ export const reviewOperations = {
     roles: ['planner'],
     payload: idPayload.extend({ comment: noteField.min(1) }),
     apply: ({ id, comment }, context) =>
-      decide(id, 'Returned', context, visit => {
+      decide(id, 'Returned', context, (visit, task) => {
         if (visit.late) {
           throw new Refusal('visit_late');
         }
-        const task = advance(
-          need(context.records, 'tasks', visit.taskId),
+        const changes = [put('visits', { ...visit, returnComment: comment })];
+        if (!task) {
+          return changes;
+        }
+        const returned = advance(
+          task,
           { status: 'Returned', returnComment: comment },
           [{ kind: 'Returned', visitId: id, comment }],
           context,
         );
         return [
-          put('visits', { ...visit, returnComment: comment }),
-          put('tasks', task),
+          ...changes,
+          put('tasks', returned),
+          ...catchUp(returned, context),
         ];
       }),
   }),

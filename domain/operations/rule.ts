@@ -1,8 +1,22 @@
 import * as z from 'zod';
 import { idField, parseOrRefuse } from '../fields';
 import type { Change, RecordSource } from '../records';
+import type { FormTemplate } from '../template';
 import type { Instant } from '../time';
 import type { Role, User } from '../user';
+import type { LateReason } from '../visit';
+
+/** How an operation turned out in the history that a restore has since wiped. */
+export interface Precedent {
+  /** The snapshot that a campaign's save made. */
+  template?: FormTemplate;
+  /** The agent to whom a task's save gave it. */
+  holderId?: string;
+  /** Why the visit of a verdict was late. */
+  late?: LateReason;
+  /** The visits that had moved the task, up to that one. */
+  visitIds?: string[];
+}
 
 export interface Context {
   actor: User;
@@ -15,6 +29,8 @@ export interface Context {
   now: Instant;
   /** The server's clock minus the device's. */
   clockOffsetMs: number;
+  /** Set by the server alone, for an operation that it can prove it has accepted before. */
+  precedent?: Precedent;
 }
 
 /** Who may do a thing, what they must say, and what it changes. A no is a thrown `Refusal`. */

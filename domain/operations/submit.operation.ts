@@ -17,8 +17,11 @@ import { needOwnFollowUp, taskFromFollowUp } from './followUp.operations';
 import { defineRule, type Context } from './rule';
 import { advance, cancelled, needHeldTask } from './taskSteps';
 
-/** A conversion made offline can be refused. Its visit is still kept, on a cancelled task. */
-function refusedConversion(
+/**
+ * A visit is kept even if the conversion that made its task was refused, or has yet to be resent.
+ * At a door that must not be contacted, the task is born cancelled.
+ */
+function unmadeConversion(
   { taskId, convertedFrom }: Submission,
   context: Context,
 ): Task | undefined {
@@ -29,10 +32,11 @@ function refusedConversion(
   ) {
     return undefined;
   }
-  return cancelled(
-    taskFromFollowUp(needOwnFollowUp(convertedFrom, context), context),
-    context,
-  );
+  const followUp = needOwnFollowUp(convertedFrom, context);
+  const task = taskFromFollowUp(followUp, context);
+  return need(context.records, 'addresses', task.addressId).doNotContact
+    ? cancelled(task, context)
+    : task;
 }
 
 function lateReason(
@@ -180,7 +184,7 @@ export const submitVisit = defineRule({
   payload: submissionSchema,
   apply(submission, context) {
     const { records } = context;
-    const unmadeTask = refusedConversion(submission, context);
+    const unmadeTask = unmadeConversion(submission, context);
     const task = unmadeTask ?? needHeldTask(submission.taskId, context);
     if (records.get('visits', submission.id)) {
       throw new Refusal('id_taken');

@@ -17,6 +17,8 @@ import {
   checkContactAllowed,
   needHeldTask,
   newTask,
+  onceHeldBy,
+  overtakeVisit,
 } from './taskSteps';
 
 function checkCustomer(
@@ -33,7 +35,7 @@ function checkCustomer(
 
 function create(fields: TaskFields, context: Context): Change[] {
   const campaign = need(context.records, 'campaigns', fields.campaignId);
-  if (campaign.status === 'Closed') {
+  if (campaign.status === 'Closed' && !context.precedent) {
     throw new Refusal('campaign_closed');
   }
   checkContactAllowed(fields.addressId, context);
@@ -69,15 +71,18 @@ function update(task: Task, fields: TaskFields, context: Context): Change[] {
   ) {
     throw new Refusal('task_fixed');
   }
+  const { precedent } = context;
   const deeds = deedsOfEdit(task, fields);
-  if (deeds.length === 0) {
-    return [];
+  if (deeds.length === 0 || (precedent && isEnded(task.status))) {
+    // Later events were resent first, but the agent's visit must still be taken.
+    const held = onceHeldBy(task, precedent?.holderId);
+    return held === task ? [] : [put('tasks', held)];
   }
   if (isEnded(task.status)) {
     throw new Refusal('task_ended');
   }
   if (fields.customerId !== task.customerId) {
-    if (task.visitId) {
+    if (task.visitId && !precedent) {
       throw new Refusal('customer_fixed');
     }
     checkCustomer(fields, context);
@@ -85,7 +90,7 @@ function update(task: Task, fields: TaskFields, context: Context): Change[] {
   if (fields.assigneeId === task.assigneeId) {
     return [put('tasks', advance(task, fields, deeds, context))];
   }
-  if (task.status === 'Submitted') {
+  if (task.status === 'Submitted' && !precedent) {
     throw new Refusal('review_first');
   }
   checkAssignee(fields.assigneeId, context);
@@ -99,6 +104,7 @@ function update(task: Task, fields: TaskFields, context: Context): Change[] {
         context,
       ),
     ),
+    ...overtakeVisit(task, 'Reassigned', context),
   ];
 }
 
@@ -128,17 +134,10 @@ export const taskOperations = {
       if (task.status === 'Accepted') {
         throw new Refusal('task_ended');
       }
-      const changes: Change[] = [put('tasks', cancelled(task, context))];
-      // The visit stays in Review, just as if the cancel had reached the server first.
-      if (task.status === 'Submitted' && task.visitId) {
-        changes.push(
-          put('visits', {
-            ...need(context.records, 'visits', task.visitId),
-            late: 'Cancelled',
-          }),
-        );
-      }
-      return changes;
+      return [
+        put('tasks', cancelled(task, context)),
+        ...overtakeVisit(task, 'Cancelled', context),
+      ];
     },
   }),
 

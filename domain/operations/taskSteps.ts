@@ -1,11 +1,12 @@
 import { Refusal } from '../errors';
-import { need } from '../records';
+import { need, put, type Change } from '../records';
 import {
   wasEverHeldBy,
   type Task,
   type TaskDeed,
   type TaskFields,
 } from '../task';
+import type { LateReason } from '../visit';
 import type { Context } from './rule';
 
 export function newTask(
@@ -49,6 +50,24 @@ export function cancelled(task: Task, context: Context): Task {
   );
 }
 
+/** A visit that awaits review stays there, just as if it had arrived after the office's decision. */
+export function overtakeVisit(
+  { status, visitId }: Task,
+  late: LateReason,
+  { records }: Context,
+): Change[] {
+  return status === 'Submitted' && visitId
+    ? [put('visits', { ...need(records, 'visits', visitId), late })]
+    : [];
+}
+
+/** Sees to it that an agent counts as having held the task. */
+export function onceHeldBy(task: Task, agentId: string | undefined): Task {
+  return !agentId || wasEverHeldBy(task, agentId)
+    ? task
+    : { ...task, alsoHeldBy: [...(task.alsoHeldBy ?? []), agentId] };
+}
+
 /** To an agent who never held it, a task does not exist. */
 export function needHeldTask(id: string, { records, actor }: Context): Task {
   const task = need(records, 'tasks', id);
@@ -58,18 +77,21 @@ export function needHeldTask(id: string, { records, actor }: Context): Task {
   return task;
 }
 
-export function checkAssignee(assigneeId: string, { records }: Context): void {
+export function checkAssignee(
+  assigneeId: string,
+  { records, precedent }: Context,
+): void {
   const { role, active } = need(records, 'users', assigneeId);
-  if (role !== 'agent' || !active) {
+  if (role !== 'agent' || !(active || precedent)) {
     throw new Refusal('assignee_unavailable');
   }
 }
 
 export function checkContactAllowed(
   addressId: string,
-  { records }: Context,
+  { records, precedent }: Context,
 ): void {
-  if (need(records, 'addresses', addressId).doNotContact) {
+  if (need(records, 'addresses', addressId).doNotContact && !precedent) {
     throw new Refusal('do_not_contact');
   }
 }

@@ -7,6 +7,7 @@ import { createSockets } from '../realtime/sockets';
 import { mediaRoutes } from '../routes/media.routes';
 import { syncRoutes } from '../routes/sync.routes';
 import { createGroupCommit } from './groupCommit';
+import type { PullOptions } from './pull';
 import { push } from './push';
 import { publishUser } from './users';
 
@@ -22,9 +23,14 @@ export interface SyncHub {
 }
 
 /** Push, pull, files and the socket. One process serves them for a data folder. */
-export function createSyncHub(base: Parts, gate: Gate): SyncHub {
+export function createSyncHub(
+  base: Parts,
+  gate: Gate,
+  { pageLength }: PullOptions,
+): SyncHub {
   const { attach, announce, close } = createSockets(base, gate);
-  const parts = { ...base, gate, announce, commit: createGroupCommit(base) };
+  const commit = createGroupCommit(base);
+  const parts = { ...base, gate, announce, commit, pageLength };
   return {
     router: Router().use(syncRoutes(parts), mediaRoutes(parts)),
     attachSocket: attach,

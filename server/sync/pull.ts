@@ -9,8 +9,12 @@ import { checkMark, readCursor, toCursor, toMark } from './history';
 import { abridge } from './scope';
 import { sweepFeed, type RecordParts } from './writeRecords';
 
-/** A page ends with the record that takes its text past this length. */
 const PAGE_LENGTH = 2 ** 21;
+
+export interface PullOptions {
+  /** A page ends with the record that takes its text past this length. */
+  pageLength?: number;
+}
 
 type JsonLists = { [C in Collection]?: string[] };
 
@@ -21,12 +25,12 @@ function joinLists(lists: JsonLists): string {
   return `{${members.join()}}`;
 }
 
-function fillPage(rows: Iterable<PullRow>, userId: string) {
+function fillPage(rows: Iterable<PullRow>, userId: string, pageLength: number) {
   const changes: JsonLists = {};
   const removed: JsonLists = {};
   let length = 0;
   for (const { seq, collection, id, body, abridged } of rows) {
-    if (length >= PAGE_LENGTH) {
+    if (length >= pageLength) {
       return { changes, removed, nextSeq: seq };
     }
     const text =
@@ -41,11 +45,11 @@ function fillPage(rows: Iterable<PullRow>, userId: string) {
 
 /** One `PullResponse` as JSON, joined from the stored text of its records. */
 export function pull(
-  parts: RecordParts,
+  parts: RecordParts & PullOptions,
   user: User,
   { since, mark }: PullRequest,
 ): string {
-  const { store, now } = parts;
+  const { store, now, pageLength = PAGE_LENGTH } = parts;
   const tenant = { store, orgId: user.orgId };
   checkMark(store, mark);
   const resumed = since ? readCursor(store, since) : undefined;
@@ -62,6 +66,7 @@ export function pull(
       ? readOrganisation(tenant, after, removalsAfter)
       : readFeed(tenant, user.id, after, removalsAfter),
     user.id,
+    pageLength,
   );
   const rest = JSON.stringify({
     cursor: nextSeq

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { Refusal } from '../../domain/errors';
 import { parseOrRefuse } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
-import { applyOperation } from '../../domain/operations';
+import { applyOperation, type Precedent } from '../../domain/operations';
 import {
   operationSchema,
   pushRequestSchema,
@@ -19,6 +19,8 @@ import { canonicalJson } from './canonicalJson';
 import { checkMark, currentMark } from './history';
 import { writeLatest } from './lastWrite';
 import type { Ledger } from './ledger';
+import { issueProof, readProof } from './proof';
+import { clearTheWay, keepRemains } from './recovery';
 import type { SyncParts } from './syncParts';
 
 /** A long push goes in turns of this many, and other people's requests run in between. */
@@ -26,6 +28,7 @@ const OPERATIONS_PER_TURN = 250;
 
 interface Sender extends Caller {
   clockOffsetMs: number;
+  wantsProofs?: boolean;
 }
 
 /** A receipt holds this in place of the operation, so it keeps no household's data. */
@@ -37,19 +40,13 @@ function digestOf({ entity, action, payload }: Operation, { user }: Caller) {
   return hash('sha256', `${user.id} ${entity} ${action} ${text}`, 'base64url');
 }
 
-function applyOnce(ledger: Ledger, operation: Operation, sender: Sender): void {
-  const { id, entity, action, updatedAt } = operation;
-  const digest = digestOf(operation, sender);
-  const receipt = findReceipt(ledger, id);
-  if (receipt === digest) {
-    return;
-  }
-  if (receipt) {
-    throw new Refusal('operation_id_reused');
-  }
-  const { user, sessionId, clockOffsetMs } = sender;
-  const deviceAt = Date.parse(updatedAt);
-  const at = Math.max(0, Math.min(deviceAt + clockOffsetMs, ledger.now));
+function carryOut(
+  ledger: Ledger,
+  operation: Operation,
+  { user, sessionId, clockOffsetMs }: Sender,
+  { at, precedent }: { at: number; precedent?: Precedent },
+): void {
+  const { entity, action, updatedAt } = operation;
   const context = {
     actor: user,
     records: ledger,
@@ -57,24 +54,57 @@ function applyOnce(ledger: Ledger, operation: Operation, sender: Sender): void {
     deviceAt: updatedAt,
     now: toInstant(ledger.now),
     clockOffsetMs,
+    precedent,
   };
-  writeLatest(ledger, operation, { sessionId, at, deviceAt }, payload =>
-    applyOperation({ entity, action, payload }, context).map(change =>
-      claimMedia(ledger, change),
-    ),
-  );
-  insertReceipt(ledger, id, digest);
+  const writer = { sessionId, at, deviceAt: Date.parse(updatedAt) };
+  writeLatest(ledger, operation, writer, payload => {
+    const changes = applyOperation({ entity, action, payload }, context);
+    // A deletion that was accepted before a restore has nothing behind it that could need the record.
+    if (action === 'delete' && !precedent) {
+      keepRemains(ledger, changes);
+    }
+    return changes.map(change => claimMedia(ledger, change));
+  });
 }
 
-/** Every refusal comes before the operation's first write, so there is nothing to undo. */
+/** Gives the operation's proof, where the sender wants one and has none. */
+function applyOnce(
+  ledger: Ledger,
+  operation: Operation,
+  sender: Sender,
+): string | undefined {
+  const digest = digestOf(operation, sender);
+  const receipt = findReceipt(ledger, operation.id);
+  if (receipt && receipt !== digest) {
+    throw new Refusal('operation_id_reused');
+  }
+  const corrected = Date.parse(operation.updatedAt) + sender.clockOffsetMs;
+  const at = Math.max(0, Math.min(corrected, ledger.now));
+  const proven = readProof(ledger, operation, digest);
+  if (!receipt) {
+    const write = (what: Operation) =>
+      carryOut(ledger, what, sender, proven ?? { at });
+    if (proven) {
+      clearTheWay(ledger, operation, write);
+    }
+    write(operation);
+    insertReceipt(ledger, operation.id, digest);
+  }
+  return sender.wantsProofs && !proven
+    ? issueProof(ledger, operation, digest, at)
+    : undefined;
+}
+
+/** A rule refuses before its first write, so there is nothing to undo. */
 function resultOf(
   ledger: Ledger,
   input: { id: string },
   sender: Sender,
 ): OperationResult {
   try {
-    applyOnce(ledger, parseOrRefuse(operationSchema, input), sender);
-    return { id: input.id, status: 200 };
+    const operation = parseOrRefuse(operationSchema, input);
+    const proof = applyOnce(ledger, operation, sender);
+    return { id: input.id, status: 200, proof };
   } catch (error) {
     if (!(error instanceof Refusal)) {
       throw error;
@@ -104,9 +134,10 @@ export async function push(
   body: unknown,
   arrivedAt: number,
 ): Promise<PushResponse> {
-  const { sentAt, operations, mark } = parsePush(body);
+  const { sentAt, operations, mark, wantsProofs } = parsePush(body);
   checkMark(store, mark);
-  const sender = { ...caller, clockOffsetMs: arrivedAt - Date.parse(sentAt) };
+  const clockOffsetMs = arrivedAt - Date.parse(sentAt);
+  const sender = { ...caller, clockOffsetMs, wantsProofs };
   const results: OperationResult[] = [];
   const notices: Notice[][] = [];
   try {

@@ -30,6 +30,14 @@ export const records = `
     PRIMARY KEY (id, org_id)
   ) STRICT, WITHOUT ROWID;
 
+  -- A deleted address or campaign, for work that turns out to need it after a restore.
+  CREATE TABLE remains (
+    id TEXT NOT NULL,
+    org_id TEXT NOT NULL,
+    changes TEXT NOT NULL,
+    PRIMARY KEY (id, org_id)
+  ) STRICT;
+
   -- What an agent may see because of one address, and when time alone changes that.
   CREATE TABLE door_views (
     address INTEGER NOT NULL,

@@ -31,6 +31,7 @@ export const pushAnswer = z.object({
       id: z.string(),
       status: z.int(),
       error: errorSchema.optional(),
+      proof: z.string().optional(),
     }),
   ),
   mark: z.string(),

@@ -20,6 +20,7 @@ import {
   strikeFrom,
 } from '../database/queries/shadow.queries';
 import {
+  ageRestore,
   noteMark,
   readSyncState,
   updateSyncState,
@@ -31,6 +32,9 @@ import { planRebase } from './rebase';
 
 /** For a server restored from a backup. It counts by the server's clock, which does not jump. */
 const SENT_WORK_KEPT = 7 * DAY;
+
+/** How long resent work waits for that of other devices, which may be offline for as long. */
+const RECOVERY_TIME = 14 * DAY;
 
 type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
 
@@ -117,6 +121,7 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
     ...statements,
     ...(hasRemovals ? [...REMOVE_UNCONFIRMED, ...SWEEP_REMOVALS] : []),
     ...(await ageSentWork(database, serverTime, serverTime - SENT_WORK_KEPT)),
+    ageRestore(serverTime, serverTime - RECOVERY_TIME),
   ]);
   // A push never runs during a pull, so this pull began after every operation that is sent.
   if (ends.shadows || ends.sent || ends.pending) {

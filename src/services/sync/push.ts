@@ -5,6 +5,7 @@ import type { AccountParts } from '../accountParts';
 import { pushOperations } from '../api/sync.api';
 import {
   dropOperation,
+  keepProof,
   listOperations,
   markFailed,
   markSent,
@@ -22,8 +23,14 @@ const PASSING_STATUSES = [401, 408, 429];
 const MISSING_RECORD: ErrorCode[] = ['not_found', 'record_incomplete'];
 
 function toJson(operation: QueuedOperation): string {
-  const { id, entity, action, updatedAt, payload, replaces } = operation;
-  const head = JSON.stringify({ id, entity, action, updatedAt }).slice(0, -1);
+  const { id, entity, action, updatedAt, proof, payload, replaces } = operation;
+  const head = JSON.stringify({
+    id,
+    entity,
+    action,
+    updatedAt,
+    proof: proof ?? undefined,
+  }).slice(0, -1);
   return `${head},"payload":${payload}${replaces ? `,"replaces":${replaces}` : ''}}`;
 }
 
@@ -42,12 +49,17 @@ function isFinal({ status }: OperationResult): boolean {
   );
 }
 
-function noteRefusal(
-  { position, action, requeuedBy }: QueuedOperation,
-  code: ErrorCode = 'internal',
+function noteResult(
+  { position, action }: QueuedOperation,
+  { status, error, proof }: OperationResult,
+  isRecovering: boolean,
 ): Statement[] {
+  if (status === 200) {
+    return proof ? [keepProof(position, proof)] : [];
+  }
+  const code = error?.code ?? 'internal';
   // After a restore, the device that made the missing record may yet send it again.
-  if (requeuedBy === 'restore' && MISSING_RECORD.includes(code)) {
+  if (isRecovering && MISSING_RECORD.includes(code)) {
     return [];
   }
   // A start holds nothing that a person could lose, and the visit does not depend on it.
@@ -61,10 +73,11 @@ async function storeResults(
   { database, exclusively }: AccountParts,
   batch: QueuedOperation[],
   { results, mark }: PushResponse,
+  isRecovering: boolean,
 ): Promise<number | undefined> {
   const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
   const accepted = batch.filter(({ id }) => byId.get(id)?.status === 200);
-  const retried = accepted.find(({ requeuedBy }) => requeuedBy);
+  const retried = accepted.find(({ isRetried }) => isRetried);
   await exclusively(() =>
     database.write([
       noteMark(mark),
@@ -73,9 +86,7 @@ async function storeResults(
       ...markSent(accepted.map(({ position }) => position)),
       ...batch.flatMap(operation => {
         const result = byId.get(operation.id);
-        return result && result.status !== 200
-          ? noteRefusal(operation, result.error?.code)
-          : [];
+        return result ? noteResult(operation, result, isRecovering) : [];
       }),
     ]),
   );
@@ -98,11 +109,11 @@ export async function push(parts: AccountParts): Promise<void> {
     if (batch.length === 0) {
       return;
     }
-    const { mark } = await readSyncState(database);
+    const { mark, restoredAt } = await readSyncState(database);
     try {
       const answer = await pushOperations(client, batch.map(toJson), mark);
       status.report({ phase: 'syncing' });
-      after = await storeResults(parts, batch, answer);
+      after = await storeResults(parts, batch, answer, restoredAt !== null);
     } catch (error) {
       if (!isRefusal(error, 'too_large') || batch.length === 1) {
         throw error;

@@ -2,7 +2,7 @@
 export const initial = [
   `CREATE TABLE syncState (
     databaseId TEXT, mark TEXT, markNumber INTEGER NOT NULL DEFAULT 0, acceptedAt INTEGER,
-    lastSyncAt INTEGER, clockOffsetMs INTEGER NOT NULL DEFAULT 0,
+    lastSyncAt INTEGER, restoredAt INTEGER, clockOffsetMs INTEGER NOT NULL DEFAULT 0,
     isMidPull INTEGER NOT NULL DEFAULT 0, isViewStale INTEGER NOT NULL DEFAULT 0)`,
   `INSERT INTO syncState DEFAULT VALUES`,
 
@@ -74,8 +74,8 @@ export const initial = [
   `CREATE TABLE outbox (
     position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, entity TEXT NOT NULL,
     action TEXT NOT NULL, updatedAt TEXT NOT NULL, state TEXT NOT NULL DEFAULT 'pending',
-    subject TEXT, targetId TEXT, errorCode TEXT, requeuedBy TEXT, settledAt INTEGER,
-    payload TEXT NOT NULL, replaces TEXT)`,
+    subject TEXT, targetId TEXT, errorCode TEXT, isRetried INTEGER, settledAt INTEGER,
+    payload TEXT NOT NULL, replaces TEXT, proof TEXT)`,
   `CREATE INDEX outboxByState ON outbox (state, position)`,
   `CREATE INDEX outboxByAge ON outbox (settledAt) WHERE settledAt IS NOT NULL`,
 

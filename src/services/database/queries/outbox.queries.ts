@@ -23,7 +23,8 @@ export interface NewOperation {
 
 export interface QueuedOperation extends NewOperation {
   position: number;
-  requeuedBy: 'retry' | 'restore' | null;
+  isRetried: 1 | null;
+  proof: string | null;
 }
 
 // prettier-ignore
@@ -47,7 +48,7 @@ export function listOperations(
   { after = 0, limit = -1 } = {},
 ): Promise<QueuedOperation[]> {
   return reader.all(
-    `SELECT position, requeuedBy, ${COLUMNS.join()} FROM outbox
+    `SELECT position, isRetried, proof, ${COLUMNS.join()} FROM outbox
      WHERE state IN ('${states.join("','")}') AND position > ? ORDER BY position LIMIT ?`,
     [after, limit],
   );
@@ -55,6 +56,10 @@ export function listOperations(
 
 export function markSent(positions: number[]): Statement[] {
   return forIds(`UPDATE outbox SET state = 'sent' WHERE position`, positions);
+}
+
+export function keepProof(position: number, proof: string): Statement {
+  return ['UPDATE outbox SET proof = ? WHERE position = ?', [proof, position]];
 }
 
 export function markFailed(position: number, code: ErrorCode): Statement[] {
@@ -80,7 +85,7 @@ export function requeueFailed({
 }): Statement[] {
   return [
     [
-      `UPDATE outbox SET state = 'pending', errorCode = NULL, requeuedBy = 'retry'
+      `UPDATE outbox SET state = 'pending', errorCode = NULL, isRetried = 1
        WHERE state = 'failed' AND id = coalesce(?, id) AND position > ?`,
       [id ?? null, after],
     ],
@@ -108,9 +113,10 @@ export function settleSent(serverTime: number): Statement {
 
 export const REQUEUE_SENT_WORK: Statement[] = [
   [
-    `UPDATE outbox SET state = 'pending', requeuedBy = 'restore', settledAt = NULL
-     WHERE state <> 'failed'`,
+    `UPDATE outbox SET state = 'pending', isRetried = NULL, settledAt = NULL
+     WHERE state IN ('sent', 'settled')`,
   ],
+  updateSyncState({ restoredAt: 0 }),
   [
     `UPDATE uploads SET state = 'Pending', settledAt = NULL WHERE state = 'Done'`,
   ],

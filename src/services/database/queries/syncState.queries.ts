@@ -11,6 +11,8 @@ export interface SyncState {
   /** When the server last accepted the session, by the device's clock. */
   acceptedAt: number | null;
   lastSyncAt: number | null;
+  /** When a recent restore was noticed, by the server's clock. 0 until a pull has told the time. */
+  restoredAt: number | null;
   clockOffsetMs: number;
   isMidPull: Flag;
   /** The record tables still show an operation that was refused, or lack one that was requeued. */
@@ -36,6 +38,14 @@ export function noteMark(mark: string): Statement {
   return [
     'UPDATE syncState SET mark = ?, markNumber = ? WHERE markNumber <= ?',
     [mark, number, number],
+  ];
+}
+
+/** Dates a restore that has just been noticed, and forgets one from before `cutOff`. */
+export function ageRestore(serverTime: number, cutOff: number): Statement {
+  return [
+    'UPDATE syncState SET restoredAt = CASE restoredAt WHEN 0 THEN ? END WHERE restoredAt < ?',
+    [serverTime, cutOff],
   ];
 }
 
