@@ -29,6 +29,12 @@ export function numberFrom(text: string): number | string | undefined {
   return text.trim() ? (parseDecimal(text) ?? text) : undefined;
 }
 
+/** Never with an exponent, which `numberFrom` would refuse. */
+function numberText(value: number | undefined): string {
+  const style = { useGrouping: false, maximumSignificantDigits: 15 };
+  return value?.toLocaleString('en', style) ?? '';
+}
+
 export function toQuestionDraft({
   options = [],
   required = false,
@@ -41,13 +47,13 @@ export function toQuestionDraft({
     ...question,
     required,
     options: options.join('\n'),
-    min: String(min ?? ''),
-    max: String(max ?? ''),
+    min: numberText(min),
+    max: numberText(max),
     showIf: showIf && {
       ...showIf,
       equals:
         typeof showIf.equals === 'number'
-          ? String(showIf.equals)
+          ? numberText(showIf.equals)
           : showIf.equals,
     },
   };

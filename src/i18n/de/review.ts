@@ -95,6 +95,8 @@ export const review: typeof english = {
   },
   bulk: {
     accept: 'Auswahl annehmen',
+    checking: 'Besuche werden geprüft …',
+    accepting: 'Besuche werden angenommen …',
     title_one: '{{count}} Besuch annehmen?',
     title_other: '{{count, number}} Besuche annehmen?',
     final: 'Das lässt sich nicht rückgängig machen.',

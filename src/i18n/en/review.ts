@@ -93,6 +93,8 @@ export const review = {
   },
   bulk: {
     accept: 'Accept selected',
+    checking: 'Checking the visits…',
+    accepting: 'Accepting the visits…',
     title_one: 'Accept {{count}} visit?',
     title_other: 'Accept {{count, number}} visits?',
     final: 'This cannot be undone.',

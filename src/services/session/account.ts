@@ -2,6 +2,7 @@ import type { AccountParts } from '../accountParts';
 import { createClient, type Tokens } from '../api/client';
 import { toApi } from '../api/http';
 import { openDatabase } from '../database/database.service';
+import { indexAfterFirstSync } from '../database/plannerIndexes';
 import { updateSyncState } from '../database/queries/syncState.queries';
 import type { Device } from '../device/device.types';
 import { createLifetime } from '../lifetime';
@@ -47,6 +48,9 @@ export async function openAccount(
     exclusively: lifetime.lock(),
   };
   await startHousekeeping(parts);
+  if (user.role === 'planner') {
+    indexAfterFirstSync(parts);
+  }
 
   const sync = createSync(parts);
   const media = createMediaStore(parts);

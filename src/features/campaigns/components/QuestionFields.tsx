@@ -51,6 +51,7 @@ export function QuestionFields({
         <TextField
           isRequired
           multiline
+          numberOfLines={6}
           label={t('campaigns.questions.options')}
           hint={t('campaigns.questions.optionsHint')}
           value={question.options}

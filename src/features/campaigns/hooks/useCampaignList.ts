@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
 import {
   countCampaigns,
@@ -7,16 +8,19 @@ import {
   type CampaignRow,
 } from '../../../services/database/queries/campaign.queries';
 import { useLiveQuery, usePagedQuery } from '../../../shared/hooks';
+import { selectIsFirstSync } from '../../sync';
 
 const NO_FILTER: CampaignFilter = { search: '' };
 
 export function useCampaignList() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
+  const isFirstSync = useSelector(selectIsFirstSync);
 
   return {
     filter,
-    campaigns: usePagedQuery(listCampaigns, filter),
+    isFirstSync,
+    campaigns: usePagedQuery(listCampaigns, { ...filter, isFirstSync }),
     counts: useLiveQuery(countCampaigns).data,
     narrow: (change: Partial<CampaignFilter>) =>
       setFilter({ ...filter, ...change }),

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { CAMPAIGN_STATUSES } from '../../../../domain/campaign';
 import type { CampaignRow } from '../../../services/database/queries/campaign.queries';
 import {
@@ -16,7 +15,7 @@ import {
   type Column,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks';
-import { HomeBanner, selectIsFirstSync } from '../../sync';
+import { HomeBanner } from '../../sync';
 import { CampaignStatusChip } from '../components/CampaignStatusChip';
 import { DoorsDone } from '../components/DoorsDone';
 import { useCampaignList } from '../hooks/useCampaignList';
@@ -25,7 +24,6 @@ export function CampaignsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const list = useCampaignList();
-  const isFirstSync = useSelector(selectIsFirstSync);
   const hasAny = Boolean(list.counts?.length);
 
   const statuses = CAMPAIGN_STATUSES.map(value => ({
@@ -47,7 +45,7 @@ export function CampaignsScreen() {
     <Button icon="plus" label={t('campaigns.new')} onPress={list.create} />
   );
   const nothingYet =
-    isFirstSync || !list.counts ? (
+    list.isFirstSync || !list.counts ? (
       <SkeletonRows />
     ) : (
       <EmptyState
@@ -118,8 +116,8 @@ function renderStatus({ status }: CampaignRow) {
   return <CampaignStatusChip status={status} />;
 }
 
-function renderProgress({ done, doors }: CampaignRow) {
-  return <DoorsDone done={done} doors={doors} />;
+function renderProgress({ done = 0, doors }: CampaignRow) {
+  return doors !== undefined && <DoorsDone done={done} doors={doors} />;
 }
 
 const styles = StyleSheet.create({

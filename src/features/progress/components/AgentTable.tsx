@@ -16,34 +16,31 @@ interface AgentTableProps {
 export function AgentTable({ progress, links }: AgentTableProps) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const { agents, doors, results } = progress;
-  const involved = new Set([...doors, ...results].map(row => row.agentId));
+  const { agents, results } = progress;
+  const visitors = new Set(results.map(({ agentId }) => agentId));
 
   const rows = agents
-    .filter(({ id }) => involved.has(id))
+    .filter(({ agentId, Live }) => Live > 0 || visitors.has(agentId))
     .slice(0, limit + 1)
-    .map(({ id: agentId, displayName }) => {
-      const isOwn = (row: { agentId: string }) => row.agentId === agentId;
-      const own = doors.filter(isOwn);
-      return {
-        id: agentId,
-        name: displayName,
-        Live: sumOf(own, 'Live'),
-        Done: sumOf(own, 'Done'),
-        counts: [
-          ...STATES.map(status => ({
-            label: t(`progress.doors.${status}`),
-            value: sumOf(own, status),
-            onOpen: () => links.openTasks({ agentId, status }),
-          })),
-          {
-            label: t('progress.visits'),
-            value: sumOf(results.filter(isOwn), 'visits'),
-            onOpen: () => links.openVisits({ agentId }),
-          },
-        ],
-      };
-    });
+    .map(({ agentId, ...own }) => ({
+      ...own,
+      id: agentId,
+      counts: [
+        ...STATES.map(status => ({
+          label: t(`progress.doors.${status}`),
+          value: own[status],
+          onOpen: () => links.openTasks({ agentId, status }),
+        })),
+        {
+          label: t('progress.visits'),
+          value: sumOf(
+            results.filter(row => row.agentId === agentId),
+            'visits',
+          ),
+          onOpen: () => links.openVisits({ agentId }),
+        },
+      ],
+    }));
 
   return (
     <Section title={t('progress.perAgent')}>

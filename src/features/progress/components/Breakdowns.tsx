@@ -23,7 +23,7 @@ export function Breakdowns({ progress, links }: BreakdownsProps) {
           id,
           label: labels?.get(id) ?? id,
           value: (bars.get(id)?.value ?? 0) + visits,
-          colour: KIND_COLOURS[kind],
+          colour: KIND_COLOURS[field === 'tier' ? 'Interested' : kind],
           onOpen: () => links.openVisits({ [field]: id }),
         });
       }

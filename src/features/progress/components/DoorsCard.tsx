@@ -19,11 +19,12 @@ interface DoorsCardProps {
 export function DoorsCard({ progress, links }: DoorsCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { campaign, doors } = progress;
+  const { campaign, agents, waiting } = progress;
+  const doors = sumOf(agents, 'Live');
 
   function renderTile(status: (typeof STATES)[number]) {
     const label = t(`progress.doors.${status}`);
-    const value = sumOf(doors, status);
+    const value = status === 'Waiting' ? waiting : sumOf(agents, status);
     return (
       <Figure
         key={status}
@@ -50,14 +51,8 @@ export function DoorsCard({ progress, links }: DoorsCardProps) {
           {`${format.date(campaign.startDate)} – ${format.date(campaign.endDate)}`}
         </Text>
       </Row>
-      <DoorsDone
-        variant="title"
-        done={sumOf(doors, 'Done')}
-        doors={sumOf(doors, 'Live')}
-      />
-      {doors.length > 0 && (
-        <Row style={styles.tiles}>{STATES.map(renderTile)}</Row>
-      )}
+      <DoorsDone variant="title" done={sumOf(agents, 'Done')} doors={doors} />
+      {doors > 0 && <Row style={styles.tiles}>{STATES.map(renderTile)}</Row>}
       {campaign.status !== 'Closed' && (
         <Row>
           <Button

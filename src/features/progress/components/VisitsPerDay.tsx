@@ -37,10 +37,9 @@ export function VisitsPerDay({ progress, links }: VisitsPerDayProps) {
   const today = useToday();
   const length = useIsDesk() ? 14 : 7;
   const [shift, setShift] = useState(0);
-  const { campaign, results } = progress;
+  const { campaign, results, span } = progress;
 
-  const moments = results.flatMap(({ first, last }) => [first, last]).sort();
-  const [firstDay = today, lastDay = today] = [moments[0], moments.at(-1)].map(
+  const [firstDay = today, lastDay = today] = span.map(
     moment => moment && toCalendarDate(moment),
   );
   // A phone with a wrong clock can date its visits years ahead.

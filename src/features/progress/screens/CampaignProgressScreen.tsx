@@ -13,8 +13,9 @@ export function CampaignProgressScreen() {
   const { query, links } = useCampaignProgress();
 
   function renderProgress(progress: Progress) {
-    const { campaign, doors, results, attempts } = progress;
-    const hasWork = doors.length > 0 || results.length > 0;
+    const { campaign, agents, results, attempts } = progress;
+    const hasDoors = agents.some(({ Live }) => Live > 0);
+    const hasWork = hasDoors || results.length > 0;
     return (
       <ScrollScreen
         title={campaign.name}
@@ -36,9 +37,7 @@ export function CampaignProgressScreen() {
           <Breakdowns progress={progress} links={links} />
         )}
         {hasWork && <AgentTable progress={progress} links={links} />}
-        {doors.length > 0 && (
-          <StreetTable campaignId={campaign.id} links={links} />
-        )}
+        {hasDoors && <StreetTable campaignId={campaign.id} links={links} />}
       </ScrollScreen>
     );
   }

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  Card,
   ProgressBar,
   SelectionBar,
+  Text,
 } from '../../../shared/components';
 import { useBulkAccept } from '../hooks/useBulkAccept';
 import type { Review } from '../hooks/useReview';
@@ -16,17 +18,20 @@ export function BulkAcceptBar({ review }: BulkAcceptBarProps) {
   const { t } = useTranslation();
   const accept = useBulkAccept(review);
   const { count, clear } = review.selection;
-  const label = t('review.bulk.accept');
+  const stage = t(`review.bulk.${accept.progress.stage}`);
   return (
     <>
       <Banner tone="danger" message={accept.error} />
       {accept.isBusy && (
-        <ProgressBar label={label} fraction={accept.progress} />
+        <Card>
+          <Text variant="label">{stage}</Text>
+          <ProgressBar label={stage} fraction={accept.progress.fraction} />
+        </Card>
       )}
       <SelectionBar count={count} onClear={clear}>
         <Button
           kind="confirm"
-          label={label}
+          label={t('review.bulk.accept')}
           isBusy={accept.isBusy}
           onPress={accept.run}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   FilterPills,
-  Pill,
+  IconButton,
   Row,
   SearchBar,
   Sheet,
@@ -63,7 +63,7 @@ export function ReviewControls({ review }: ReviewControlsProps) {
               onChangeText={review.setSearch}
             />
           </View>
-          <Pill
+          <IconButton
             icon="filter-variant"
             label={t('review.filters')}
             onPress={() => setIsSheetOpen(true)}

@@ -34,8 +34,10 @@ export function SideBySide({ review }: SideBySideProps) {
             aria-label={t('review.visit')}
             style={styles.visit}
           >
-            {/* The list has the visit, so its absence can only be a wait. */}
-            <Loaded query={{ ...query, isLoading: true }}>
+            {/* If the list has the visit, its absence can only be a wait. */}
+            <Loaded
+              query={{ ...query, isLoading: query.isLoading || place >= 0 }}
+            >
               {detail => (
                 <VisitPane
                   detail={detail}

@@ -15,7 +15,7 @@ const DOUBLE_CLICK_MS = 500;
 
 interface VisitPaneProps {
   detail: VisitDetail;
-  /** Counted from 1. */
+  /** Counted from 1, and 0 once the visit has left the list. */
   position: number;
   total: number;
   onStep(by: number): void;
@@ -64,13 +64,15 @@ export function VisitPane({
             {townLine(detail.address)}
           </Text>
         </View>
-        <Text variant="label" isQuiet>
-          {t('review.position', { position, total })}
-        </Text>
+        {position > 0 && (
+          <Text variant="label" isQuiet>
+            {t('review.position', { position, total })}
+          </Text>
+        )}
         <IconButton
           icon="chevron-up"
           label={t('review.previousVisit')}
-          isDisabled={position === 1}
+          isDisabled={position <= 1}
           onPress={() => onStep(-1)}
         />
         <IconButton
@@ -83,6 +85,7 @@ export function VisitPane({
       <ScrollView
         key={detail.id}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.report}
       >

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { screenVisits } from '../../../services/database/queries/review.queries';
+import {
+  keepUnflagged,
+  listVisitIds,
+} from '../../../services/database/queries/review.queries';
 import {
   isPicked,
   useAccount,
@@ -10,19 +13,28 @@ import {
 } from '../../../shared/hooks';
 import type { Review } from './useReview';
 
+interface BulkProgress {
+  stage: 'checking' | 'accepting';
+  fraction: number;
+}
+
+const NOT_BEGUN: BulkProgress = { stage: 'checking', fraction: 0 };
+
 /** Accepts the chosen visits, except those that deserve a look. */
 export function useBulkAccept({ filter, selection }: Review) {
   const { t } = useTranslation();
   const { database, outbox } = useAccount();
   const confirm = useConfirm();
   const toast = useToast();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState(NOT_BEGUN);
+  const report = (stage: BulkProgress['stage']) => (fraction: number) =>
+    setProgress({ stage, fraction });
 
   const accept = useAction(async () => {
-    setProgress(0);
-    const { ids, unflagged } = await screenVisits(database, filter);
+    setProgress(NOT_BEGUN);
+    const ids = await listVisitIds(database, filter);
     const chosen = ids.filter(id => isPicked(selection.picked, id));
-    const plain = chosen.filter(id => unflagged.has(id));
+    const plain = await keepUnflagged(database, chosen, report('checking'));
     const count = plain.length;
     if (count === 0) {
       toast({ message: t('review.bulk.allMarked') });
@@ -38,13 +50,14 @@ export function useBulkAccept({ filter, selection }: Review) {
       kind: 'confirm',
     });
     if (isWanted) {
+      report('accepting')(0);
       await outbox.commit(
         plain.map(id => ({
           entity: 'visit',
           action: 'accept',
           payload: { id },
         })),
-        { onProgress: setProgress },
+        { onProgress: report('accepting') },
       );
       toast({ message: t('review.bulk.done', { count }) });
       selection.clear();

@@ -3,21 +3,26 @@ import type { OutcomeKind } from '../../../../domain/campaign';
 import { foldForSearch, searchWords } from '../../../../domain/search';
 import type { CalendarDate, Instant } from '../../../../domain/time';
 import type { Reader } from '../database.service';
+import { IS_LIVE } from '../plannerIndexes';
 import { allOf, chunks, countOf, marks } from '../sql.utils';
-import { listAgents } from './choice.queries';
 import { findRecord } from './record.queries';
-import { findOutcomeLabels, visitsMatching } from './review.queries';
+import {
+  findOutcomeLabels,
+  VISIT_LIST_SQL,
+  visitsMatching,
+} from './review.queries';
 import { TASK_STATE_SQL } from './workList.queries';
 
-const { Live, Done, Open, Waiting } = TASK_STATE_SQL;
+const { Done, Open, Waiting } = TASK_STATE_SQL;
+const CAMPAIGN_TASKS = `tasks WHERE campaignId = ? AND ${IS_LIVE}`;
 
 /** Named as the Tasks tab's filters, since each count opens one. */
 export type DoorCounts = Record<'Live' | 'Done' | 'Open', number>;
 
 export interface AgentDoors extends DoorCounts {
   agentId: string;
+  name: string;
   Overdue: number;
-  Waiting: number;
 }
 
 export interface ResultCount {
@@ -26,32 +31,49 @@ export interface ResultCount {
   kind: OutcomeKind;
   tier: string | null;
   visits: number;
-  first: Instant;
-  last: Instant;
 }
 
-function countDoors(reader: Reader, campaignId: string, today: CalendarDate) {
-  return reader.all<AgentDoors>(
-    `SELECT assigneeId AS agentId, total(doors) AS Live,
-       total(doors * (${Done})) AS Done, total(doors * (${Open})) AS Open,
-       total(pastDue * (${Open})) AS Overdue, total(waiting) AS Waiting
-     FROM (
-       SELECT assigneeId, status, count(*) AS doors, total(dueDate < ?) AS pastDue,
-         count(CASE WHEN attemptCount AND ${Waiting} THEN 1 END) AS waiting
-       FROM tasks WHERE campaignId = ? GROUP BY status, assigneeId
-     ) AS tasks WHERE ${Live} GROUP BY assigneeId`,
-    [today, campaignId],
+/** Each count is one stretch of an index, which is several times quicker than grouping the tasks. */
+async function countDoorsPerAgent(
+  reader: Reader,
+  campaignId: string,
+  today: CalendarDate,
+): Promise<AgentDoors[]> {
+  const own = `SELECT count(*) FROM ${CAMPAIGN_TASKS} AND assigneeId = users.id`;
+  const rows = await reader.all<Omit<AgentDoors, 'Live'>>(
+    `SELECT id AS agentId, displayName AS name, (${own} AND ${Done}) AS Done,
+       (${own} AND ${Open}) AS Open, (${own} AND ${Open} AND dueDate < ?) AS Overdue
+     FROM users ORDER BY displayName COLLATE NOCASE`,
+    [campaignId, campaignId, campaignId, today],
   );
+  return rows.map(row => ({ ...row, Live: row.Done + row.Open }));
 }
 
 function countResults(reader: Reader, campaignId: string) {
-  const [where, values] = visitsMatching({ list: 'Counted', campaignId });
   return reader.all<ResultCount>(
     `SELECT agentId, outcomeCode AS outcome, outcomeKind AS kind, serviceTier AS tier,
-       count(*) AS visits, min(submittedAt) AS first, max(submittedAt) AS last
-     FROM visits WHERE ${where} GROUP BY agentId, outcomeCode, outcomeKind, serviceTier`,
+       count(*) AS visits
+     FROM visits WHERE campaignId = ? AND ${VISIT_LIST_SQL.Counted}
+     GROUP BY agentId, outcomeCode, outcomeKind, serviceTier`,
+    [campaignId],
+  );
+}
+
+/** When the campaign's first or last result was submitted. */
+async function findEdge(
+  reader: Reader,
+  campaignId: string,
+  order: 'ASC' | 'DESC',
+) {
+  const { from, values } = await visitsMatching(reader, {
+    list: 'Counted',
+    campaignId,
+  });
+  const [visit] = await reader.all<{ submittedAt: Instant }>(
+    `SELECT submittedAt FROM ${from} ORDER BY submittedAt ${order} LIMIT 1`,
     values,
   );
+  return visit?.submittedAt;
 }
 
 function countAttempts(reader: Reader, campaignId: string) {
@@ -69,18 +91,19 @@ export async function findProgress(
   campaignId: string,
   today: CalendarDate,
 ) {
-  const [campaign, agents, outcomeLabels, doors, results, attempts] =
+  const [campaign, agents, waiting, outcomeLabels, results, attempts, ...span] =
     await Promise.all([
       findRecord(reader, 'campaigns', campaignId),
-      listAgents(reader),
+      countDoorsPerAgent(reader, campaignId, today),
+      countOf(reader, `${CAMPAIGN_TASKS} AND ${Waiting}`, [campaignId]),
       findOutcomeLabels(reader, campaignId),
-      countDoors(reader, campaignId, today),
       countResults(reader, campaignId),
       countAttempts(reader, campaignId),
+      findEdge(reader, campaignId, 'ASC'),
+      findEdge(reader, campaignId, 'DESC'),
     ]);
-  return (
-    campaign && { campaign, agents, outcomeLabels, doors, results, attempts }
-  );
+  const counts = { agents, waiting, results, attempts };
+  return campaign && { campaign, outcomeLabels, span, ...counts };
 }
 
 export interface DayCount {
@@ -95,14 +118,13 @@ export function countVisitsPerDay(
 ): Promise<DayCount[]> {
   return Promise.all(
     days.map(async day => {
-      const [where, values] = visitsMatching({
+      const { from, values } = await visitsMatching(reader, {
         list: 'Counted',
         campaignId,
         day,
       });
       const kinds: DayCount['kinds'] = await reader.all(
-        `SELECT outcomeKind AS kind, count(*) AS visits
-         FROM visits INDEXED BY visitsByReview WHERE ${where} GROUP BY outcomeKind`,
+        `SELECT outcomeKind AS kind, count(*) AS visits FROM ${from} GROUP BY outcomeKind`,
         values,
       );
       return { day, kinds };
@@ -116,14 +138,17 @@ export interface StreetDoors extends DoorCounts {
 }
 
 /** Up to this many tasks, following each to its address is quicker than reading every address. */
-const FEW_TASKS = 20_000;
+const FEW_TASKS = 5000;
 
 /** In alphabetical order. Those of a large campaign come with the organisation's other streets. */
 async function findStreets(reader: Reader, campaignId: string, search: string) {
-  const tasks = 'tasks WHERE campaignId = ?';
-  const isSmall = (await countOf(reader, tasks, [campaignId])) <= FEW_TASKS;
+  const some = `(SELECT 1 FROM ${CAMPAIGN_TASKS} LIMIT ${FEW_TASKS})`;
+  const isSmall = (await countOf(reader, some, [campaignId])) < FEW_TASKS;
   const [where, values] = allOf(
-    isSmall && [`id IN (SELECT addressId FROM ${tasks})`, [campaignId]],
+    isSmall && [
+      `id IN (SELECT addressId FROM ${CAMPAIGN_TASKS})`,
+      [campaignId],
+    ],
   );
   const rows = await reader.all<{ street: string }>(
     `SELECT DISTINCT street FROM addresses WHERE ${where}`,
@@ -137,7 +162,7 @@ async function findStreets(reader: Reader, campaignId: string, search: string) {
     .map(({ street }) => street);
 }
 
-const STREETS_AT_ONCE = 100;
+const STREETS_AT_ONCE = 6;
 
 /** Counts only as many streets as it takes to fill the table. */
 export async function countDoorsPerStreet(
@@ -152,7 +177,7 @@ export async function countDoorsPerStreet(
     const rows = await reader.all<StreetDoors>(
       `SELECT street, city, count(*) AS Live, total(${Done}) AS Done, total(${Open}) AS Open
        FROM addresses CROSS JOIN tasks INDEXED BY tasksByAddress ON addressId = addresses.id
-       WHERE street IN (${marks(part.length)}) AND campaignId = ? AND ${Live}
+       WHERE street IN (${marks(part.length)}) AND campaignId = ? AND ${IS_LIVE}
        GROUP BY street, city`,
       [...part, campaignId],
     );

@@ -1,6 +1,5 @@
-import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { Address } from '../../../../domain/address';
 import type { Campaign } from '../../../../domain/campaign';
 import type { Customer } from '../../../../domain/customer';
@@ -11,10 +10,12 @@ import type { User } from '../../../../domain/user';
 import type { Visit } from '../../../../domain/visit';
 import { visitFlags, type VisitFlag } from '../../../../domain/visitFlags';
 import type { Reader } from '../database.service';
+import { IS_TIMELY_OR_ACCEPTED } from '../plannerIndexes';
 import {
   allOf,
   chunks,
   countOf,
+  marks,
   matchesSearch,
   type Clause,
   type Page,
@@ -27,7 +28,7 @@ export const VISIT_LIST_SQL = {
   Accepted: `visits.review = 'Accepted'`,
   Returned: `visits.review = 'Returned'`,
   Dismissed: `visits.review = 'Dismissed'`,
-  Counted: `visits.review IN ('Accepted', 'Pending') AND (visits.late IS NULL OR visits.review = 'Accepted')`,
+  Counted: `visits.review IN ('Accepted', 'Pending') AND ${IS_TIMELY_OR_ACCEPTED}`,
   // Spelt out, so that the index on `review` gives the order.
   All: `visits.review IN ('Pending', 'Accepted', 'Returned', 'Dismissed')`,
 };
@@ -51,44 +52,46 @@ function equals(column: string, value: string | undefined): Clause | false {
 function submittedOn(day: CalendarDate): Clause {
   const start = parseISO(day);
   return [
-    'visits.submittedAt >= ? AND visits.submittedAt < ?',
-    [start.toISOString(), startOfDay(addDays(start, 1)).toISOString()],
+    'visits.submittedAt BETWEEN ? AND ?',
+    [start.toISOString(), endOfDay(start).toISOString()],
   ];
 }
 
-function doorsMatching({ search = '' }: VisitFilter) {
-  return allOf(matchesSearch(search, 'addresses.search'));
-}
+const MANY_DOORS = 900;
 
-/** From this many on, it is quicker to look up each visit's address than to gather the addresses. */
-const MANY_DOORS = 5000;
-
-async function matchesManyDoors(reader: Reader, filter: VisitFilter) {
-  const [where, values] = doorsMatching(filter);
-  const some = `(SELECT 1 FROM addresses WHERE ${where} LIMIT ${MANY_DOORS})`;
-  return (
-    values.length > 0 && (await countOf(reader, some, values)) === MANY_DOORS
+/** A few matching addresses are named. With many, each visit looks up its own. */
+async function atDoorsMatching(reader: Reader, search = ''): Promise<Clause> {
+  const [where, values = []] = matchesSearch(search, 'addresses.search');
+  if (values.length === 0) {
+    return [where];
+  }
+  const doors = await reader.all<{ id: string }>(
+    `SELECT id FROM addresses WHERE ${where} LIMIT ${MANY_DOORS}`,
+    values,
   );
+  return doors.length < MANY_DOORS
+    ? [
+        `visits.addressId IN (${marks(doors.length)})`,
+        doors.map(({ id }) => id),
+      ]
+    : [
+        `EXISTS (SELECT 1 FROM addresses WHERE id = visits.addressId AND ${where})`,
+        values,
+      ];
 }
 
-/** A condition on the table `visits` alone. `hasManyDoors` changes only how fast it runs. */
-export function visitsMatching(filter: VisitFilter, hasManyDoors = false) {
-  const { list, day } = filter;
-  const [door, doorValues] = doorsMatching(filter);
-  return allOf(
-    [VISIT_LIST_SQL[list]],
+/** What follows FROM. The index holds every column that a filter names, so no visit is read. */
+export async function visitsMatching(reader: Reader, filter: VisitFilter) {
+  const [where, values] = allOf(
+    [VISIT_LIST_SQL[filter.list]],
     equals('visits.campaignId', filter.campaignId),
     equals('visits.agentId', filter.agentId),
     equals('visits.outcomeCode', filter.outcome),
     equals('visits.serviceTier', filter.tier),
-    day && submittedOn(day),
-    doorValues.length > 0 && [
-      hasManyDoors
-        ? `EXISTS (SELECT 1 FROM addresses WHERE id = visits.addressId AND ${door})`
-        : `visits.addressId IN (SELECT id FROM addresses WHERE ${door})`,
-      doorValues,
-    ],
+    filter.day && submittedOn(filter.day),
+    await atDoorsMatching(reader, filter.search),
   );
+  return { from: `visits INDEXED BY visitsByReview WHERE ${where}`, values };
 }
 
 export interface VisitRow {
@@ -139,44 +142,44 @@ export async function listVisits(
   filter: VisitFilter,
   limit: number,
 ): Promise<Page<VisitRow>> {
-  const hasManyDoors = await matchesManyDoors(reader, filter);
-  const [where, values] = visitsMatching(filter, hasManyDoors);
-  // Going by date, the look-ups stop as soon as the page is full.
-  const index = hasManyDoors ? 'INDEXED BY visitsByReview' : '';
+  const { from, values } = await visitsMatching(reader, filter);
   // The queue is worked through from its oldest visit; the other lists open with their newest.
-  const direction = filter.list === 'Pending' ? 'ASC' : 'DESC';
-  const order = `ORDER BY submittedAt ${direction}, visits.rowid ${direction}`;
+  const order = `ORDER BY submittedAt ${filter.list === 'Pending' ? 'ASC' : 'DESC'}`;
   const visits = await findRecords(reader, 'visits', [
-    `rowid IN (SELECT rowid FROM visits ${index} WHERE ${where} ${order} LIMIT ?) ${order}`,
+    `rowid IN (SELECT rowid FROM ${from} ${order} LIMIT ?) ${order}, id`,
     [...values, limit],
   ]);
   const [rows, total] = await Promise.all([
     withSurroundings(reader, visits),
-    visits.length < limit
-      ? visits.length
-      : countOf(reader, `visits WHERE ${where}`, values),
+    visits.length < limit ? visits.length : countOf(reader, from, values),
   ]);
   return { rows, total };
 }
 
-/** The ids of all matches, and of those that need no look. The visits are read a part at a time. */
-export async function screenVisits(reader: Reader, filter: VisitFilter) {
-  const [where, values] = visitsMatching(filter);
-  const matches = await reader.all<{ id: string }>(
-    `SELECT id FROM visits WHERE ${where} ORDER BY submittedAt`,
+export async function listVisitIds(reader: Reader, filter: VisitFilter) {
+  const { from, values } = await visitsMatching(reader, filter);
+  const rows = await reader.all<{ id: string }>(
+    `SELECT id FROM ${from}`,
     values,
   );
-  const unflagged = new Set<string>();
-  const ids = matches.map(({ id }) => id);
-  for (const part of chunks(ids)) {
+  return rows.map(({ id }) => id);
+}
+
+/** Those of the visits that need no look. They are read a part at a time. */
+export async function keepUnflagged(
+  reader: Reader,
+  ids: string[],
+  onProgress: (fraction: number) => void,
+): Promise<string[]> {
+  const kept: string[] = [];
+  const parts = chunks(ids);
+  for (const [place, part] of parts.entries()) {
     const visits = await findByField(reader, 'visits', 'id', part);
-    for (const { id, flags } of await withSurroundings(reader, visits)) {
-      if (flags.length === 0) {
-        unflagged.add(id);
-      }
-    }
+    const rows = await withSurroundings(reader, visits);
+    kept.push(...rows.flatMap(({ id, flags }) => (flags.length ? [] : id)));
+    onProgress((place + 1) / parts.length);
   }
-  return { ids, unflagged };
+  return kept;
 }
 
 export async function countForReview(reader: Reader) {
