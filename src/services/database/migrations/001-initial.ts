@@ -38,7 +38,9 @@ export const initial = [
     customerId TEXT, templateId TEXT, submittedAt TEXT, outcomeCode TEXT, outcomeKind TEXT,
     outcomeLabel TEXT, serviceTier TEXT, review TEXT, late TEXT, rest TEXT)`,
   `CREATE INDEX visitsByAddress ON visits (addressId)`,
-  `CREATE INDEX visitsByReview ON visits (review, submittedAt)`,
+  `CREATE INDEX visitsByReview ON visits (
+    review, submittedAt, campaignId, agentId, addressId, late, outcomeKind, outcomeCode,
+    serviceTier)`,
 
   `CREATE TABLE visitSummaries (
     id TEXT PRIMARY KEY, addressId TEXT, agentId TEXT, submittedAt TEXT, outcomeCode TEXT,
