@@ -1,6 +1,7 @@
 import {
   act,
   cleanupAsync,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -13,10 +14,23 @@ import { startTestServer } from '../server';
 import { signIn } from '../wire';
 import { createViews } from './views';
 
+/** Unlike `fireEventAsync`, this does not await the handler, which may be waiting on a dialog. */
+async function tap(element) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function press(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(
+  await tap(
     await screen.findByRole(role, { name, disabled: false, busy: false }),
   );
+}
+
+/** Answers the dialog with that title, whose button may be named like one behind it. */
+export async function confirm(title: string | RegExp, name: string) {
+  await screen.findByText(title);
+  await tap(screen.getAllByRole('button', { name }).at(-1));
 }
 
 export async function type(label: string | RegExp, text: string) {
