@@ -26,6 +26,17 @@ const OPEN_EPOCH = `
   INSERT INTO epochs (id, last_seq)
   SELECT lower(hex(randomblob(8))), coalesce(max(last_seq), 0) FROM epochs`;
 
+export const SERVER_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  // Random ids scatter writes over the indexes: 64 MB of cache and of log spare most rewrites.
+  'cache_size = 16000',
+  'wal_autocheckpoint = 16000',
+];
+
 export function openStore(file: string): Store {
   const connection = new Sqlite(file);
   try {
@@ -34,14 +45,7 @@ export function openStore(file: string): Store {
     connection.close();
     throw error;
   }
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
-  connection.pragma('secure_delete = ON');
-  connection.pragma('temp_store = MEMORY');
-  // Random ids scatter writes over the indexes: 64 MB of cache and of log spare most rewrites.
-  connection.pragma('cache_size = 16000');
-  connection.pragma('wal_autocheckpoint = 16000');
+  SERVER_PRAGMAS.forEach(pragma => connection.pragma(pragma));
   connection.exec(OPEN_EPOCH);
 
   const statements = new Map<string, Sqlite.Statement>();

@@ -6,6 +6,7 @@ import type {
   SqlValue,
   Statement,
 } from '../../../src/services/device/sql.types';
+import { DEVICE_PRAGMAS } from '../../../src/services/device/sqlPragmas';
 import { Failure } from '../../../src/services/failure';
 import { bindAsAndroid } from './androidSql';
 
@@ -39,9 +40,7 @@ export function createPlainSqlDriver(
     async open(name) {
       mkdirSync(directory, { recursive: true });
       const db = new Sqlite(pathOf(name));
-      db.pragma('journal_mode = WAL');
-      db.pragma('synchronous = FULL');
-      db.pragma('secure_delete = ON');
+      DEVICE_PRAGMAS.forEach(pragma => db.pragma(pragma));
       const cache = new Map<string, Sqlite.Statement>();
 
       function execute(sql: string, values: readonly SqlValue[] = []): any[] {

@@ -1,12 +1,7 @@
 import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
 import type { SqlConnection, SqlDriver, SqlValue } from '../sql.types';
+import { DEVICE_PRAGMAS } from '../sqlPragmas';
 import { toError } from './nativeError';
-
-const PRAGMAS = [
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'secure_delete = ON',
-];
 
 SQLite.enablePromise(true);
 
@@ -66,7 +61,7 @@ export const sqlDriver: SqlDriver = {
     // Android's connection outlives the JavaScript of a background sync, which can end mid-batch.
     await Promise.allSettled([database.executeSql('ROLLBACK')]);
     const connection = connect(database);
-    for (const pragma of PRAGMAS) {
+    for (const pragma of DEVICE_PRAGMAS) {
       await connection.all(`PRAGMA ${pragma}`);
     }
     return connection;

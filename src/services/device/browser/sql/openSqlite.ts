@@ -1,6 +1,7 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import { SECOND } from '../../../../../domain/time';
 import type { Statement } from '../../sql.types';
+import { DEVICE_PRAGMAS } from '../../sqlPragmas';
 import { createStatementRunner } from './statementRunner';
 
 const PRAGMAS = [
@@ -9,9 +10,7 @@ const PRAGMAS = [
   // This file system never plays a rollback journal back after a crash, but a WAL is recovered.
   // With no shared memory, WAL needs the exclusive mode first.
   'locking_mode = EXCLUSIVE',
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'secure_delete = ON',
+  ...DEVICE_PRAGMAS,
   'temp_store = MEMORY',
   'cache_size = -131072',
 ];
