@@ -3,35 +3,36 @@ import { pino } from 'pino';
 import { createServer } from '../server/createServer';
 import { seedSamples } from './sample/seedSamples';
 import { printingMailbox } from './standIns/printingMailbox';
-import { createWebApp } from './webApp';
+import { startWebApp } from './webApp';
+
+const HOST = '127.0.0.1';
 
 async function main() {
-  const dataDir = resolve(process.env.DATA_DIR ?? '.data');
+  const askedPort = Number(process.env.PORT || 3000);
+  const dataDir = resolve(process.env.DATA_DIR || '.data');
   const log = pino({ level: 'warn' });
   await seedSamples({ dataDir, log });
 
-  const web = createWebApp();
   const server = createServer({
     dataDir,
     log,
     now: Date.now,
-    web: web.router,
+    web: startWebApp(),
+    // An invitation opens beside the planner who sent it.
+    publicUrl: `http://${HOST}:${askedPort}`,
     messengers: { mail: printingMailbox, sms: printingMailbox },
   });
-  const port = await server.listen(
-    Number(process.env.PORT ?? 3000),
-    '127.0.0.1',
-  );
+  const port = await server.listen(askedPort, HOST);
   console.log(`
 Lintel is running. Each address keeps its own sign-in, so open both:
 
   Planner  http://localhost:${port}
-  Agent    http://127.0.0.1:${port}
+  Agent    http://${HOST}:${port}
 
-The bar at the bottom signs you in; all logins are in dev/accounts.json.
-Reload the page after an edit. Delete ${dataDir} for fresh samples.
+The dark bar at the bottom signs you in; all logins are in dev/accounts.json.
+Mail and SMS are printed here. Reload the page after an edit.
+Delete ${dataDir} for fresh samples.
 `);
-  web.startBuilding();
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => server.close().then(() => process.exit()));

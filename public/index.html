@@ -12,11 +12,6 @@
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <style>
-      @font-face {
-        font-family: MaterialDesignIcons;
-        font-display: block;
-        src: url('<%= require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf") %>');
-      }
       html,
       body,
       #root {

@@ -2,7 +2,7 @@ import { SURVEY, type SampleCampaign } from './campaigns';
 import { pick } from './pick';
 
 const FIRST_NAMES =
-  'Sabine Thomas Aylin Jürgen Katrin Minh Renate Lukas Olga Stefan Heike'.split(
+  'Sabine Thomas Aylin Jürgen Katrin Minh Renate Lukas Olga Stefan Heike Murat Birgit Daniel Agnieszka Uwe Lena'.split(
     ' ',
   );
 const LAST_NAMES =

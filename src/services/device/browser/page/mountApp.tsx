@@ -6,6 +6,7 @@ import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../../../../i18n';
 import { createServices } from '../../../createServices';
 import type { Services } from '../../../services.types';
 import type { Device } from '../../device.types';
+import { loadIconFont } from './iconFont';
 import { OtherTabScreen } from './OtherTabScreen';
 import { PageLanguage } from './PageLanguage';
 import { takeTurns, type TabState } from './tabTurns';
@@ -18,6 +19,7 @@ interface AppProps {
 
 /** Shows the app while it is this tab's turn, and otherwise the offer to take over. */
 export function mountApp(App: ComponentType<AppProps>, device: Device): void {
+  loadIconFont();
   const root = createRoot(document.getElementById('root') as HTMLElement);
   let services: Promise<Services> | undefined;
   const startServices = () => (services = createServices(device));
