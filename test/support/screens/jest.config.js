@@ -14,6 +14,8 @@ module.exports = {
   rootDir: '../../..',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // Its compiled copy hands whole modules to its worklets. Metro takes the source too.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   testMatch: ['<rootDir>/test/features/**/*.test.{ts,tsx}'],
   transform: {
     '^.+\\.(js|ts|tsx)$': [
