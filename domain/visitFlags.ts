@@ -1,4 +1,5 @@
 import type { Address } from './address';
+import type { Media } from './media';
 import type { Visit } from './visit';
 
 /** Why a planner should look at a visit before accepting it. */
@@ -29,21 +30,21 @@ export function metresFromDoor(
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+const isReceived = ({ uploadState }: Media) => uploadState === 'Done';
+
+/** Photos and files, as the agent counts them: the signature comes on top. */
 export function fileTally({ media }: Pick<Visit, 'media'>) {
-  return {
-    received: media.filter(({ uploadState }) => uploadState === 'Done').length,
-    count: media.length,
-  };
+  const files = media.filter(({ kind }) => kind !== 'signature');
+  return { received: files.filter(isReceived).length, count: files.length };
 }
 
 export function visitFlags(visit: Visit, door: Spot): VisitFlag[] {
-  const { received, count } = fileTally(visit);
   // A vague fix gets the benefit of the doubt.
   const leastDistance =
     (metresFromDoor(visit, door) ?? 0) - (visit.geo?.accuracyM ?? 0);
   const findings: [VisitFlag, boolean][] = [
     ['late', Boolean(visit.late)],
-    ['filesMissing', received < count],
+    ['filesMissing', !visit.media.every(isReceived)],
     ['farAway', leastDistance > FAR_M],
     ['wrongClock', Boolean(visit.clockOffsetMs)],
   ];

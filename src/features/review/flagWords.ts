@@ -30,10 +30,16 @@ export const FLAG_WORDS: Record<
     title: t('review.flags.late'),
     message: visit.late ? t(`review.flags.lateBecause.${visit.late}`) : '',
   }),
-  filesMissing: ({ visit }, t) => ({
-    title: t('review.files', fileTally(visit)),
-    message: t('review.flags.filesFollow'),
-  }),
+  filesMissing({ visit }, t) {
+    const files = fileTally(visit);
+    return {
+      title:
+        files.received < files.count
+          ? t('review.files', files)
+          : t('review.flags.noSignature'),
+      message: t('review.flags.filesFollow'),
+    };
+  },
   farAway: ({ visit, address }, t) => ({
     title: t('review.flags.farAway'),
     message: t('review.flags.distance', {

@@ -57,7 +57,8 @@ export const review: typeof english = {
       Superseded:
         'Ein anderer Besuch zu diesem Auftrag traf zuerst ein. Annehmen oder Verwerfen ändert den Auftrag nicht.',
     },
-    filesFollow: 'Der Rest folgt, sobald das Telefon online ist.',
+    noSignature: 'Unterschrift fehlt noch',
+    filesFollow: 'Was fehlt, folgt, sobald das Telefon online ist.',
     farAway: 'Weit von der Adresse',
     distance: 'Der Besuch wurde {{metres, number}} m entfernt erfasst.',
     wrongClock: 'Telefonuhr ging falsch',
@@ -79,7 +80,7 @@ export const review: typeof english = {
   acceptEarly: {
     title: 'Trotz fehlender Dateien annehmen?',
     message:
-      '{{files}}. Der Rest kann noch eintreffen, aber ein angenommener Besuch lässt sich nicht zurückgeben.',
+      '{{files}}. Was fehlt, kann noch eintreffen, aber ein angenommener Besuch lässt sich nicht zurückgeben.',
     confirm: 'Trotzdem annehmen',
   },
   returning: {

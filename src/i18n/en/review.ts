@@ -55,7 +55,8 @@ export const review = {
       Superseded:
         'Another visit for this task arrived first. Accepting or dismissing this one does not change the task.',
     },
-    filesFollow: 'The rest follow when the agent’s phone is online.',
+    noSignature: 'Signature not received',
+    filesFollow: 'What is missing follows when the agent’s phone is online.',
     farAway: 'Far from the address',
     distance: 'The visit was recorded {{metres, number}} m away.',
     wrongClock: 'Phone clock was wrong',
@@ -77,7 +78,7 @@ export const review = {
   acceptEarly: {
     title: 'Accept with files missing?',
     message:
-      '{{files}}. The rest can still arrive, but an accepted visit cannot be returned.',
+      '{{files}}. What is missing can still arrive, but an accepted visit cannot be returned.',
     confirm: 'Accept anyway',
   },
   returning: {

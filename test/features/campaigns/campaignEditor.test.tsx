@@ -1,6 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { intent, newCampaign, QUESTIONS } from '../../support/samples';
-import { choose, press, setUpScreens, type } from '../../support/screens';
+import {
+  choose,
+  confirm,
+  press,
+  setUpScreens,
+  type,
+} from '../../support/screens';
 
 const stage = setUpScreens();
 let app;
@@ -34,11 +40,6 @@ async function save() {
   await press('Save');
   await screen.findByText('Campaign saved');
   return onServer();
-}
-
-async function confirm(title, name) {
-  await screen.findByText(title);
-  await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
 test('a new campaign says what is wrong beside each field, and saves once it is mended', async () => {

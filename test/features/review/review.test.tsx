@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { declareMedia, intent, newVisit } from '../../support/samples';
-import { press, setUpScreens, type } from '../../support/screens';
+import { confirm, press, setUpScreens, type } from '../../support/screens';
 import { submitVisit } from '../../support/submitted';
 import { signIn } from '../../support/wire';
 
@@ -52,7 +52,7 @@ test('accepting a visit ends its task and moves it to the accepted ones', async 
 });
 
 test('accepting with files missing takes a confirmation', async () => {
-  const door = await submit({ visit: { attachments: photos(2) }, unsent: 1 });
+  const door = await submit({ visit: { attachments: photos(3) }, unsent: 1 });
   await openVisit();
   await press('Accept');
   await screen.findByText(/^2 of 3 files received\. /);
@@ -95,10 +95,7 @@ test('a late visit says why, and is dismissed in place of returned', async () =>
   await screen.findByText(/^The office cancelled the task/);
   expect(screen.queryByRole('button', { name: 'Return' })).toBeNull();
   await press('Dismiss');
-  await screen.findByText('Dismiss this visit?');
-  await fireEventAsync.press(
-    screen.getAllByRole('button', { name: 'Dismiss' }).at(-1),
-  );
+  await confirm('Dismiss this visit?', 'Dismiss');
   await screen.findByText('Nothing to review');
   expect(await onServer(door)).toEqual({
     review: 'Dismissed',
@@ -144,7 +141,7 @@ test('a bulk accept leaves out what is unticked, and every visit that deserves a
   await press('Select all 7');
   for (const mark of [
     'Arrived late',
-    '0 of 1 file received',
+    'Signature not received',
     'Far from the address',
     'Phone clock was wrong',
   ]) {

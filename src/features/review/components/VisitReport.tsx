@@ -50,7 +50,7 @@ export function VisitReport({ detail }: VisitReportProps) {
         <Row isSpread>
           <Row>
             <ReviewStateChip state={visit.review} />
-            {files.count > 0 && files.received === files.count && (
+            {files.count > 0 && !flags.includes('filesMissing') && (
               <Chip icon="paperclip" label={t('review.files', files)} />
             )}
           </Row>

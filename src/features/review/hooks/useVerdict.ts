@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import type { Intent } from '../../../../domain/operations';
-import { fileTally } from '../../../../domain/visitFlags';
 import type { VisitDetail } from '../../../services/database/queries/review.queries';
 import {
   useAccount,
@@ -11,15 +10,14 @@ import {
   useToast,
   type Confirmation,
 } from '../../../shared/hooks';
+import { FLAG_WORDS } from '../flagWords';
 
 type Decision = Extract<Intent, { action: 'accept' | 'return' | 'dismiss' }>;
 
 export type Verdict = ReturnType<typeof useVerdict>;
 
-export function useVerdict(
-  { id, visit, address, flags }: VisitDetail,
-  onDecided: () => void,
-) {
+export function useVerdict(detail: VisitDetail, onDecided: () => void) {
+  const { id, visit, address, flags } = detail;
   const { t } = useTranslation();
   const { outbox, user } = useAccount();
   const confirm = useConfirm();
@@ -31,7 +29,7 @@ export function useVerdict(
     accept: flags.includes('filesMissing') && {
       title: t('review.acceptEarly.title'),
       message: t('review.acceptEarly.message', {
-        files: t('review.files', fileTally(visit)),
+        files: FLAG_WORDS.filesMissing(detail, t).title,
       }),
       confirmLabel: t('review.acceptEarly.confirm'),
       kind: 'confirm',
