@@ -67,12 +67,14 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: Size.dialog,
     padding: Space.xs,
     borderRadius: Corner.card,
     backgroundColor: Palette.ink,
   },
-  words: { flex: 1, padding: Space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: Space.md },
 });

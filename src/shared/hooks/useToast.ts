@@ -6,11 +6,12 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export const ToastContext = createContext<((toast: Toast) => void) | undefined>(
-  undefined,
-);
+/** With nothing to say, it takes the last toast away. */
+type ShowToast = (toast: Toast | undefined) => void;
+
+export const ToastContext = createContext<ShowToast | undefined>(undefined);
 
 /** A short note that something worked, with at most one way on from it. */
-export function useToast(): (toast: Toast) => void {
+export function useToast(): ShowToast {
   return useProvided(ToastContext, 'toast');
 }

@@ -14,6 +14,7 @@ import { ListCard, type ListCardContent } from '../ui/ListCard';
 import { LoadFailed } from '../ui/LoadFailed';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
+import { ListCell } from './ListCell';
 import { Row } from './Row';
 import { TableHead, TableRow, type Column } from './TableRow';
 
@@ -89,6 +90,7 @@ export function RecordList<Item extends { id: string }>({
       data={data?.rows}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       onEndReached={loadMore}
       onScrollToIndexFailed={({ index, averageItemLength }) =>

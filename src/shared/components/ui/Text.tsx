@@ -5,6 +5,12 @@ import {
 } from 'react-native';
 import { Lettering, Palette } from '../../../theme';
 
+/** Large letters grow less, or a street's name would not fit a phone's width. */
+const MOST_GROWTH: Partial<Record<keyof typeof Lettering, number>> = {
+  display: 1.4,
+  title: 1.7,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof Lettering;
   isQuiet?: boolean;
@@ -24,6 +30,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={[
         styles[variant],
         styles.plain,
