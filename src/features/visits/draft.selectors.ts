@@ -90,5 +90,20 @@ export function selectStep(state: WithDraft): VisitStep {
     : step;
 }
 
+/** Nothing has been noted that the agent would miss. */
+export function selectIsBlank(state: WithDraft): boolean {
+  const { answers, media, outcomeCode, notes, household, followUp } =
+    selectSubmission(state);
+  return ![
+    Object.keys(answers).length,
+    media.length,
+    selectHasConsent(state),
+    outcomeCode,
+    notes,
+    household,
+    followUp,
+  ].some(Boolean);
+}
+
 export const selectHasConsent = (state: WithDraft) =>
   selectDraft(state).consents.some(({ accepted }) => accepted);

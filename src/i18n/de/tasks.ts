@@ -5,7 +5,7 @@ export const tasks: typeof english = {
   count_one: '{{count, number}} Auftrag',
   count_other: '{{count, number}} Aufträge',
   counts: {
-    toDo: 'Offen',
+    toDo: 'Zu tun',
     tried: 'Versucht',
     visited: 'Besucht',
     overdue: 'Überfällig',
@@ -71,7 +71,7 @@ export const tasks: typeof english = {
     sent: 'Die Tür steht wieder auf der Liste',
   },
   draft: {
-    saved: 'Entwurf gespeichert',
+    saved: 'Ihr Entwurf ist auf diesem Gerät gespeichert.',
     view: 'Entwurf ansehen',
     delete: 'Entwurf löschen',
   },

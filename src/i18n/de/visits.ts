@@ -70,7 +70,7 @@ export const visits: typeof english = {
   },
   arrival: {
     question: 'Sind Sie an dieser Adresse?',
-    confirm: 'Adresse bestätigen',
+    confirm: 'Bestätigen',
     customer: 'Kunde',
     access: 'Hinweise zum Zugang',
     returned: 'Vom Büro zurückgegeben',
@@ -95,6 +95,7 @@ export const visits: typeof english = {
   consent: {
     none: 'Diese Kampagne braucht keine Einwilligung.',
     numbered: 'Einwilligung {{number}}',
+    agree: 'Ich willige ein',
     read: 'Ganzen Text lesen',
     given: 'Erteilt',
     notGiven: 'Nicht erteilt',
@@ -140,7 +141,7 @@ export const visits: typeof english = {
     pad: 'Unterschriftenfeld',
     meaning: 'Mit Ihrer Unterschrift bestätigen Sie die Angaben unten.',
     optional: 'Ohne Einwilligung ist die Unterschrift freiwillig.',
-    clear: 'Unterschrift löschen',
+    clear: { short: 'Löschen', full: 'Unterschrift löschen' },
     covers: 'Das unterschreiben Sie',
     address: 'Adresse',
     signedAt: 'Unterschrieben am {{when}}',

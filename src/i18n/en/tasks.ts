@@ -68,7 +68,11 @@ export const tasks = {
     sendAgain: 'Send out again',
     sent: 'The door is back on the agent’s list',
   },
-  draft: { saved: 'Draft saved', view: 'View draft', delete: 'Delete draft' },
+  draft: {
+    saved: 'Your draft is saved on this device.',
+    view: 'View draft',
+    delete: 'Delete draft',
+  },
   cancel: {
     action: 'Cancel task',
     title: 'Cancel this task?',

@@ -92,6 +92,7 @@ export const visits = {
   consent: {
     none: 'This campaign asks for no consent.',
     numbered: 'Consent {{number}}',
+    agree: 'I agree',
     read: 'Read in full',
     given: 'Given',
     notGiven: 'Not given',
@@ -136,7 +137,7 @@ export const visits = {
     pad: 'Signature pad',
     meaning: 'By signing, you confirm the details below.',
     optional: 'No consent was given, so signing is optional.',
-    clear: 'Clear signature',
+    clear: { short: 'Clear', full: 'Clear signature' },
     covers: 'What you are signing',
     address: 'Address',
     signedAt: 'Signed {{when}}',

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Tries } from '../../../../domain/doorState';
 import type { CalendarDate } from '../../../../domain/time';
 import { Chip } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
-import { useDayName } from '../../../shared/hooks/useDayName';
+import { useDayName, useFormat } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
 import { ATTEMPT_ICONS } from '../attempt.utils';
 

@@ -7,12 +7,12 @@ import { findAddressOfTask } from '../../../services/database/queries/taskDetail
 import {
   useAccount,
   useAction,
+  useDayName,
   useDevice,
   useFormat,
   useLiveQuery,
   useToday,
 } from '../../../shared/hooks';
-import { useDayName } from '../../../shared/hooks/useDayName';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
 import { comeBackTimes } from '../attempt.utils';
 import { useAttempts } from './useAttempts';

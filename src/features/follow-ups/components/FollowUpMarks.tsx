@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../../domain/time';
 import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
-import { Chip } from '../../../shared/components';
-import { DueChip } from '../../../shared/components/ui/DueChip';
+import { Chip, DueChip } from '../../../shared/components';
 import { useAccount } from '../../../shared/hooks';
 import { DoNotContactChip } from '../../attempts';
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import type { CalendarDate } from '../../../../domain/time';
 import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
-import { Button, Fact, Row, Sheet } from '../../../shared/components';
-import { Contact } from '../../../shared/components/ui/Contact';
+import { Button, Contact, Fact, Row, Sheet } from '../../../shared/components';
 import { FollowUpMarks } from './FollowUpMarks';
 
 interface FollowUpSheetProps {

@@ -9,6 +9,7 @@ import {
   type OpenFollowUp,
 } from '../../../services/database/queries/followUp.queries';
 import {
+  DueChip,
   EmptyState,
   FilterPills,
   NoMatch,
@@ -18,7 +19,6 @@ import {
   type Column,
   type IconName,
 } from '../../../shared/components';
-import { DueChip } from '../../../shared/components/ui/DueChip';
 import { useToday } from '../../../shared/hooks';
 import { selectIsFirstSync } from '../../sync';
 import { useOpenFollowUps } from '../hooks/useOpenFollowUps';

@@ -12,10 +12,10 @@ import {
   useAccount,
   useAction,
   useConfirm,
+  useErrorToast,
   usePagedQuery,
   useToast,
 } from '../../../shared/hooks';
-import { useErrorToast } from '../../../shared/hooks/useErrorToast';
 
 export type Settlement = 'done' | 'convert';
 

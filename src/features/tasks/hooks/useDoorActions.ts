@@ -1,8 +1,7 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { AttemptResult } from '../../../../domain/attempt';
-import { useAction, useDevice } from '../../../shared/hooks';
-import { useErrorToast } from '../../../shared/hooks/useErrorToast';
+import { useAction, useDevice, useErrorToast } from '../../../shared/hooks';
 import { useAttempts } from '../../attempts';
 import { useStartVisit } from '../../visits';
 

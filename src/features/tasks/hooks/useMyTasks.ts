@@ -6,8 +6,11 @@ import {
   countDoorsVisited,
   listOwnTasks,
 } from '../../../services/database/queries/ownTask.queries';
-import { useAccount, useLiveQuery } from '../../../shared/hooks';
-import { useClockReading } from '../../../shared/hooks/useClockReading';
+import {
+  useAccount,
+  useClockReading,
+  useLiveQuery,
+} from '../../../shared/hooks';
 import { startOfDate, toCalendarDate } from '../../../shared/utils/date.utils';
 import { selectIsFirstSync } from '../../sync';
 import { filterTasks } from '../filter.utils';

@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { usePullToSync } from '../../../shared/hooks/usePullToSync';
+import { ListCell } from '../../../shared/components';
+import { usePullToSync } from '../../../shared/hooks';
 import { Size, Space } from '../../../theme';
 import { AttemptSheet } from '../../attempts';
 import { HomeBanner } from '../../sync';
@@ -41,6 +42,7 @@ export function MyTasksScreen() {
       <FlatList
         data={list.lines}
         renderItem={renderLine}
+        CellRendererComponent={ListCell}
         initialNumToRender={7}
         maxToRenderPerBatch={4}
         windowSize={5}

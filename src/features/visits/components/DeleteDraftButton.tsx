@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components';
-import { useAction } from '../../../shared/hooks';
-import { useErrorToast } from '../../../shared/hooks/useErrorToast';
+import { useAction, useErrorToast } from '../../../shared/hooks';
 import { Palette } from '../../../theme';
 import { useDeleteDraft } from '../hooks/useDeleteDraft';
 import { useDraftValue } from '../hooks/useDraft';

@@ -1,27 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteDraft } from '../../../services/drafts/draft.service';
 import { Button } from '../../../shared/components';
+import { useAccount, useAction } from '../../../shared/hooks';
 import { AttemptSheet } from '../../attempts';
-import { useDraftValue } from '../hooks/useDraft';
+import { selectIsBlank } from '../draft.selectors';
+import { useDraftStore, useDraftValue } from '../hooks/useDraft';
 import { useGoHome } from '../hooks/useGoHome';
 
-/** The way out when nobody answers or the household declines. The draft is kept. */
+/** The way out when nobody answers or the household declines. A draft with anything in it is kept. */
 export function NoVisitButton() {
   const { t } = useTranslation();
+  const account = useAccount();
+  const store = useDraftStore();
   const taskId = useDraftValue('taskId');
   const goHome = useGoHome();
   const [isOpen, setIsOpen] = useState(false);
 
-  function handleRecorded() {
+  const leave = useAction(async () => {
     setIsOpen(false);
     goHome();
-  }
+    if (selectIsBlank(store.getState())) {
+      await deleteDraft(account, taskId);
+    }
+  });
 
   return (
     <>
       <Button
+        isMain
         kind="outline"
-        icon="door-closed"
         label={t('attempts.open')}
         onPress={() => setIsOpen(true)}
       />
@@ -29,7 +37,7 @@ export function NoVisitButton() {
         <AttemptSheet
           taskId={taskId}
           onClose={() => setIsOpen(false)}
-          onRecorded={handleRecorded}
+          onRecorded={leave.run}
         />
       )}
     </>

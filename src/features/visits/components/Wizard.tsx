@@ -8,8 +8,9 @@ import {
 import type { DraftSetting } from '../../../services/database/queries/draft.queries';
 import { ScrollScreen } from '../../../shared/components';
 import { StorageWarning } from '../../sync';
-import { TurnsContext } from '../hooks/useTurns';
 import { useWizard } from '../hooks/useWizard';
+import { TurnsContext } from '../turns';
+import { DeleteDraftButton } from './DeleteDraftButton';
 import { SignatureWarning } from './SignatureWarning';
 import { StepCircles } from './StepCircles';
 import { ArrivalStep } from './steps/ArrivalStep';
@@ -22,7 +23,6 @@ import { ReviewStep } from './steps/ReviewStep';
 import { SignatureStep } from './steps/SignatureStep';
 import type { StepProps } from './steps/step.types';
 import { WizardFooter } from './WizardFooter';
-import { DeleteDraftButton } from './DeleteDraftButton';
 
 const STEPS: Record<VisitStep, ComponentType<StepProps>> = {
   arrival: ArrivalStep,

@@ -3,6 +3,7 @@ import { ActionBar, Banner, Button, Text } from '../../../shared/components';
 import { selectLacksConsent, selectProblems } from '../draft.selectors';
 import { useDraftSelector } from '../hooks/useDraft';
 import type { useWizard } from '../hooks/useWizard';
+import { NoVisitButton } from './NoVisitButton';
 
 interface WizardFooterProps {
   wizard: ReturnType<typeof useWizard>;
@@ -37,7 +38,9 @@ export function WizardFooter({ wizard }: WizardFooterProps) {
         </Text>
       )}
       <ActionBar>
-        {step !== 'arrival' && (
+        {step === 'arrival' ? (
+          <NoVisitButton />
+        ) : (
           <Button
             isMain
             kind="outline"

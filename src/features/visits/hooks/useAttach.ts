@@ -6,15 +6,15 @@ import {
   keepPickedFile,
 } from '../../../services/drafts/draftFiles.service';
 import { Failure } from '../../../services/failure';
+import type { Lock } from '../../../services/lock';
 import { useAccount, useAction, useDevice } from '../../../shared/hooks';
 import { selectAttachmentCount } from '../draft.selectors';
 import { useDraftStore, useEditDraft } from './useDraft';
-import type { InTurn } from './useTurns';
 
 type CameraState = 'closed' | 'granted' | 'refused' | 'unavailable';
 
 /** Adds photos and files to the open draft, as attachments or as the answer to a question. */
-export function useAttach(inTurn: InTurn, questionId: string | undefined) {
+export function useAttach(inTurn: Lock, questionId: string | undefined) {
   const account = useAccount();
   const device = useDevice();
   const store = useDraftStore();

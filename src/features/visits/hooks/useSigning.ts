@@ -8,8 +8,8 @@ import { keepSignature } from '../../../services/drafts/draftFiles.service';
 import { errorCodeOf } from '../../../services/failure';
 import { useAccount, useDevice, useProvided } from '../../../shared/hooks';
 import { selectForm } from '../draft.selectors';
+import { TurnsContext } from '../turns';
 import { useDraftSelector, useDraftValue, useEditDraft } from './useDraft';
-import { TurnsContext } from './useTurns';
 
 /** Saves the signature after each stroke, so that it outlasts whatever happens to the pad. */
 export function useSigning() {
@@ -28,7 +28,7 @@ export function useSigning() {
   function clear() {
     setHasInk(false);
     setPadKey(key => key + 1);
-    void inTurn(() => edit({ signature: undefined }));
+    void inTurn(async () => edit({ signature: undefined }));
   }
 
   async function save(imageUri: string) {

@@ -1,8 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 import { submitVisit } from '../../../services/drafts/draft.service';
+import { createLock } from '../../../services/lock';
 import {
   useAccount,
   useAction,
@@ -15,7 +16,6 @@ import { draftSlice } from '../draft.slice';
 import { finishStep, moveBy, saveOpenDraft } from '../draft.thunks';
 import { useDraftDispatch, useDraftSelector, useDraftStore } from './useDraft';
 import { useGoHome } from './useGoHome';
-import { useTurns } from './useTurns';
 
 export function useWizard() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function useWizard() {
   const toast = useToast();
   const store = useDraftStore();
   const dispatch = useDraftDispatch();
-  const inTurn = useTurns();
+  const [inTurn] = useState(createLock);
   const step = useDraftSelector(selectStep);
   const refusals = useDraftSelector(state => selectOpen(state).refusals);
   const saveError = useDraftSelector(state => selectOpen(state).saveError);
@@ -62,6 +62,6 @@ export function useWizard() {
     saveError: saveError && t(`errors.${saveError}`),
     saveAgain: () => dispatch(saveOpenDraft()),
     goBack: () => dispatch(moveBy(-1)),
-    goNext: () => inTurn(() => dispatch(finishStep())),
+    goNext: () => inTurn(async () => dispatch(finishStep())),
   };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, Row, Text } from '../../../../shared/components';
+import { ActionBar, Button, Text } from '../../../../shared/components';
 import type { TaskControls } from '../../hooks/useTaskDetail';
 
 interface AgentActionsProps {
@@ -25,18 +25,6 @@ export function AgentActions({ controls }: AgentActionsProps) {
   }
   return (
     <>
-      {hasDraft && (
-        <Row isSpread>
-          <Text variant="detail" isQuiet>
-            {t('tasks.draft.saved')}
-          </Text>
-          <Button
-            kind="plain"
-            label={t('tasks.draft.delete')}
-            onPress={deleteDraft}
-          />
-        </Row>
-      )}
       {!canKnock && (
         <Text variant="detail" isQuiet>
           {t('errors.do_not_contact')}

@@ -4,8 +4,13 @@ import type {
   ConnectionStatus,
   Customer,
 } from '../../../../../domain/customer';
-import { Button, Chip, Section, Text } from '../../../../shared/components';
-import { Contact } from '../../../../shared/components/ui/Contact';
+import {
+  Button,
+  Chip,
+  Contact,
+  Section,
+  Text,
+} from '../../../../shared/components';
 import type { Tone } from '../../../../theme';
 
 const CONNECTION_TONES: Record<ConnectionStatus, Tone> = {

@@ -7,8 +7,12 @@ import {
 } from '../../../../../domain/task';
 import { toInstant } from '../../../../../domain/time';
 import { Button, Section, type IconName } from '../../../../shared/components';
-import { useAccount, useAction, useFormat } from '../../../../shared/hooks';
-import { useClockReading } from '../../../../shared/hooks/useClockReading';
+import {
+  useAccount,
+  useAction,
+  useClockReading,
+  useFormat,
+} from '../../../../shared/hooks';
 import { ATTEMPT_ICONS, useAttempts } from '../../../attempts';
 import { LogEntry } from './LogEntry';
 

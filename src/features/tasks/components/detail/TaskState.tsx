@@ -5,10 +5,11 @@ import {
   Banner,
   Button,
   Chip,
+  DueChip,
+  IconButton,
   Row,
   TaskStatusChip,
 } from '../../../../shared/components';
-import { DueChip } from '../../../../shared/components/ui/DueChip';
 import { useToday } from '../../../../shared/hooks';
 import { DoNotContactBanner, TriesChips } from '../../../attempts';
 import { OfficeDecisionBanner } from '../../../visits';
@@ -47,6 +48,15 @@ export function TaskState({ controls, address, agentName }: TaskStateProps) {
           message={task.returnComment}
         />
       ) : null}
+      {controls.hasDraft && controls.canKnock && (
+        <Banner tone="success" message={t('tasks.draft.saved')}>
+          <IconButton
+            icon="trash-can-outline"
+            label={t('tasks.draft.delete')}
+            onPress={controls.deleteDraft}
+          />
+        </Banner>
+      )}
       {isWaiting && (
         <Banner
           tone="info"

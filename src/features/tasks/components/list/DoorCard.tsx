@@ -5,15 +5,24 @@ import type { CalendarDate } from '../../../../../domain/time';
 import type { OwnTask } from '../../../../services/database/queries/ownTask.queries';
 import {
   CAMPAIGN_ICONS,
-  IconTile,
+  Icon,
+  Row,
   TaskStatusChip,
   Text,
 } from '../../../../shared/components';
 import { useIsDesk } from '../../../../shared/hooks';
-import { Palette, Space, Surfaces } from '../../../../theme';
+import { Palette, Space, Surfaces, type Tone } from '../../../../theme';
 import type { DoorActions } from '../../hooks/useDoorActions';
 import { DoorButtons } from './DoorButtons';
 import { DoorMarks } from './DoorMarks';
+import { HousePlate } from './HousePlate';
+
+function toneOf(task: OwnTask): Tone {
+  if (task.status === 'Submitted' || task.status === 'Accepted') {
+    return 'success';
+  }
+  return canKnock(task) ? 'brand' : 'neutral';
+}
 
 interface DoorCardProps {
   task: OwnTask;
@@ -35,23 +44,26 @@ export function DoorCard({ task, today, actions }: DoorCardProps) {
           pressed && styles.pressed,
         ]}
       >
-        <IconTile
-          icon={CAMPAIGN_ICONS[task.campaign.type]}
-          tone={isAhead ? 'brand' : 'neutral'}
-          size={40}
-        />
+        <HousePlate number={task.number} tone={toneOf(task)} />
         <View style={styles.fill}>
-          <View style={styles.top}>
-            <Text variant="strong" style={styles.title}>
-              {doorLine(task)}
+          <Text variant="strong">{doorLine(task)}</Text>
+          {task.customerName ? (
+            <Text variant="detail" numberOfLines={2}>
+              {task.customerName}
+            </Text>
+          ) : null}
+          <Row style={styles.standing}>
+            <Icon name={CAMPAIGN_ICONS[task.campaign.type]} size={18} />
+            <Text
+              variant="detail"
+              isQuiet
+              numberOfLines={1}
+              style={styles.campaign}
+            >
+              {task.campaign.name}
             </Text>
             <TaskStatusChip status={task.status} />
-          </View>
-          <Text variant="detail" isQuiet numberOfLines={2}>
-            {[task.customerName, task.campaign.name]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+          </Row>
           <DoorMarks task={task} today={today} />
         </View>
       </Pressable>
@@ -68,16 +80,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   main: {
     flexDirection: 'row',
-    gap: Space.sm,
+    gap: Space.md,
     padding: Space.sm,
     outlineOffset: -2,
   },
   pressed: { backgroundColor: Palette.pressed },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: Space.sm,
-  },
-  title: { flexGrow: 1, flexBasis: 130 },
+  standing: { columnGap: Space.xs, rowGap: 0 },
+  campaign: { flexGrow: 1, flexBasis: 80 },
 });

@@ -10,10 +10,10 @@ import { Banner, Button } from '../../../../shared/components';
 import {
   useAccount,
   useAction,
+  useErrorToast,
   useFormat,
   useLiveQuery,
 } from '../../../../shared/hooks';
-import { useErrorToast } from '../../../../shared/hooks/useErrorToast';
 
 /** Tells the agent of visits that the office's decisions overtook, until they have seen it. */
 export function LateVisitNotice() {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Lock } from '../../../../services/lock';
 import { Banner, Button, Row } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/hooks';
 import { useAttach } from '../../hooks/useAttach';
-import type { InTurn } from '../../hooks/useTurns';
 import { PermissionBanner } from '../PermissionBanner';
 import { FullScreen } from './FullScreen';
 
 interface AttachButtonsProps {
-  inTurn: InTurn;
+  inTurn: Lock;
   questionId: string | undefined;
 }
 

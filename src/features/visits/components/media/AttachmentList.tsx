@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../shared/components';
 import { Space } from '../../../../theme';
 import { useDraftValue } from '../../hooks/useDraft';
-import { TurnsContext } from '../../hooks/useTurns';
+import { TurnsContext } from '../../turns';
 import { AttachButtons } from './AttachButtons';
 import { AttachmentRow } from './AttachmentRow';
 

@@ -10,8 +10,12 @@ import {
 import { Image } from 'expo-image';
 import { isImage } from '../../../../../domain/media';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import { useAccount, useAction, useFormat } from '../../../../shared/hooks';
-import { useErrorToast } from '../../../../shared/hooks/useErrorToast';
+import {
+  useAccount,
+  useAction,
+  useErrorToast,
+  useFormat,
+} from '../../../../shared/hooks';
 import { Corner, Palette, Space, Surfaces } from '../../../../theme';
 import { useMediaUri, type ShownMedia } from '../../hooks/useMediaUri';
 import { PhotoViewer } from './PhotoViewer';

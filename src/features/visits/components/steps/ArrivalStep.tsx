@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { doorLine, townLine } from '../../../../../domain/address';
 import { Banner, Fact, Section, Text } from '../../../../shared/components';
-import { NoVisitButton } from '../NoVisitButton';
 import { LocationField } from './LocationField';
 import type { StepProps } from './step.types';
 
@@ -28,7 +27,6 @@ export function ArrivalStep({ setting }: StepProps) {
         <Fact label={campaign.name}>{campaign.offer}</Fact>
         <LocationField />
       </Section>
-      <NoVisitButton />
     </>
   );
 }

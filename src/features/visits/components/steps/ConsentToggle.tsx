@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ConsentText } from '../../../../../domain/campaign';
 import { toInstant } from '../../../../../domain/time';
 import {
@@ -10,6 +11,7 @@ import {
   Toggle,
 } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/hooks';
+import { Space } from '../../../../theme';
 import { useDraftValue, useEditDraft } from '../../hooks/useDraft';
 
 /** About as much as leaves the rest of the step in view on a phone. */
@@ -35,6 +37,7 @@ export function ConsentToggle({ wording, number }: ConsentToggleProps) {
 
   function handleChange(accepted: boolean) {
     const at = toInstant(clock.now());
+    setIsReading(false);
     edit({
       consents: consents.map(consent =>
         consent === own ? { ...consent, accepted, at } : consent,
@@ -51,6 +54,7 @@ export function ConsentToggle({ wording, number }: ConsentToggleProps) {
             : text
         }
         isChecked={isAccepted}
+        style={styles.toggle}
         onChange={handleChange}
       />
       {isLong && (
@@ -65,8 +69,19 @@ export function ConsentToggle({ wording, number }: ConsentToggleProps) {
       {isReading && (
         <Sheet title={title} onClose={() => setIsReading(false)}>
           <Text selectable>{text}</Text>
+          {!isAccepted && (
+            <Button
+              isMain
+              label={t('visits.consent.agree')}
+              onPress={() => handleChange(true)}
+            />
+          )}
         </Sheet>
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { alignItems: 'flex-start', paddingVertical: Space.md },
+});
