@@ -1,3 +1,4 @@
+import { hash, X509Certificate } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { BrowserContextOptions, LaunchOptions } from 'playwright-core';
@@ -14,7 +15,14 @@ export interface PageOptions extends BrowserContextOptions {
   timezone?: string;
 }
 
-export function launchOptions(): LaunchOptions {
+/** Makes Chromium accept this one self-signed certificate. */
+function trustFlag(certificate: string): string {
+  const { publicKey } = new X509Certificate(certificate);
+  const key = publicKey.export({ type: 'spki', format: 'der' });
+  return `--ignore-certificate-errors-spki-list=${hash('sha256', key, 'base64')}`;
+}
+
+export function launchOptions(trustedCertificate?: string): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     process.env.PATH?.split(delimiter)
@@ -23,7 +31,13 @@ export function launchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
   }
-  return { executablePath, args: ['--use-fake-device-for-media-stream'] };
+  return {
+    executablePath,
+    args: [
+      '--use-fake-device-for-media-stream',
+      ...(trustedCertificate ? [trustFlag(trustedCertificate)] : []),
+    ],
+  };
 }
 
 export function contextOptions({

@@ -16,17 +16,15 @@ interface DeviceOptions extends PageOptions {
 }
 
 /** Each page that it opens is another device, with storage of its own. */
-export async function startBrowser() {
-  const browser = await chromium.launch(launchOptions());
+export async function startBrowser(trustedCertificate?: string) {
+  const launch = launchOptions(trustedCertificate);
+  const browser = await chromium.launch(launch);
   const contexts: BrowserContext[] = [];
 
   async function visit(url: string, { profile, ...page }: DeviceOptions = {}) {
     const options = contextOptions({ baseURL: url, ...page });
     const context = await (profile
-      ? chromium.launchPersistentContext(profile, {
-          ...launchOptions(),
-          ...options,
-        })
+      ? chromium.launchPersistentContext(profile, { ...launch, ...options })
       : browser.newContext(options));
     contexts.push(context);
     await watchForFaults(context);

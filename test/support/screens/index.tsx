@@ -55,7 +55,7 @@ export async function choose(label: string, option: string) {
  * Gives each test of the file a real server with one organisation, on which `open` renders the
  * whole app. `office` is a planner's bare client, for making work and seeing what arrived.
  */
-export function setUpScreens() {
+export function setUpScreens(serverOptions?) {
   let running;
   let devices = [];
 
@@ -93,7 +93,7 @@ export function setUpScreens() {
   const stage = { open, quit };
 
   beforeEach(async () => {
-    const server = await startTestServer();
+    const server = await startTestServer(serverOptions);
     const { planners, agents } = await server.addOrganisation();
     Object.assign(stage, {
       server,
