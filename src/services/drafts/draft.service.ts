@@ -66,12 +66,13 @@ export async function startVisit(
     }
     throw new Refusal(lock === 'DoNotContact' ? 'do_not_contact' : 'not_found');
   }
+  if (draft && task.status === 'InProgress') {
+    return;
+  }
+  // A new draft always goes with a start, which is refused if a pull has just taken the task away.
   const alongside = draft
     ? []
     : [insertDraft(await firstDraft(account, device, setting))];
-  if (task.status === 'InProgress') {
-    return account.database.write(alongside);
-  }
   const payload = { id: taskId, afterReturnOf: task.visitId };
   await account.outbox.commit([{ entity: 'task', action: 'start', payload }], {
     alongside,
