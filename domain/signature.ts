@@ -1,8 +1,9 @@
 import { doorLine, townLine, type Address } from './address';
 import { answerTo, isAnswered, shownQuestions, type Answer } from './answer';
+import type { Media } from './media';
 import type { Question } from './question';
 import { outcomeOf, type FormTemplate } from './template';
-import type { Consent, Submission } from './visit';
+import type { Consent, Submission, Visit } from './visit';
 
 /** In points: a tap with a trembling thumb stays well within this. */
 const SMALLEST_STROKE = 12;
@@ -35,6 +36,10 @@ export function consentGiven(
   return consents.find(
     ({ consentTextId, accepted }) => consentTextId === textId && accepted,
   );
+}
+
+export function drawingOf({ media, signature }: Visit): Media | undefined {
+  return media.find(({ id }) => id === signature?.mediaId);
 }
 
 function canonical(answer: Answer): Answer {

@@ -1,8 +1,9 @@
 import type Sqlite from 'better-sqlite3';
 import { accounts } from './001-accounts';
 import { records } from './002-records';
+import { platform } from './003-platform';
 
-const MIGRATIONS = [accounts, records];
+const MIGRATIONS = [accounts, records, platform];
 
 function versionOf(connection: Sqlite.Database): number {
   return connection.pragma('user_version', { simple: true }) as number;

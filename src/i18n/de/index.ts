@@ -5,6 +5,7 @@ export { campaigns } from './campaigns';
 export { common } from './common';
 export { device } from './device';
 export { errors } from './errors';
+export { exporting } from './exporting';
 export { followUps } from './followUps';
 export { handOut } from './handOut';
 export { importing } from './importing';
