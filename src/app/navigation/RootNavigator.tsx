@@ -23,6 +23,12 @@ const THEME = {
   },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, and so would a stroke of a signature.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const { t } = useTranslation();
   const account = useContext(AccountContext);
@@ -44,7 +50,7 @@ export function RootNavigator() {
             [options?.title, t('common.appName')].filter(Boolean).join(' · '),
         }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {tabs.length > 0 && (
             <Stack.Screen name="Home">
               {() => <HomeTabs tabs={tabs} />}

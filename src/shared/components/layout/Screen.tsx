@@ -14,7 +14,13 @@ export interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ footer, children, ...header }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room kept for that can go under it.
+      keyboardVerticalOffset={-bottom}
+      role="main"
+      style={styles.screen}
+    >
       <ScreenHeader {...header} />
       <View style={styles.screen}>{children}</View>
       <View

@@ -26,6 +26,8 @@ export function TextField({
         aria-label={label}
         aria-required={isRequired}
         aria-invalid={Boolean(error)}
+        // iOS lifts a multi-line field above the keyboard only if it does not scroll by itself.
+        scrollEnabled={!inputProps.multiline}
         placeholderTextColor={Palette.outline}
         style={[
           styles.input,
