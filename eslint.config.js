@@ -63,6 +63,14 @@ const ZONES = [
   ),
 ];
 
+/** The types already refuse the other built-ins that Hermes lacks. */
+const NOT_IN_HERMES = [
+  { object: 'crypto' },
+  ...['DisplayNames', 'Locale', 'PluralRules', 'RelativeTimeFormat'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+].map(builtIn => ({ ...builtIn, message: 'Hermes lacks it.' }));
+
 const SQL = '/^\\s*(SELECT|INSERT|UPDATE|DELETE FROM|CREATE) /';
 
 module.exports = [
@@ -123,8 +131,14 @@ module.exports = [
         'error',
         { object: 'Date', property: 'now' },
         { object: 'Math', property: 'random' },
+        ...NOT_IN_HERMES,
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: [`${BROWSER_DEVICE}/**`],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['src/**'],
