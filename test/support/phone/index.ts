@@ -11,6 +11,7 @@ import { createDocuments } from './native/documents';
 import { createHttp } from './native/http';
 import { createLocation } from './native/location';
 import { createTray } from './native/notifee';
+import { createSockets } from './native/socket';
 import { createSqlite } from './native/sqlite';
 import { createStorage } from './native/storage';
 import { createSystem } from './native/system';
@@ -35,6 +36,7 @@ export function bootPhone(os: (typeof PLATFORMS)[number]) {
     sqlite: createSqlite(host),
     storage: createStorage(host),
     http: createHttp(host),
+    sockets: createSockets(host),
     documents: createDocuments(host),
     camera: createCamera(host),
     location: createLocation(host),
@@ -46,7 +48,11 @@ export function bootPhone(os: (typeof PLATFORMS)[number]) {
   function restart() {
     jest.resetModules();
     const ReactNative = require('react-native');
-    ReactNative.Platform.OS = os;
+    Object.assign(ReactNative.Platform, {
+      OS: os,
+      select: choices =>
+        choices[[os, 'native', 'default'].find(key => key in choices)],
+    });
     events = ReactNative.DeviceEventEmitter;
     parts.system.installGlobals();
     for (const part of Object.values(parts)) {

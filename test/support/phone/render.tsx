@@ -44,5 +44,7 @@ export async function renderView(device, name: string, props: object) {
         </Suspense>
       </SafeAreaProvider>
     </I18nextProvider>,
+    // A web view takes commands only when it has a ref.
+    { createNodeMock: ({ type }) => (type === 'RNCWebView' ? {} : null) },
   );
 }

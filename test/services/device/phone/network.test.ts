@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { gzipSync } from 'node:zlib';
 import express from 'express';
 import multer from 'multer';
+import { WebSocketServer } from 'ws';
 import { bootPhone, PLATFORMS } from '../../../support/phone';
 
 const PHOTO = 'the bytes of a photo';
@@ -29,6 +30,12 @@ beforeAll(async () => {
     .get('/photo', (_request, response) => response.send(PHOTO))
     .get('/half', (_request, response) => sendHalf(response))
     .listen(0, '127.0.0.1');
+  new WebSocketServer({ server }).on('connection', socket =>
+    socket.on('message', text => {
+      socket.send(`${text}`);
+      socket.close(4001);
+    }),
+  );
   await once(server, 'listening');
   origin = `http://127.0.0.1:${server.address().port}`;
 });
@@ -118,6 +125,19 @@ describe.each(PLATFORMS)('the network on %s', os => {
       expect(phone.disk.looseFiles()).toEqual([]);
     },
   );
+
+  test('a socket carries text both ways, and says why it was closed', async () => {
+    const onMessage = jest.fn();
+    const code = await new Promise(onClose => {
+      const socket = network.openSocket(origin.replace('http', 'ws'), {
+        onOpen: () => socket.send('Süd'),
+        onMessage,
+        onClose,
+      });
+    });
+    expect(onMessage.mock.calls).toEqual([['Süd']]);
+    expect(code).toBe(4001);
+  });
 
   test('each change of link is reported once, and no host is probed', async () => {
     const reports = [];

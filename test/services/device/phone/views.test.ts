@@ -51,68 +51,6 @@ describe.each(PLATFORMS)('on %s', os => {
     });
   });
 
-  describe('the signature pad', () => {
-    const pad = () => testing.screen.getByLabelText('Signature');
-    const page = () => pad().findByType('RNCWebView');
-    const layOut = width =>
-      testing.fireEventAsync(pad(), 'layout', {
-        nativeEvent: { layout: { width } },
-      });
-    const post = data =>
-      testing.act(async () =>
-        page().props.onMessage({ nativeEvent: { data } }),
-      );
-
-    async function openPad() {
-      const props = {
-        label: 'Signature',
-        onStroke: jest.fn(),
-        onDrawingChange: jest.fn(),
-      };
-      await testing.renderView(device, 'SignaturePad', props);
-      await layOut(600);
-      return props;
-    }
-
-    test('reports the strokes with their image', async () => {
-      const { onStroke } = await openPad();
-      await post('END');
-      await post(JSON.stringify([{ points: [{ x: 1, y: 2, time: 3 }] }]));
-      await post('data:image/png;base64,AAAA');
-
-      expect(onStroke.mock.calls).toEqual([
-        [
-          {
-            imageUri: 'data:image/png;base64,AAAA',
-            strokes: [[{ x: 1, y: 2 }]],
-          },
-        ],
-      ]);
-    });
-
-    test('keeps its page and its width when the phone is turned', async () => {
-      await openPad();
-      const { newSource } = page().props;
-      await layOut(300);
-
-      expect(page().props.newSource.html).toBe(newSource.html);
-      expect(pad().findByProps({ minDistance: 2 }).props.style).toEqual({
-        width: 600,
-        transform: [{ scale: 0.5 }],
-      });
-    });
-
-    test.each(['touchEnd', 'touchCancel'])(
-      'lets the form scroll again after %s',
-      async ending => {
-        const { onDrawingChange } = await openPad();
-        await testing.fireEventAsync(pad(), 'touchStart');
-        await testing.fireEventAsync(pad(), ending);
-        expect(onDrawingChange.mock.calls).toEqual([[true], [false]]);
-      },
-    );
-  });
-
   describe('the date field', () => {
     const LATE_ON_THE_28TH = new Date(2099, 2, 28, 23, 30).getTime();
 

@@ -23,7 +23,15 @@ export function createDocuments(host) {
         throw nativeError('OPERATION_CANCELED');
       }
       const { name, size } = documents.choice;
-      return [{ uri: 'content://documents/7', name, size, type: null }];
+      return [
+        {
+          uri: 'content://documents/7',
+          name,
+          size,
+          type: null,
+          nativeType: null,
+        },
+      ];
     },
 
     async keepLocalCopy({ files: [{ uri: sourceUri, fileName }] }) {

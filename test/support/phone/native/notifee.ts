@@ -30,6 +30,9 @@ export function createTray({ os, emit }) {
     userAllows: true,
     channels: new Map(),
     shown: [],
+    startsApp(notification) {
+      initial = { notification };
+    },
     tap(notification, appState: 'active' | 'background' | 'closed') {
       const event = { type: PRESS, detail: { notification } };
       if (appState === 'active') {

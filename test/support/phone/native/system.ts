@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { existsSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { EVENT_SOURCE } from './common';
 
 /** Jest resolves a library's platform files for iOS only. */
@@ -21,6 +21,16 @@ function chooseDatePickerFiles(os) {
   }
 }
 
+/** What Node has and Hermes lacks. */
+function removeBuiltIns() {
+  delete Array.prototype.toSorted;
+  delete Intl.PluralRules;
+  delete Intl.RelativeTimeFormat;
+  delete Intl.ListFormat;
+  delete Intl.Locale;
+  delete globalThis.crypto;
+}
+
 export function createSystem({ os, emit }) {
   const system = {
     /** Android's date dialog. */
@@ -31,6 +41,7 @@ export function createSystem({ os, emit }) {
     installGlobals() {
       jest.dontMock('react-native/Libraries/AppState/AppState');
       chooseDatePickerFiles(os);
+      removeBuiltIns();
       Object.assign(globalThis, {
         NitroModulesProxy: undefined,
         FormData: require('react-native/Libraries/Network/FormData').default,
@@ -43,11 +54,12 @@ export function createSystem({ os, emit }) {
           getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
         },
       });
-      Object.defineProperty(globalThis, 'XMLHttpRequest', {
-        configurable: true,
-        get: () =>
-          require('react-native/Libraries/Network/XMLHttpRequest').default,
-      });
+      for (const path of ['Network/XMLHttpRequest', 'WebSocket/WebSocket']) {
+        Object.defineProperty(globalThis, basename(path), {
+          configurable: true,
+          get: () => require(`react-native/Libraries/${path}`).default,
+        });
+      }
     },
 
     modules: {
@@ -64,6 +76,7 @@ export function createSystem({ os, emit }) {
           },
         }),
       },
+      RNCWebViewModule: {},
       RNCTimePicker: {},
       RNCDatePicker: { open: options => system.dateDialog(options) },
     },
