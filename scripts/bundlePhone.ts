@@ -25,8 +25,14 @@ async function run(program: string, ...args: string[]) {
   return stdout;
 }
 
+// Babel makes many short-lived objects, and is quicker with more room for them.
 const runExpo = (tool: string, ...args: string[]) =>
-  run(process.execPath, `node_modules/expo/bin/${tool}`, ...args);
+  run(
+    process.execPath,
+    '--max-semi-space-size=128',
+    `node_modules/expo/bin/${tool}`,
+    ...args,
+  );
 
 function requireNone(problem: string, culprits: string[]) {
   if (culprits.length > 0) {
@@ -73,6 +79,8 @@ async function makeBundle(platform: Platform) {
     ...['--entry-file', resolve('index.js')],
     ...['--dev', 'false'],
     ...['--minify', 'false'],
+    // The platforms run side by side, so each keeps to one core.
+    ...['--max-workers', '1'],
     ...['--bundle-output', bundle],
     ...['--sourcemap-output', `${bundle}.map`],
     ...['--assets-dest', `${OUTPUT}/${platform}`],
@@ -105,18 +113,14 @@ async function compile(platform: Platform, bundle: string) {
   console.log(`${platform}: ${bytecode}, ${megabytes} MB`);
 }
 
-async function bundlePhone() {
-  await Promise.all(PLATFORMS.map(checkAutolinking));
-  // Metro uses every core by itself. The compiler uses one.
-  const bundles = new Map<Platform, string>();
-  for (const platform of PLATFORMS) {
-    bundles.set(platform, await makeBundle(platform));
-  }
-  bundles.forEach(checkSources);
-  await Promise.all([...bundles].map(entry => compile(...entry)));
+async function bundlePhone(platform: Platform) {
+  await checkAutolinking(platform);
+  const bundle = await makeBundle(platform);
+  checkSources(bundle);
+  await compile(platform, bundle);
 }
 
-bundlePhone().catch(error => {
+Promise.all(PLATFORMS.map(bundlePhone)).catch(error => {
   console.error(error.message);
   process.exitCode = 1;
 });
