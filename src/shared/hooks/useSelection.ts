@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { toggled } from '../utils/list.utils';
 
 /** Either the ticked rows, or all that match except the unticked ones, so no list is held whole. */
@@ -22,14 +22,21 @@ export function useSelection(filter: unknown, total: number) {
     set(NOTHING);
   }
   const { picked } = state;
+  const toggle = useCallback(
+    (id: string) =>
+      setState(current => ({
+        ...current,
+        picked: { ...picked, exceptions: toggled(picked.exceptions, id) },
+      })),
+    [picked],
+  );
 
   return {
     picked,
     count: picked.isAll
       ? total - picked.exceptions.length
       : picked.exceptions.length,
-    toggle: (id: string) =>
-      set({ ...picked, exceptions: toggled(picked.exceptions, id) }),
+    toggle,
     selectAll: () => set({ isAll: true, exceptions: [] }),
     clear: () => set(NOTHING),
   };

@@ -1,25 +1,18 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { doorLine } from '../../../../domain/address';
 import type { VisitRow } from '../../../services/database/queries/review.queries';
 import {
   Button,
-  CAMPAIGN_ICONS,
-  Chip,
   EmptyState,
   NoMatch,
   RecordList,
   SkeletonRows,
-  Toggle,
-  type ListCardContent,
 } from '../../../shared/components';
-import { isPicked, useFormat } from '../../../shared/hooks';
 import { selectIsFirstSync } from '../../sync';
-import { FLAG_WORDS } from '../flagWords';
 import type { Review } from '../hooks/useReview';
+import { useVisitCard } from '../hooks/useVisitCard';
 import { BulkAcceptBar } from './BulkAcceptBar';
-import { ReviewStateChip } from './ReviewStateChip';
 
 interface VisitListProps {
   review: Review;
@@ -31,52 +24,12 @@ interface VisitListProps {
 
 export function VisitList({ review, onOpen, ...frame }: VisitListProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const isFirstSync = useSelector(selectIsFirstSync);
   const { selection } = review;
   const isQueue = review.filter.list === 'Pending';
   const emptyKey = isQueue ? 'emptyQueue' : 'emptyList';
-
-  function toCard(row: VisitRow): ListCardContent {
-    const { visit, address, agent, campaign, flags } = row;
-    const outcome = [visit.outcomeLabel, visit.serviceTier];
-    const origin = [agent?.displayName, format.moment(visit.submittedAt)];
-    const marks = [
-      !isQueue && <ReviewStateChip key="state" state={visit.review} />,
-      visit.afterReturnOf && (
-        <Chip
-          key="again"
-          tone="info"
-          icon="replay"
-          label={t('review.resubmitted')}
-        />
-      ),
-      ...flags.map(flag => (
-        <Chip
-          key={flag}
-          tone="warning"
-          icon="alert-outline"
-          label={FLAG_WORDS[flag](row, t).title}
-        />
-      )),
-    ].filter(Boolean);
-    return {
-      icon: CAMPAIGN_ICONS[campaign?.type ?? 'Survey'],
-      title: doorLine(address),
-      detail: [outcome, origin]
-        .map(parts => parts.filter(Boolean).join(' · '))
-        .join('\n'),
-      marks: marks.length > 0 && marks,
-      leading: isQueue && (
-        <Toggle
-          isBare
-          label={t('common.selectRow', { name: doorLine(address) })}
-          isChecked={isPicked(selection.picked, row.id)}
-          onChange={() => selection.toggle(row.id)}
-        />
-      ),
-    };
-  }
+  const toCard = useVisitCard(review);
+  const handleOpen = useCallback(({ id }: VisitRow) => onOpen(id), [onOpen]);
 
   const nothing = review.isFiltered ? (
     <NoMatch onClear={review.clearFilter} />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { doorLine, townLine } from '../../../../domain/address';
@@ -12,6 +12,9 @@ import { VerdictBar } from './VerdictBar';
 import { VisitReport } from './VisitReport';
 
 const DOUBLE_CLICK_MS = 500;
+
+/** The pane is drawn again at every letter typed in the search. */
+const Report = memo(VisitReport);
 
 interface VisitPaneProps {
   detail: VisitDetail;
@@ -89,7 +92,7 @@ export function VisitPane({
         style={styles.scroller}
         contentContainerStyle={styles.report}
       >
-        <VisitReport detail={detail} />
+        <Report detail={detail} />
       </ScrollView>
       <Row style={styles.foot}>
         <Shortcuts

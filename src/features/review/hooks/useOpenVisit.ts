@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { dequal } from 'dequal/lite';
 import type { Review } from './useReview';
 
@@ -11,7 +11,10 @@ export function useOpenVisit(review: Review) {
   const rows = visits.data?.rows ?? [];
   const openId = visitId ?? rows[0]?.id;
   const place = rows.findIndex(({ id }) => id === openId);
-  const open = (id: string | undefined) => setParams({ visitId: id });
+  const open = useCallback(
+    (id: string | undefined) => setParams({ visitId: id }),
+    [setParams],
+  );
 
   const listed = useRef(filter);
   const followList = useEffectEvent(() => {

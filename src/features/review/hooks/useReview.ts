@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import {
   countForReview,
@@ -22,6 +22,11 @@ export function useReview() {
   const visits = usePagedQuery(listVisits, filter);
   const total = visits.data?.total ?? 0;
   const { list, ...narrowing } = filter;
+  const setParams = useCallback(
+    (change: ReviewParams) =>
+      navigation.dispatch(CommonActions.setParams(change)),
+    [navigation],
+  );
 
   return {
     filter,
@@ -33,8 +38,7 @@ export function useReview() {
     counts: useLiveQuery(countForReview).data,
     selection: useSelection(filter, total),
     setSearch,
-    setParams: (change: ReviewParams) =>
-      navigation.dispatch(CommonActions.setParams(change)),
+    setParams,
     clearFilter() {
       setSearch('');
       navigation.dispatch(CommonActions.replaceParams({ list }));

@@ -1,5 +1,6 @@
-import { endOfDay } from 'date-fns/endOfDay';
+import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { Address } from '../../../../domain/address';
 import type { Campaign } from '../../../../domain/campaign';
 import type { Customer } from '../../../../domain/customer';
@@ -52,8 +53,8 @@ function equals(column: string, value: string | undefined): Clause | false {
 function submittedOn(day: CalendarDate): Clause {
   const start = parseISO(day);
   return [
-    'visits.submittedAt BETWEEN ? AND ?',
-    [start.toISOString(), endOfDay(start).toISOString()],
+    'visits.submittedAt >= ? AND visits.submittedAt < ?',
+    [start.toISOString(), startOfDay(addDays(start, 1)).toISOString()],
   ];
 }
 

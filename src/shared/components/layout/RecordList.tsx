@@ -10,15 +10,15 @@ import { Size, Space } from '../../../theme';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import { ListCard, type ListCardContent } from '../ui/ListCard';
 import { LoadFailed } from '../ui/LoadFailed';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { ListCell } from './ListCell';
+import { RecordRow, type RowLook } from './RecordRow';
 import { Row } from './Row';
-import { TableHead, TableRow, type Column } from './TableRow';
+import { TableHead } from './TableRow';
 
-interface RecordListProps<Item> {
+interface RecordListProps<Item> extends RowLook<Item> {
   query: PagedQuery<Item>;
   /** Edge to edge above the list, and scrolls away with it. */
   banner?: ReactNode;
@@ -28,14 +28,8 @@ interface RecordListProps<Item> {
   /** Buttons beside the count line. */
   countActions?: ReactNode;
   empty: ReactElement;
-  card(item: Item): ListCardContent;
-  /** With columns, a desk shows dense rows in place of cards. */
-  columns?: Column<Item>[];
-  /** A checkbox for each row. */
-  leading?(item: Item): ReactNode;
   /** This row is marked, and brought into view. */
   currentId?: string;
-  onOpen(item: Item): void;
 }
 
 /** A list with its count line and all its states: loading, empty, failed and full. */
@@ -68,18 +62,13 @@ export function RecordList<Item extends { id: string }>({
   useEffect(() => reveal(currentId), [currentId]);
 
   function renderRow({ item }: { item: Item }) {
-    const shared = { leading: leading?.(item), onPress: () => onOpen(item) };
     return (
       <View style={styles.column}>
-        {table ? (
-          <TableRow item={item} columns={table} {...shared} />
-        ) : (
-          <ListCard
-            {...shared}
-            {...card(item)}
-            isCurrent={item.id === currentId}
-          />
-        )}
+        <RecordRow
+          {...{ item, card, leading, onOpen }}
+          columns={table}
+          isCurrent={item.id === currentId}
+        />
       </View>
     );
   }
@@ -96,7 +85,7 @@ export function RecordList<Item extends { id: string }>({
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         list.current?.scrollToOffset({ offset: index * averageItemLength })
       }
-      initialNumToRender={15}
+      initialNumToRender={table ? 15 : 8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
