@@ -66,12 +66,19 @@ test('visits count on the planner’s own days, also when the clocks change', as
   expect(await countBehind(/^Sun,? 5 Apr: 2$/)).toBe('2 visits');
 });
 
-test('a refused save takes the planner to the first error', async () => {
+test('an unnamed campaign can be previewed, and its refused save takes the planner to the first error', async () => {
   await page.goto('/campaigns');
   await page.getByText('2 campaigns').waitFor();
   await expectAccessible(page);
   await press(page, 'New campaign');
   await press(page, /^Fibre canvass/);
+  await press(page, 'Preview');
+  await page
+    .getByRole('dialog')
+    .getByText('Does the household own the home?')
+    .waitFor();
+  await expectAccessible(page);
+  await press(page, 'Close');
   await press(page, 'Add question');
   await press(page, 'Save');
   await page.locator('[aria-label=Name]:focus').waitFor();
