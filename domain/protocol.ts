@@ -61,6 +61,8 @@ export interface PushResponse {
 export const pullRequestSchema = z.object({
   since: z.string().optional(),
   mark: z.string().optional(),
+  /** Asks for `changes` in the form of `Packed`. */
+  packed: z.literal('1').optional(),
 });
 export type PullRequest = z.output<typeof pullRequestSchema>;
 

@@ -88,7 +88,8 @@ export function readFeed(
   removalsAfter: number,
 ): Iterable<PullRow> {
   return store.iterate(
-    `SELECT feed.seq, sent_as AS collection, id, abridged, iif(holds > 0, body, NULL) AS body
+    `SELECT feed.seq, sent_as, coalesce(iif(holds > 0, body), json_quote(id)),
+       holds > 0 AND body IS NOT NULL, abridged
      FROM feed CROSS JOIN records ON position = record
      WHERE user_id = ? AND org_id = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
      ORDER BY feed.seq`,

@@ -7,14 +7,14 @@ import {
 } from '../../domain/records';
 import type { Tenant } from '../database/store';
 
-/** One line of a pull. Without a body, it is a removal. */
-export interface PullRow {
-  seq: number;
-  collection: Collection;
-  id: string;
-  body: string | null;
-  abridged?: number;
-}
+/** One line of a pull. Its JSON is the record, or the id of one that is no longer present. */
+export type PullRow = [
+  seq: number,
+  collection: Collection,
+  json: string,
+  isPresent: number,
+  isAbridged?: number,
+];
 
 /** A subquery that takes a record's id, collection and organisation. */
 export const POSITION_OF =
@@ -117,7 +117,7 @@ export function readOrganisation(
   removalsAfter: number,
 ): Iterable<PullRow> {
   return store.iterate(
-    `SELECT seq, collection, id, body FROM records
+    `SELECT seq, collection, coalesce(body, json_quote(id)), body IS NOT NULL FROM records
      WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) ORDER BY seq`,
     orgId,
     after,

@@ -1,3 +1,4 @@
+import { mapValues, pack } from '../../domain/packing';
 import type { PullRequest } from '../../domain/protocol';
 import type { Collection } from '../../domain/records';
 import { toInstant } from '../../domain/time';
@@ -25,19 +26,25 @@ function joinLists(lists: JsonLists): string {
   return `{${members.join()}}`;
 }
 
+function packLists(lists: JsonLists): string {
+  return JSON.stringify(
+    pack(mapValues(lists, items => items.map(item => JSON.parse(item)))),
+  );
+}
+
 function fillPage(rows: Iterable<PullRow>, userId: string, pageLength: number) {
   const changes: JsonLists = {};
   const removed: JsonLists = {};
   let length = 0;
-  for (const { seq, collection, id, body, abridged } of rows) {
+  for (const [seq, collection, json, isPresent, isAbridged] of rows) {
     if (length >= pageLength) {
       return { changes, removed, nextSeq: seq };
     }
     const text =
-      body && abridged
-        ? JSON.stringify(abridge(collection, body, userId))
-        : (body ?? JSON.stringify(id));
-    ((body ? changes : removed)[collection] ??= []).push(text);
+      isPresent && isAbridged
+        ? JSON.stringify(abridge(collection, json, userId))
+        : json;
+    ((isPresent ? changes : removed)[collection] ??= []).push(text);
     length += text.length;
   }
   return { changes, removed };
@@ -47,7 +54,7 @@ function fillPage(rows: Iterable<PullRow>, userId: string, pageLength: number) {
 export function pull(
   parts: RecordParts & PullOptions,
   user: User,
-  { since, mark }: PullRequest,
+  { since, mark, packed }: PullRequest,
 ): string {
   const { store, now, pageLength = PAGE_LENGTH } = parts;
   const tenant = { store, orgId: user.orgId };
@@ -76,5 +83,6 @@ export function pull(
     mark: toMark(head),
     serverTime: toInstant(now()),
   });
-  return `{"changes":${joinLists(changes)},"removed":${joinLists(removed)},${rest.slice(1)}`;
+  const write = packed ? packLists : joinLists;
+  return `{"changes":${write(changes)},"removed":${joinLists(removed)},${rest.slice(1)}`;
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ERRORS, Refusal, type ErrorCode } from '../../../domain/errors';
 import { idField, instantField } from '../../../domain/fields';
+import { unpack } from '../../../domain/packing';
 import type { PullResponse, SocketMessage } from '../../../domain/protocol';
 import { ROLES } from '../../../domain/user';
 import type { HttpResponse } from '../device/network.types';
@@ -43,8 +44,15 @@ const holdsLists = (value: unknown) =>
   value !== null &&
   Object.values(value).every(Array.isArray);
 
+const packedChanges = z
+  .object({
+    values: z.custom<unknown[]>(Array.isArray),
+    lists: z.record(z.string(), z.custom<Record<string, number[]>>(holdsLists)),
+  })
+  .transform(packed => unpack(packed) as PullResponse['changes']);
+
 export const pullAnswer = z.object({
-  changes: z.custom<PullResponse['changes']>(holdsLists),
+  changes: packedChanges,
   removed: z.custom<PullResponse['removed']>(holdsLists),
   cursor: z.string(),
   more: z.boolean(),

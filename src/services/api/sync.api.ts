@@ -39,7 +39,7 @@ export function pullPage(
   const seen = mark ? `&mark=${encodeURIComponent(mark)}` : '';
   return client.call({
     method: 'GET',
-    path: `/sync/pull?since=${encodeURIComponent(cursor)}${seen}`,
+    path: `/sync/pull?since=${encodeURIComponent(cursor)}${seen}&packed=1`,
     shape: pullAnswer,
     timeLimitMs: PULL_TIME_LIMIT,
   });

@@ -18,17 +18,35 @@ export function marks(count: number): string {
   return Array(count).fill('?').join();
 }
 
-/** Packs rows into few statements, since each one crosses a bridge. */
+/**
+ * Packs rows into few statements, since each statement and each value crosses a bridge. Where one
+ * would not hold them, a value that all rows share in a column after the first is bound only once.
+ */
 export function insertRows(
   into: string,
   columns: readonly string[],
   rows: readonly SqlValue[][],
 ): Statement[] {
-  const row = `(${marks(columns.length)})`;
-  return chunks(rows, Math.floor(MAX_VALUES / columns.length)).map(chunk => [
-    `${into} (${columns.join()}) VALUES ${Array(chunk.length).fill(row).join()}`,
-    ([] as SqlValue[]).concat(...chunk),
-  ]);
+  const [first = []] = rows;
+  const isBulk = rows.length * columns.length > MAX_VALUES;
+  const places = [...columns.keys()];
+  const shared = places.filter(
+    place =>
+      isBulk && place > 0 && rows.every(row => row[place] === first[place]),
+  );
+  const own = places.filter(place => !shared.includes(place));
+  const head = `${into} (${[...shared, ...own].map(place => columns[place]).join()})
+    SELECT ${'?,'.repeat(shared.length)} *`;
+  const rowsAtOnce = Math.floor((MAX_VALUES - shared.length) / own.length);
+
+  return chunks(rows, rowsAtOnce).map(chunk => {
+    const values = shared.map(place => first[place] ?? null);
+    for (const row of chunk) {
+      own.forEach(place => values.push(row[place] ?? null));
+    }
+    const tuples = `,(${marks(own.length)})`.repeat(chunk.length).slice(1);
+    return [`${head} FROM (VALUES ${tuples})`, values];
+  });
 }
 
 /** Ends `sql` with `IN (…)`, in as many statements as the ids need. */

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
+import { unpack } from '../../../domain/packing';
 import {
   checkAgainstInstall,
   checkInstall,
@@ -17,8 +18,8 @@ import { demand, isSame } from './verdict';
 const FOURTEEN_DAYS = 14 * 24 * 3600 * 1000;
 
 /**
- * Judges a story by what people did, what crossed the wire and what the disks hold. Nothing in
- * this folder imports the product.
+ * Judges a story by what people did, what crossed the wire and what the disks hold. Of the
+ * product, this folder imports only `unpack`.
  */
 export function createOracle(host, phones, now: () => number) {
   const mirror = createMirror(host.query);
@@ -80,7 +81,11 @@ export function createOracle(host, phones, now: () => number) {
       takeRevisions();
     } else if (route === '/sync/pull') {
       tokens.set(phone.name, headers.Authorization);
-      checkPage(mirror, phone.user, now(), JSON.parse(text));
+      const { changes, removed } = JSON.parse(text);
+      checkPage(mirror, phone.user, now(), {
+        changes: unpack(changes),
+        removed,
+      });
     }
   }
 

@@ -11,7 +11,6 @@ const PRAGMAS = [
   // With no shared memory, WAL needs the exclusive mode first.
   'locking_mode = EXCLUSIVE',
   ...DEVICE_PRAGMAS,
-  'temp_store = MEMORY',
   'cache_size = -131072',
 ];
 
