@@ -4,9 +4,6 @@ import type { User } from '../../domain/user';
 import type { FeedEntry } from '../queries/feed.queries';
 import type { Revision } from '../sync/ledger';
 
-/** Any event makes the app pull everything, so a bulk change names only its first tasks. */
-const MOST_EVENTS_OF_A_TYPE = 100;
-
 /** Something has changed for one agent, or for an organisation's planners. */
 export interface Notice {
   audience: string;
@@ -59,17 +56,14 @@ export function noticesOf(
 /** Each audience's events, with every task named once. None means that no task is concerned. */
 export function newsByAudience(notices: Notice[]): Map<string, TaskNews[]> {
   const byAudience = new Map<string, TaskNews[]>();
-  const told = new Map<string, Set<string>>();
+  const told = new Set<string>();
   for (const { audience, news } of notices) {
     const events = byAudience.get(audience) ?? [];
     byAudience.set(audience, events);
-    if (news) {
-      const key = `${audience}/${news.type}`;
-      const taskIds = told.get(key) ?? new Set();
-      if (taskIds.size < MOST_EVENTS_OF_A_TYPE && !taskIds.has(news.taskId)) {
-        told.set(key, taskIds.add(news.taskId));
-        events.push(news);
-      }
+    const key = `${audience}/${news?.type}/${news?.taskId}`;
+    if (news && !told.has(key)) {
+      told.add(key);
+      events.push(news);
     }
   }
   return byAudience;

@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY } from '../../../domain/time';
-import { intent, newCampaign, newDoor, newVisit } from '../../support/samples';
+import {
+  intent,
+  newCampaign,
+  newDoor,
+  newVisit,
+  PNG,
+} from '../../support/samples';
 import { press, setUpScreens } from '../../support/screens';
 
 const stage = setUpScreens();
@@ -10,7 +16,12 @@ test("work made offline is listed in a person's words, until it has been sent", 
   await stage.office.must(door.intents);
   const { device, account } = await stage.open(stage.agents[0]);
   device.controls.setOnline(false);
-  await act(() => account.outbox.commit([newVisit(door)]));
+  const visit = newVisit(door);
+  await device.files.keep(
+    device.controls.looseFile(PNG).uri,
+    account.media.pathOf(visit.payload.signature.mediaId),
+  );
+  await act(() => account.outbox.commit([visit]));
 
   await press(/^Sync status: 2 pending/);
   expect(await screen.findByText('Visit at Eschenstraße 4')).toBeVisible();
