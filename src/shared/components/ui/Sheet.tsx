@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import { Button } from './Button';
@@ -11,6 +11,8 @@ const PhoneSheet = lazy(() => import('./PhoneSheet'));
 /** Open for as long as it is rendered: within a thumb's reach on a phone, a dialog on a desk. */
 export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
+  // A deferred render waits for the code without a fallback, which React would hold for 300 ms.
+  const isDue = useDeferredValue(true, false);
   return useIsDesk() ? (
     <Dialog
       {...props}
@@ -23,8 +25,6 @@ export function Sheet(props: SheetProps) {
       }
     />
   ) : (
-    <Suspense>
-      <PhoneSheet {...props} />
-    </Suspense>
+    <Suspense>{isDue && <PhoneSheet {...props} />}</Suspense>
   );
 }
