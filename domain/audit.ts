@@ -7,7 +7,14 @@ export type AuditAction =
   | 'code_issued'
   | 'password_set'
   | 'password_changed'
-  | 'devices_lost';
+  | 'devices_lost'
+  | 'key_created'
+  | 'key_revoked'
+  | 'visits_exported'
+  | 'campaign_exported'
+  | 'customer_exported'
+  | 'consent_withdrawn'
+  | 'customer_erased';
 
 /** Who did what to which record. It holds ids only, so it never needs erasing. */
 export interface AuditEntry {
@@ -17,6 +24,8 @@ export interface AuditEntry {
   /** Absent when the server's operator did it. */
   actorId?: string;
   subjectId: string;
+  /** Where the subject is an API key, of which no device has a record. */
+  keyName?: string;
 }
 
 export interface AuditPage {

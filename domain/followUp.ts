@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dateField, idField, noteField } from './fields';
+import type { Instant } from './time';
 
 export const FOLLOW_UP_TYPES = ['Call', 'Revisit', 'Install', 'Other'] as const;
 export type FollowUpType = (typeof FOLLOW_UP_TYPES)[number];
@@ -20,4 +21,5 @@ export interface FollowUp extends FollowUpPlan {
   customerId?: string;
   assigneeId: string;
   status: 'Open' | 'Done' | 'Converted';
+  erasedAt?: Instant;
 }

@@ -2,6 +2,7 @@ import type { Address } from './address';
 import type { Attempt } from './attempt';
 import type { Campaign } from './campaign';
 import type { Customer } from './customer';
+import type { Erasure } from './erasure';
 import { Refusal } from './errors';
 import type { FollowUp } from './followUp';
 import type { Task } from './task';
@@ -21,6 +22,7 @@ export interface Records {
   visitSummaries: VisitSummary;
   followUps: FollowUp;
   attempts: Attempt;
+  erasures: Erasure;
 }
 export type Collection = keyof Records;
 
@@ -32,6 +34,7 @@ export const PARENT_FIELD = {
   visits: 'addressId',
   followUps: 'addressId',
   attempts: 'addressId',
+  erasures: 'addressId',
 } as const satisfies { [C in Collection]?: keyof Records[C] };
 export type ChildCollection = keyof typeof PARENT_FIELD;
 

@@ -65,6 +65,8 @@ export interface Task extends TaskFields {
   lastAttemptAt?: Instant;
   comeBackAt?: Instant;
   declined?: boolean;
+  /** When the household's data was erased. */
+  erasedAt?: Instant;
 }
 
 export function isOpen(status: TaskStatus): boolean {
@@ -88,11 +90,12 @@ function formerHolders({ history = [] }: Task): string[] {
   );
 }
 
+export function holdersOf(task: Task): string[] {
+  return [task.assigneeId, ...formerHolders(task), ...(task.alsoHeldBy ?? [])];
+}
+
 export function wasEverHeldBy(task: Task, userId: string): boolean {
-  return (
-    task.assigneeId === userId ||
-    [...formerHolders(task), ...(task.alsoHeldBy ?? [])].includes(userId)
-  );
+  return holdersOf(task).includes(userId);
 }
 
 /** The whole history, oldest first, starting with the first assignment. */

@@ -86,6 +86,13 @@ export type LateReason = 'Cancelled' | 'Reassigned' | 'Superseded';
 
 export type ReviewState = 'Pending' | 'Accepted' | 'Returned' | 'Dismissed';
 
+/** Stands beside the consent that it ends, which stays as it was given. */
+export interface Withdrawal {
+  consentTextId: string;
+  at: Instant;
+  recordedBy: string;
+}
+
 export interface Visit extends Submission {
   state: 'Submitted';
   agentId: string;
@@ -108,6 +115,9 @@ export interface Visit extends Submission {
   reviewedBy?: string;
   reviewedAt?: Instant;
   returnComment?: string;
+  withdrawals?: Withdrawal[];
+  /** Since then it holds no name, free text, location, file or signature. */
+  erasedAt?: Instant;
 }
 
 /** All that an agent learns of a visit to their door that is not theirs to read. */

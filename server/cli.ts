@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { addAccountCommands } from './admin/account.commands';
 import { addBackupCommands } from './admin/backup.commands';
+import { addErasureCommands } from './admin/erasure.commands';
 import { runProgram } from './runProgram';
 
 const program = new Command('npm run admin --')
@@ -9,5 +10,6 @@ const program = new Command('npm run admin --')
 
 addAccountCommands(program);
 addBackupCommands(program);
+addErasureCommands(program);
 
 runProgram(() => program.parseAsync());

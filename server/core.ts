@@ -6,11 +6,15 @@ import { createAuth } from './accounts/auth';
 import { createHasher, type HashCost } from './accounts/hasher';
 import { trackLastSyncs } from './accounts/lastSync';
 import { createRevocationLog } from './accounts/revocationLog';
-import { accountEffects } from './accounts/revocations';
+import {
+  accountEffects,
+  type AccountRevocations,
+} from './accounts/revocations';
 import { createSessions } from './accounts/sessions';
 import { openStore } from './database/store';
 import type { Messengers } from './messaging/messenger';
 import type { Parts } from './parts';
+import { erasureEffects, type ErasureRevocations } from './privacy/erase';
 
 export const DATABASE_FILE = 'lintel.db';
 
@@ -43,10 +47,12 @@ export function openCore(
   const parts: Parts = { store, dataDir, log, now };
   const lastSyncs = trackLastSyncs(parts);
   const sessions = createSessions(parts, lastSyncs);
-  const revocations = createRevocationLog(
-    parts,
-    accountEffects(store, sessions, publishUser),
-  );
+  const revocations = createRevocationLog<
+    AccountRevocations & ErasureRevocations
+  >(parts, {
+    ...accountEffects(store, sessions, publishUser),
+    ...erasureEffects(parts),
+  });
   const accountParts: AccountParts = {
     ...parts,
     hasher: createHasher(hashCost),

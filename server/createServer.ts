@@ -57,6 +57,6 @@ export function createServer(options: ServerOptions) {
     core.close();
   }
 
-  const { parts, accounts } = core;
-  return { app, httpServer, parts, accounts, listen, close };
+  const { parts, accounts, revocations } = core;
+  return { app, httpServer, parts, accounts, revocations, listen, close };
 }

@@ -30,6 +30,7 @@ export function taskFromFollowUp(followUp: FollowUp, context: Context): Task {
       dueDate,
       priority: 'Normal',
       convertedFrom: id,
+      erasedAt: followUp.erasedAt,
     },
     context,
   );

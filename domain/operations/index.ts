@@ -8,6 +8,7 @@ import { attemptOperations } from './attempt.operations';
 import { campaignOperations } from './campaign.operations';
 import { customerOperations } from './customer.operations';
 import { followUpOperations } from './followUp.operations';
+import { recordExport, withdrawConsent } from './privacy.operations';
 import { reviewOperations } from './review.operations';
 import type { Context, Precedent, Rule } from './rule';
 import { submitVisit } from './submit.operation';
@@ -21,9 +22,10 @@ export const OPERATIONS = {
   address: addressOperations,
   customer: customerOperations,
   task: taskOperations,
-  visit: { submit: submitVisit, ...reviewOperations },
+  visit: { submit: submitVisit, ...reviewOperations, withdrawConsent },
   followUp: followUpOperations,
   attempt: attemptOperations,
+  export: { record: recordExport },
 };
 
 type Catalogue = typeof OPERATIONS;

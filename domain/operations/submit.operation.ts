@@ -13,6 +13,7 @@ import {
   type Submission,
   type Visit,
 } from '../visit';
+import { shareConsent } from '../withdrawal';
 import { needOwnFollowUp, taskFromFollowUp } from './followUp.operations';
 import { defineRule, type Context } from './rule';
 import { advance, cancelled, needHeldTask } from './taskSteps';
@@ -77,6 +78,20 @@ function mediaOf(
   });
 }
 
+/** A consent that is carried over from a returned visit stays withdrawn. */
+function inheritedWithdrawals(
+  submission: Submission,
+  { records }: Context,
+): Visit['withdrawals'] {
+  const { afterReturnOf } = submission;
+  const returned = afterReturnOf
+    ? records.get('visits', afterReturnOf)
+    : undefined;
+  return returned?.withdrawals?.filter(({ consentTextId }) =>
+    shareConsent(submission, returned, consentTextId),
+  );
+}
+
 function toVisit(
   submission: Submission,
   task: Task,
@@ -85,7 +100,8 @@ function toVisit(
 ): Visit {
   const { actor, deviceAt, now, clockOffsetMs } = context;
   const { id: visitId, answers, consents, signature } = submission;
-  const problems = visitProblems(submission, template);
+  // After an erasure, a device has only the outcome left to send.
+  const problems = task.erasedAt ? [] : visitProblems(submission, template);
   const outcome = outcomeOf(template, submission.outcomeCode);
   if (!outcome || problems.length > 0) {
     const causes = problems
@@ -125,6 +141,7 @@ function toVisit(
     })),
     signature: signature && { ...signature, visitId },
     media: mediaOf(submission, context),
+    withdrawals: inheritedWithdrawals(submission, context),
     late: lateReason(task, submission, actor.id),
     review: 'Pending',
   };

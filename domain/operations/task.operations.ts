@@ -25,10 +25,12 @@ function checkCustomer(
   { customerId, addressId }: TaskFields,
   { records }: Context,
 ): void {
-  if (
+  // A task for an erased customer is taken, for the sake of its outcome, and erased in turn.
+  const customer =
     customerId &&
-    need(records, 'customers', customerId).addressId !== addressId
-  ) {
+    (records.get('customers', customerId) ??
+      need(records, 'erasures', customerId));
+  if (customer && customer.addressId !== addressId) {
     throw new Refusal('customer_elsewhere');
   }
 }

@@ -10,7 +10,7 @@ import type { LateReason } from '../visit';
 import type { Context } from './rule';
 
 export function newTask(
-  fields: TaskFields & Pick<Task, 'convertedFrom'>,
+  fields: TaskFields & Pick<Task, 'convertedFrom' | 'erasedAt'>,
   { actor, at }: Context,
 ): Task {
   return {

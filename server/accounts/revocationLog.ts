@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { compact } from '../database/compact';
 import type { Parts } from '../parts';
 import { markRevocationApplied } from '../queries/revocation.queries';
 
@@ -53,9 +54,11 @@ export function createRevocationLog<Ids>(
   }
 
   function apply<Kind extends keyof Ids>({ id, kind, ids }: Entry<Kind>) {
-    if (markRevocationApplied(store, id)) {
+    const isNew = markRevocationApplied(store, id);
+    if (isNew) {
       effects[kind](ids);
     }
+    return isNew;
   }
 
   function parse(line: string): Entry<keyof Ids>[] {
@@ -75,7 +78,14 @@ export function createRevocationLog<Ids>(
         apply(entry);
         appendLines(dataDir, [JSON.stringify(entry)]);
       }),
-    replay: () =>
-      store.transaction(() => readLines(dataDir).flatMap(parse).forEach(apply)),
+    replay() {
+      const applied = store.transaction(() =>
+        readLines(dataDir).flatMap(parse).filter(apply),
+      );
+      // An erasure may be among them.
+      if (applied.length > 0) {
+        compact(store);
+      }
+    },
   };
 }

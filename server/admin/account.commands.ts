@@ -35,7 +35,7 @@ function checkedOption(
 }
 
 const { shape } = newMemberSchema;
-const ORG = checkedOption(
+export const ORG = checkedOption(
   '--org <short-name>',
   'the organisation, as people type it at sign-in',
   shortNameField,

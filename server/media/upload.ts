@@ -23,8 +23,11 @@ export function needDeclared(store: Store, user: User, fields: unknown): Media {
   checkMark(store, mark);
   const visit = findRecord({ store, orgId: user.orgId }, 'visits', visitId);
   const declared = visit?.media.find(item => item.id === id);
-  if (!declared || visit?.agentId !== user.id) {
+  if (visit?.agentId !== user.id) {
     throw new Refusal('not_found');
+  }
+  if (!declared) {
+    throw new Refusal(visit.erasedAt ? 'erased' : 'not_found');
   }
   if (kind !== declared.kind || mime !== declared.mime) {
     throw new Refusal('file_mismatch');

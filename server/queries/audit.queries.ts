@@ -12,15 +12,16 @@ export interface Actor {
 }
 
 export function recordAudit(
-  { store, now }: Parts,
+  { store, now }: Pick<Parts, 'store' | 'now'>,
   actor: Actor,
   action: AuditEntry['action'],
   subjectId: string,
 ): void {
   store.run(
     `INSERT INTO audit_entries (org_id, id, at, action, actor_id, subject_id)
-     SELECT ?, coalesce(max(id), 0) + 1, ?, ?, ?, ? FROM audit_entries WHERE org_id = ?`,
-    actor.orgId,
+     SELECT id, (SELECT coalesce(max(id), 0) + 1 FROM audit_entries WHERE org_id = organisations.id),
+       ?, ?, ?, ?
+     FROM organisations WHERE id = ?`,
     toInstant(now()),
     action,
     actor.id ?? null,
@@ -35,8 +36,9 @@ export function readAuditPage(
   before = Number.MAX_SAFE_INTEGER,
 ): AuditPage {
   const rows = store.all<AuditEntry>(
-    `SELECT id, at, action, actor_id AS actorId, subject_id AS subjectId FROM audit_entries
-     WHERE org_id = ? AND id < ? ORDER BY id DESC LIMIT ?`,
+    `SELECT id, at, action, actor_id AS actorId, subject_id AS subjectId,
+       (SELECT name FROM api_keys WHERE id = subject_id AND org_id = entry.org_id) AS keyName
+     FROM audit_entries AS entry WHERE org_id = ? AND id < ? ORDER BY id DESC LIMIT ?`,
     orgId,
     before,
     PAGE_SIZE + 1,
@@ -44,7 +46,11 @@ export function readAuditPage(
   return {
     entries: rows
       .slice(0, PAGE_SIZE)
-      .map(row => ({ ...row, actorId: row.actorId ?? undefined })),
+      .map(row => ({
+        ...row,
+        actorId: row.actorId ?? undefined,
+        keyName: row.keyName ?? undefined,
+      })),
     more: rows.length > PAGE_SIZE,
   };
 }

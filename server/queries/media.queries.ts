@@ -41,3 +41,7 @@ export function saveMediaClaim(
     remoteKey,
   );
 }
+
+export function deleteMediaClaim({ store, orgId }: Tenant, id: string): void {
+  store.run('DELETE FROM media WHERE id = ? AND org_id = ?', id, orgId);
+}

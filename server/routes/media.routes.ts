@@ -1,3 +1,5 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { Router } from 'express';
 import { Refusal } from '../../domain/errors';
 import type { UploadResponse } from '../../domain/protocol';
@@ -7,6 +9,7 @@ import { needReadableFile } from '../media/download';
 import { openMediaFolder } from '../media/folder';
 import { readMultipart } from '../media/multipart';
 import { checkContent, needDeclared, remoteKeyOf } from '../media/upload';
+import { findMediaClaim } from '../queries/media.queries';
 import { currentMark } from '../sync/history';
 import type { SyncParts } from '../sync/syncParts';
 
@@ -40,7 +43,14 @@ export function mediaRoutes(parts: SyncParts): Router {
       .finally(file.discard);
 
     announce(
-      await commit(user.orgId, ledger => recordArrival(ledger, id, remoteKey)),
+      await commit(user.orgId, ledger => {
+        // Its visit was erased while the file was on its way.
+        if (!findMediaClaim(ledger, id)) {
+          rmSync(join(folder.path, remoteKey), { force: true });
+          throw new Refusal('erased');
+        }
+        recordArrival(ledger, id, remoteKey);
+      }),
       sessionId,
     );
     response.json({

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { Refusal } from '../../domain/errors';
 import { parseOrRefuse } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
-import { applyOperation, type Precedent } from '../../domain/operations';
+import type { Intent, Precedent } from '../../domain/operations';
 import {
   operationSchema,
   pushRequestSchema,
@@ -10,9 +10,12 @@ import {
   type OperationResult,
   type PushResponse,
 } from '../../domain/protocol';
+import { redactPayload } from '../../domain/redaction';
 import { toInstant } from '../../domain/time';
 import { claimMedia } from '../media/claims';
 import type { Caller } from '../parts';
+import { auditOperation } from '../privacy/auditOperation';
+import { applyAfterErasures } from '../privacy/lateArrivals';
 import { findReceipt, insertReceipt } from '../queries/receipt.queries';
 import type { Notice } from '../realtime/notices';
 import { canonicalJson } from './canonicalJson';
@@ -58,7 +61,7 @@ function carryOut(
   };
   const writer = { sessionId, at, deviceAt: Date.parse(updatedAt) };
   writeLatest(ledger, operation, writer, payload => {
-    const changes = applyOperation({ entity, action, payload }, context);
+    const changes = applyAfterErasures({ entity, action, payload }, context);
     // A deletion that was accepted before a restore has nothing behind it that could need the record.
     if (action === 'delete' && !precedent) {
       keepRemains(ledger, changes);
@@ -80,7 +83,12 @@ function applyOnce(
   }
   const corrected = Date.parse(operation.updatedAt) + sender.clockOffsetMs;
   const at = Math.max(0, Math.min(corrected, ledger.now));
-  const proven = readProof(ledger, operation, digest);
+  // A proof must still hold once an erasure has taken the comment out of the device's copy.
+  const sealed =
+    operation.action === 'return'
+      ? digestOf({ ...operation, payload: redactPayload(operation) }, sender)
+      : digest;
+  const proven = readProof(ledger, operation, sealed);
   if (!receipt) {
     const write = (what: Operation) =>
       carryOut(ledger, what, sender, proven ?? { at });
@@ -89,9 +97,10 @@ function applyOnce(
     }
     write(operation);
     insertReceipt(ledger, operation.id, digest);
+    auditOperation(ledger.store, operation as Intent, sender.user, at);
   }
   return sender.wantsProofs && !proven
-    ? issueProof(ledger, operation, digest, at)
+    ? issueProof(ledger, operation, sealed, at)
     : undefined;
 }
 

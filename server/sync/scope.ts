@@ -1,7 +1,13 @@
 import type { Attempt } from '../../domain/attempt';
+import type { Erasure } from '../../domain/erasure';
 import type { FollowUp } from '../../domain/followUp';
 import type { Collection, RecordSource, Records } from '../../domain/records';
-import { isEnded, type Task, type TaskEvent } from '../../domain/task';
+import {
+  holdersOf,
+  isEnded,
+  type Task,
+  type TaskEvent,
+} from '../../domain/task';
 import { DAY } from '../../domain/time';
 import type { Visit, VisitSummary } from '../../domain/visit';
 import type { DoorView, Sight } from '../queries/doorView.queries';
@@ -14,6 +20,7 @@ interface Door {
   visits: Visit[];
   followUps: FollowUp[];
   attempts: Attempt[];
+  erasures: Erasure[];
 }
 
 function taskExpiry({ status, updatedAt }: Task): number {
@@ -96,15 +103,16 @@ function viewOf(door: Door, agentId: string, now: number): DoorView {
     }),
   ];
   const sights = new Set([
-    ...work.flatMap(({ campaignId, addressId, customerId }) => [
+    ...work.flatMap(({ campaignId, addressId, customerId, erasedAt }) => [
       ...whole('campaigns', campaignId),
       ...whole('addresses', addressId),
-      ...whole('customers', customerId),
+      ...(erasedAt ? [] : whole('customers', customerId)),
     ]),
     ...(work.length > 0 ? history : []),
     ...visits.flatMap(({ id }) => whole('visits', id)),
     ...followUps.flatMap(({ id }) => whole('followUps', id)),
     ...tasks.flatMap(task => sightsOfTask(task, agentId)),
+    ...door.erasures.flatMap(({ id }) => whole('erasures', id)),
   ]);
   const expiresAt = [...tasks.map(taskExpiry), ...visits.map(visitExpiry)]
     .filter(expiry => expiry > now)
@@ -126,10 +134,13 @@ export function viewsOfDoor(
     visits: records.children('visits', addressId),
     followUps: records.children('followUps', addressId),
     attempts: records.children('attempts', addressId),
+    erasures: records.children('erasures', addressId),
   };
   const agentIds = new Set([
     ...[...door.tasks, ...door.followUps].map(({ assigneeId }) => assigneeId),
     ...door.visits.map(({ agentId }) => agentId),
+    // Whoever once had the door may still have a draft or sent work of it.
+    ...(door.erasures.length > 0 ? door.tasks.flatMap(holdersOf) : []),
   ]);
   return new Map(
     [...agentIds]

@@ -148,6 +148,14 @@ const ACTIONS = {
   'visit/accept': [FOR_ITS_PLANNERS, about('visit')],
   'visit/return': [FOR_ITS_PLANNERS, about('visit', { comment: 'Again' })],
   'visit/dismiss': [FOR_ITS_PLANNERS, about('visit')],
+  'visit/withdrawConsent': [
+    FOR_ITS_PLANNERS,
+    about('visit', { consentTextId: 'data' }),
+  ],
+  'export/record': [
+    expecting('forbidden', 200),
+    () => ({ id: randomUUID(), customerId: ids.customer }),
+  ],
   'followUp/done': [FOR_BOTH, about('followUp')],
   'followUp/convert': [FOR_BOTH, about('followUp')],
   'attempt/record': [FOR_ITS_AGENT, knock],

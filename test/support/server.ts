@@ -6,6 +6,7 @@ import type { LoginRequest, SessionResponse } from '../../domain/protocol';
 import type { Role, User } from '../../domain/user';
 import { createServer, type ServerOptions } from '../../server/createServer';
 import { serveWebApp } from '../../server/http/webApp';
+import { eraseCustomer } from '../../server/privacy/erase';
 
 export interface Person extends LoginRequest {
   user: User;
@@ -118,6 +119,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     accounts,
     addOrganisation,
     addPerson,
+    eraseCustomer: (orgId: string, id: string) =>
+      eraseCustomer(server, orgId, id),
     request,
     signIn,
     stop,

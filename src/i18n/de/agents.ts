@@ -98,6 +98,13 @@ export const agents: typeof english = {
       password_set: '{{name}} hat mit einem Code ein Passwort festgelegt',
       password_changed: '{{name}} hat das Passwort geändert',
       devices_lost: 'Die Geräte von {{name}} wurden als verloren abgemeldet',
+      key_created: 'Der API-Schlüssel „{{name}}“ wurde erstellt',
+      key_revoked: 'Der API-Schlüssel „{{name}}“ wurde gesperrt',
+      visits_exported: 'Besuche wurden exportiert',
+      campaign_exported: 'Besuche aus {{name}} wurden exportiert',
+      customer_exported: 'Alle Daten zu {{name}} wurden exportiert',
+      consent_withdrawn: 'Eine Einwilligung ({{name}}) wurde widerrufen',
+      customer_erased: 'Die Daten zu {{name}} wurden gelöscht',
     },
   },
 };

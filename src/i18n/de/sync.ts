@@ -111,7 +111,9 @@ export const sync: typeof english = {
       accept: 'Besuch {{subject}} angenommen',
       return: 'Besuch {{subject}} zurückgegeben',
       dismiss: 'Besuch {{subject}} verworfen',
+      withdrawConsent: 'Einwilligung {{subject}} widerrufen',
     },
+    export: { record: 'Export für das Protokoll vermerkt' },
     followUp: {
       done: 'Wiedervorlage {{subject}} erledigt',
       convert: 'Wiedervorlage {{subject}} als Auftrag angelegt',

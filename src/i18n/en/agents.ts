@@ -94,6 +94,13 @@ export const agents = {
       password_set: '{{name}} set a password with a code',
       password_changed: '{{name}} changed their password',
       devices_lost: 'The devices of {{name}} were signed out as lost',
+      key_created: 'The API key “{{name}}” was created',
+      key_revoked: 'The API key “{{name}}” was revoked',
+      visits_exported: 'Visits were exported',
+      campaign_exported: 'Visits of {{name}} were exported',
+      customer_exported: 'All that is held on {{name}} was exported',
+      consent_withdrawn: 'A consent given at {{name}} was withdrawn',
+      customer_erased: 'The data of {{name}} was erased',
     } satisfies Record<AuditAction, string>,
   },
 };

@@ -104,7 +104,9 @@ export const sync = {
       accept: 'Visit at {{subject}} accepted',
       return: 'Visit at {{subject}} returned',
       dismiss: 'Visit at {{subject}} dismissed',
+      withdrawConsent: 'Consent at {{subject}} withdrawn',
     },
+    export: { record: 'Export noted for the audit trail' },
     followUp: {
       done: 'Follow-up at {{subject}} done',
       convert: 'Follow-up at {{subject}} made a task',

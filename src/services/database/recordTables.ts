@@ -55,6 +55,7 @@ const LAYOUTS: { [C in Collection]: Layout<keyof Records[C] & string> } = {
     ],
   },
   attempts: { columns: ['id', 'taskId', 'campaignId', 'addressId', 'agentId', 'result', 'at'] },
+  erasures: { columns: ['id', 'addressId', 'at'] },
 };
 
 export const COLLECTIONS = Object.keys(LAYOUTS) as Collection[];

@@ -10,7 +10,7 @@ const COLLECTION_OF = {
   visit: 'visits',
   followUp: 'followUps',
   attempt: 'attempts',
-} as const satisfies Record<Intent['entity'], Collection>;
+} as const satisfies Record<Exclude<Intent['entity'], 'export'>, Collection>;
 
 const REFERENCES = [
   ['campaignId', 'campaigns'],
@@ -22,7 +22,9 @@ const REFERENCES = [
 ] as const;
 
 function ownRecord({ entity, payload }: Intent, records: RecordSource) {
-  return records.get(COLLECTION_OF[entity], payload.id);
+  return entity === 'export'
+    ? undefined
+    : records.get(COLLECTION_OF[entity], payload.id);
 }
 
 /** Asks for each record that the payload names, so that most rules find theirs on the first run. */

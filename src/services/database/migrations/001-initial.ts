@@ -59,6 +59,9 @@ export const initial = [
     result TEXT, at TEXT, rest TEXT)`,
   `CREATE INDEX attemptsByAddress ON attempts (addressId)`,
 
+  // `isDone` is the device's own: set once no byte of the household is left on it.
+  `CREATE TABLE erasures (id TEXT PRIMARY KEY, addressId TEXT, at TEXT, rest TEXT, isDone INTEGER)`,
+
   // The server's version of each row that an unsettled operation touched. NULL: it has none.
   `CREATE TABLE shadows (
     collection TEXT, id TEXT, record TEXT, PRIMARY KEY (collection, id)) WITHOUT ROWID`,
