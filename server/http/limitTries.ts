@@ -1,4 +1,5 @@
-import type { Request, RequestHandler } from 'express';
+import { finished } from 'node:stream/promises';
+import { Router, type Request, type RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit, type Options } from 'express-rate-limit';
 import { Refusal } from '../../domain/errors';
 import { MINUTE } from '../../domain/time';
@@ -23,13 +24,37 @@ function limit(options: Partial<Options>): RequestHandler {
   });
 }
 
+/** Lets the requests of each key through one after another. */
+function inTurn(keyOf: KeyOf): RequestHandler {
+  const lastInLine = new Map<string, Promise<unknown>>();
+  return async (request, response, next) => {
+    const key = keyOf(request);
+    const earlier = lastInLine.get(key);
+    const ended = Promise.allSettled([earlier, finished(response)]);
+    lastInLine.set(key, ended);
+    await earlier;
+    if (!response.destroyed) {
+      next();
+    }
+    await ended;
+    if (lastInLine.get(key) === ended) {
+      lastInLine.delete(key);
+    }
+  };
+}
+
 /** Counted by account and source, so neither a colleague's typos nor a stranger locks anyone out. */
 export function limitWrongTries(accountOf: KeyOf): RequestHandler {
-  return limit({
-    limit: WRONG_TRIES.perAccountAndSource,
-    skipSuccessfulRequests: true,
-    keyGenerator: request => `${sourceOf(request)} ${accountOf(request)}`,
-  });
+  const keyOf: KeyOf = request => `${sourceOf(request)} ${accountOf(request)}`;
+  // A try counts as wrong until it has succeeded, so right ones must not overlap.
+  return Router().use(
+    inTurn(keyOf),
+    limit({
+      limit: WRONG_TRIES.perAccountAndSource,
+      skipSuccessfulRequests: true,
+      keyGenerator: keyOf,
+    }),
+  );
 }
 
 /** Stops one source from trying account after account. Asking for a code always counts. */

@@ -127,6 +127,19 @@ describe('signing in', () => {
     expect(outcomes).toEqual(Array(50).fill(200));
   });
 
+  test('counts only the wrong ones among many tries at the same moment', async () => {
+    const person = await server.addPerson('north', 'agent', 'Busy Agent');
+    const tryThirtyTimes = password =>
+      Promise.all(
+        Array.from({ length: 30 }, () =>
+          team.trySignIn({ ...person, password }),
+        ),
+      );
+    expect(await tryThirtyTimes(person.password)).toEqual(Array(30).fill(200));
+    const outcomes = await tryThirtyTimes('typo');
+    expect(outcomes.filter(code => code === 'rate_limited')).toHaveLength(20);
+  });
+
   test('hashes at full strength by default, and leaves threads for other work', async () => {
     const hasher = createHasher();
     const hashes = Array.from({ length: 4 }, () => hasher.hash('secret'));
