@@ -1,5 +1,6 @@
 import type { User } from '../../domain/user';
 import type { Parts } from '../parts';
+import { handOver } from '../platform/handOver';
 import { findExpiredDoors } from '../queries/doorView.queries';
 import { noticesOf, type Notice } from '../realtime/notices';
 import { updateFeeds } from './feed';
@@ -16,6 +17,7 @@ export function writeRecords(
   return store.transaction(() => {
     const ledger = openLedger({ store, orgId }, now());
     work(ledger);
+    handOver(ledger);
     const entries = updateFeeds(ledger);
     ledger.close();
     return noticesOf(orgId, ledger.revisions(), entries);
