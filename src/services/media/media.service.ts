@@ -6,6 +6,11 @@ import { noteVisitFiles } from '../database/queries/file.queries';
 import { Failure } from '../failure';
 import type { MediaStore } from '../services.types';
 
+const DOCUMENT_PREFIX = 'document-';
+
+export const isDocumentCopy = (name: string) =>
+  name.startsWith(DOCUMENT_PREFIX);
+
 export function createMediaStore({
   client,
   database,
@@ -56,7 +61,7 @@ export function createMediaStore({
     },
     // Nothing names the copy, so it goes at the next start, when no viewer shows it.
     async openDocument(apiPath, label) {
-      const path = pathOf(random.uuid());
+      const path = pathOf(DOCUMENT_PREFIX + random.uuid());
       await download(apiPath, path);
       await files.open(path, label);
     },

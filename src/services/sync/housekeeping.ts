@@ -1,7 +1,6 @@
 import { dequal } from 'dequal';
 import type { AccountParts } from '../accountParts';
 import {
-  dropErasedUploads,
   listDraftClaims,
   listNamedFiles,
 } from '../database/queries/file.queries';
@@ -39,7 +38,6 @@ export async function startHousekeeping(parts: AccountParts): Promise<void> {
     if (await canSweep(database)) {
       await exclusively(() => database.write(SWEEP_REMOVALS));
     }
-    await database.write(await dropErasedUploads(database));
     deletable = await deleteUnnamedFiles(parts, deletable);
   });
 

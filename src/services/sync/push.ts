@@ -49,12 +49,25 @@ function isFinal({ status }: OperationResult): boolean {
   );
 }
 
+/** A server that took an operation whole does not know it again once it is redacted. */
+function isAccepted(
+  { isRedacted }: QueuedOperation,
+  result: OperationResult | undefined,
+): boolean {
+  return (
+    result?.status === 200 ||
+    (isRedacted === 1 && result?.error?.code === 'operation_id_reused')
+  );
+}
+
 function noteResult(
-  { position, action }: QueuedOperation,
-  { status, error, proof }: OperationResult,
+  operation: QueuedOperation,
+  result: OperationResult,
   isRecovering: boolean,
 ): Statement[] {
-  if (status === 200) {
+  const { position, action } = operation;
+  const { error, proof } = result;
+  if (isAccepted(operation, result)) {
     return proof ? [keepProof(position, proof)] : [];
   }
   const code = error?.code ?? 'internal';
@@ -63,7 +76,8 @@ function noteResult(
     return [];
   }
   // A start holds nothing that a person could lose, and the visit does not depend on it.
-  return action === 'start'
+  // An edit of an erased customer holds what must not be kept.
+  return action === 'start' || code === 'erased'
     ? dropOperation(position)
     : markFailed(position, code);
 }
@@ -76,7 +90,7 @@ async function storeResults(
   isRecovering: boolean,
 ): Promise<number | undefined> {
   const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
-  const accepted = batch.filter(({ id }) => byId.get(id)?.status === 200);
+  const accepted = batch.filter(each => isAccepted(each, byId.get(each.id)));
   const retried = accepted.find(({ isRetried }) => isRetried);
   await exclusively(() =>
     database.write([

@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../device/device.types';
 import { errorCodeOf } from '../failure';
 import { createEmitter } from '../observable';
 import type { Sync, SyncStatus } from '../services.types';
+import { withErasures } from './erasures';
 import { exchange } from './exchange';
 
 const SYNC_INTERVAL = 15 * MINUTE;
@@ -47,7 +48,10 @@ export function createSync(parts: AccountParts): SyncEngine {
     if (status.get().phase === 'idle') {
       status.report({ phase: 'syncing' });
     }
-    const error = await exchange(parts).then(() => undefined, errorCodeOf);
+    const error = await withErasures(parts, () => exchange(parts)).then(
+      () => undefined,
+      errorCodeOf,
+    );
     await status.counted();
     const phase = phaseAfter(error, status.get().phase);
     isOnline ||= !error;

@@ -80,7 +80,7 @@ export const initial = [
     position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, entity TEXT NOT NULL,
     action TEXT NOT NULL, updatedAt TEXT NOT NULL, state TEXT NOT NULL DEFAULT 'pending',
     subject TEXT, targetId TEXT, errorCode TEXT, isRetried INTEGER, settledAt INTEGER,
-    payload TEXT NOT NULL, replaces TEXT, proof TEXT)`,
+    payload TEXT NOT NULL, replaces TEXT, proof TEXT, isRedacted INTEGER)`,
   `CREATE INDEX outboxByState ON outbox (state, position)`,
   `CREATE INDEX outboxByAge ON outbox (settledAt) WHERE settledAt IS NOT NULL`,
 

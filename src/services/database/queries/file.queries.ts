@@ -1,7 +1,7 @@
 import type { Media } from '../../../../domain/media';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
-import { forIds, insertRows } from '../sql.utils';
+import { insertRows } from '../sql.utils';
 
 /** Bounds the copies of files that the server also has. Older ones are fetched again when shown. */
 const MOST_COPIES = 1000;
@@ -32,15 +32,12 @@ export async function listNamedFiles(reader: Reader): Promise<Set<string>> {
   return new Set(rows.flatMap(row => row.mediaId ?? JSON.parse(row.mediaIds)));
 }
 
-/** Drops the uploads of the files that an erasure has taken out of their visit. */
-export async function dropErasedUploads(reader: Reader): Promise<Statement[]> {
+/** Also those that their visit has ceased to name. */
+export async function listVisitFiles(reader: Reader): Promise<string[]> {
   const rows = await reader.all<{ mediaId: string }>(
-    `SELECT mediaId FROM uploads JOIN visits ON visits.id = visitId WHERE NOT ${VISIT_NAMES_FILE}`,
+    'SELECT mediaId FROM visitFiles',
   );
-  return forIds(
-    'DELETE FROM uploads WHERE mediaId',
-    rows.map(({ mediaId }) => mediaId),
-  );
+  return rows.map(({ mediaId }) => mediaId);
 }
 
 /** What the drafts hold on to. Typing in one does not change it. */

@@ -25,6 +25,8 @@ export interface QueuedOperation extends NewOperation {
   position: number;
   isRetried: 1 | null;
   proof: string | null;
+  /** An erasure has taken the household out of the payload. */
+  isRedacted: 1 | null;
 }
 
 // prettier-ignore
@@ -48,7 +50,7 @@ export function listOperations(
   { after = 0, limit = -1 } = {},
 ): Promise<QueuedOperation[]> {
   return reader.all(
-    `SELECT position, isRetried, proof, ${COLUMNS.join()} FROM outbox
+    `SELECT position, isRetried, isRedacted, proof, ${COLUMNS.join()} FROM outbox
      WHERE state IN ('${states.join("','")}') AND position > ? ORDER BY position LIMIT ?`,
     [after, limit],
   );
