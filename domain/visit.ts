@@ -108,7 +108,8 @@ export interface Visit extends Submission {
   outcomeKind: OutcomeKind;
   outcomeLabel: string;
   consents: (Consent & { visitId: string })[];
-  signature?: Signature & { visitId: string };
+  /** The server adds `sha256`, over the signed content and the image, as the visit arrives. */
+  signature?: Signature & { visitId: string; sha256?: string };
   media: Media[];
   late?: LateReason;
   review: ReviewState;

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addAccountCommands } from './admin/account.commands';
+import { addApiKeyCommands } from './admin/apiKey.commands';
 import { addBackupCommands } from './admin/backup.commands';
 import { addErasureCommands } from './admin/erasure.commands';
 import { runProgram } from './runProgram';
@@ -9,6 +10,7 @@ const program = new Command('npm run admin --')
   .showHelpAfterError();
 
 addAccountCommands(program);
+addApiKeyCommands(program);
 addBackupCommands(program);
 addErasureCommands(program);
 

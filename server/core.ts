@@ -14,6 +14,7 @@ import { createSessions } from './accounts/sessions';
 import { openStore } from './database/store';
 import type { Messengers } from './messaging/messenger';
 import type { Parts } from './parts';
+import { keyEffects, type KeyRevocations } from './platform/apiKeys';
 import { erasureEffects, type ErasureRevocations } from './privacy/erase';
 
 export const DATABASE_FILE = 'lintel.db';
@@ -48,10 +49,11 @@ export function openCore(
   const lastSyncs = trackLastSyncs(parts);
   const sessions = createSessions(parts, lastSyncs);
   const revocations = createRevocationLog<
-    AccountRevocations & ErasureRevocations
+    AccountRevocations & ErasureRevocations & KeyRevocations
   >(parts, {
     ...accountEffects(store, sessions, publishUser),
     ...erasureEffects(parts),
+    ...keyEffects(store),
   });
   const accountParts: AccountParts = {
     ...parts,

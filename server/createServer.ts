@@ -29,7 +29,7 @@ export function createServer(options: ServerOptions) {
   const hub: SyncHub = createSyncHub(core.parts, core.sessions, options);
   // At every start, since a database can also be put back by hand.
   core.revocations.replay();
-  const app = createApp(core, hub.router, options);
+  const app = createApp(core, hub, options);
   const httpServer = options.tls
     ? https.createServer({ ...HTTP_OPTIONS, ...options.tls }, app)
     : http.createServer(HTTP_OPTIONS, app);

@@ -1,13 +1,9 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
-import type * as z from 'zod';
-import {
-  invitationLinks,
-  newMemberSchema,
-  shortNameField,
-} from '../../domain/account';
+import { Option, type Command } from 'commander';
+import { invitationLinks, newMemberSchema } from '../../domain/account';
 import type { User } from '../../domain/user';
 import type { Core, CoreOptions } from '../core';
 import { findMemberByLogin } from '../queries/member.queries';
+import { checkedOption, ORG } from './options';
 import { readCommandOptions, requireDatabase, withCore } from './withCore';
 
 interface CodeFlags {
@@ -16,30 +12,7 @@ interface CodeFlags {
   print?: boolean;
 }
 
-function checkedOption(
-  flags: string,
-  description: string,
-  field: z.ZodType,
-): Option {
-  return new Option(flags, description)
-    .makeOptionMandatory()
-    .argParser(text => {
-      const { data, error } = field.safeParse(text);
-      if (error) {
-        throw new InvalidArgumentError(
-          error.issues.map(issue => issue.message).join(' '),
-        );
-      }
-      return data;
-    });
-}
-
 const { shape } = newMemberSchema;
-export const ORG = checkedOption(
-  '--org <short-name>',
-  'the organisation, as people type it at sign-in',
-  shortNameField,
-);
 const NAME = checkedOption(
   '--name <name>',
   "the planner's name",

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import { eraseCustomer } from '../privacy/erase';
 import { findRecord } from '../queries/record.queries';
-import { ORG } from './account.commands';
-import { readCommandOptions, requireDatabase, withCore } from './withCore';
+import { ORG } from './options';
+import { withOrganisation } from './withOrganisation';
 
 export function addErasureCommands(program: Command): void {
   program
@@ -13,14 +13,8 @@ export function addErasureCommands(program: Command): void {
     .argument('<id>', "the customer's id, as their page in the app shows it")
     .addOption(ORG)
     .option('--yes', 'go ahead; it cannot be undone')
-    .action((id: string, { org, yes }: { org: string; yes?: boolean }) => {
-      const options = readCommandOptions();
-      requireDatabase(options.dataDir);
-      return withCore(options, core => {
-        const orgId = core.accounts.findOrganisation(org);
-        if (!orgId) {
-          throw new Error(`There is no organisation "${org}".`);
-        }
+    .action((id: string, { org, yes }: { org: string; yes?: boolean }) =>
+      withOrganisation(org, (core, orgId) => {
         const customer = findRecord({ ...core.parts, orgId }, 'customers', id);
         if (customer && !yes) {
           throw new Error(
@@ -31,6 +25,6 @@ export function addErasureCommands(program: Command): void {
         console.log(
           `Erased the customer (tasks: ${taskIds.length}, visits: ${visitIds.length}). Each device follows at its next sync.`,
         );
-      });
-    });
+      }),
+    );
 }

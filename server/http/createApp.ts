@@ -5,8 +5,11 @@ import { Refusal } from '../../domain/errors';
 import type { Core } from '../core';
 import { auditRoutes } from '../routes/audit.routes';
 import { authRoutes } from '../routes/auth.routes';
+import { consentReceiptRoutes } from '../routes/consentReceipt.routes';
 import { healthRoutes } from '../routes/health.routes';
+import { platformRoutes } from '../routes/platform.routes';
 import { teamRoutes } from '../routes/team.routes';
+import type { SyncHub } from '../sync/hub';
 import { answerError } from './answerError';
 import { logRequests } from './logRequests';
 import { securityHeaders } from './securityHeaders';
@@ -23,7 +26,7 @@ export interface AppOptions {
 
 export function createApp(
   core: Core,
-  syncRoutes: RequestHandler,
+  hub: SyncHub,
   { web, proxies = 0 }: AppOptions,
 ): Express {
   const { log } = core.parts;
@@ -47,10 +50,12 @@ export function createApp(
       next();
     })
     .use(
-      syncRoutes,
+      hub.router,
       authRoutes(core),
       teamRoutes(core),
       auditRoutes(core),
+      consentReceiptRoutes(core),
+      platformRoutes(core.parts, hub.push),
       healthRoutes(core),
     )
     .use(() => {

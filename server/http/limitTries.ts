@@ -76,3 +76,7 @@ export function limitCodeRequests(accountOf: KeyOf): RequestHandler {
     keyGenerator: accountOf,
   });
 }
+
+export function limitAMinute(requests: number, keyOf: KeyOf): RequestHandler {
+  return limit({ limit: requests, windowMs: MINUTE, keyGenerator: keyOf });
+}

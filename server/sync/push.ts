@@ -12,6 +12,7 @@ import {
 } from '../../domain/protocol';
 import { redactPayload } from '../../domain/redaction';
 import { toInstant } from '../../domain/time';
+import { sealVisit } from '../consentReceipt/seal';
 import { claimMedia } from '../media/claims';
 import type { Caller } from '../parts';
 import { auditOperation } from '../privacy/auditOperation';
@@ -66,7 +67,7 @@ function carryOut(
     if (action === 'delete' && !precedent) {
       keepRemains(ledger, changes);
     }
-    return changes.map(change => claimMedia(ledger, change));
+    return changes.map(change => claimMedia(ledger, sealVisit(ledger, change)));
   });
 }
 

@@ -13,21 +13,25 @@ import {
 import { startTestServer } from '../support/server';
 import { connect, openSocket, signIn } from '../support/wire';
 import { outcomeOf } from './accounts/team';
+import { connectPlatform } from './platform/platform';
 
-/** Four strangers try everything on the work and the account of one agent, the owner. */
+/** Six strangers try everything on the work and the account of one agent, the owner. */
 const STRANGERS = [
   'nobody',
   'a deactivated planner',
+  "the organisation's API key",
+  'an API key elsewhere',
   'another agent',
   'a planner elsewhere',
 ];
 
 const expecting = (anotherAgent, plannerElsewhere) => [
-  'unauthenticated',
-  'unauthenticated',
+  ...Array(4).fill('unauthenticated'),
   anotherAgent,
   plannerElsewhere,
 ];
+const forKeys = (ownKey, keyElsewhere) =>
+  openToAll('unauthenticated').toSpliced(2, 2, ownKey, keyElsewhere);
 const FOR_ITS_PLANNERS = expecting('forbidden', 'not_found');
 const FOR_ITS_AGENT = expecting('not_found', 'forbidden');
 const FOR_BOTH = expecting('not_found', 'not_found');
@@ -39,7 +43,14 @@ const ids = {};
 let server, owner, planner, strangers, visit;
 
 const call = (body?) => (client, method, path) =>
-  client.request(method, path.replace(':id', owner.user.id), body?.());
+  client.request(
+    method,
+    path
+      .replace(':id', owner.user.id)
+      .replace(':visitId', visit.id)
+      .replace(':fileId', visit.media[0].id),
+    body?.(),
+  );
 const naming = fields => () => ({
   organisation: owner.organisation,
   login: owner.login,
@@ -86,7 +97,14 @@ const ROUTES = {
   ],
   'POST /auth/code/redeem': [
     openToAll('wrong_code'),
-    call(naming({ code: '12345678', password: 'a new password' })),
+    // The guesses at the password have used up most of the owner's tries.
+    call(
+      naming({
+        login: 'cem.agent@example.com',
+        code: '12345678',
+        password: 'a new password',
+      }),
+    ),
   ],
   'GET /team': [expecting('forbidden', 200), call()],
   'POST /team': [
@@ -112,6 +130,26 @@ const ROUTES = {
   'GET /media/:id': [
     FOR_BOTH,
     client => client.request('GET', `/media/${visit.media[0].id}`),
+  ],
+  'GET /receipts/:visitId': [FOR_BOTH, call()],
+  'GET /api/v1/openapi.json': [openToAll(200), call()],
+  // The visit awaits review, so it is closed even to the organisation's own key.
+  'GET /api/v1/visits': [forKeys(200, 200), call()],
+  'GET /api/v1/visits/:visitId/files/:fileId': [
+    forKeys('not_found', 'not_found'),
+    call(),
+  ],
+  'GET /api/v1/visits/:visitId/receipt': [
+    forKeys('not_found', 'not_found'),
+    call(),
+  ],
+  'POST /api/v1/addresses': [
+    forKeys(200, 200),
+    call(() => ({ addresses: [] })),
+  ],
+  'POST /api/v1/customers': [
+    forKeys(200, 200),
+    call(() => ({ customers: [] })),
   ],
 };
 
@@ -173,6 +211,8 @@ beforeAll(async () => {
   strangers = [
     () => connect(server.url, {}),
     () => deactivated,
+    () => connectPlatform(server, orgId),
+    () => connectPlatform(server, elsewhere.orgId),
     () => signIn(server.url, agents[1]),
     () => signIn(server.url, elsewhere.planners[0]),
   ];
@@ -268,10 +308,9 @@ describe(STRANGERS.join(', '), () => {
   );
 
   test('hear nothing on the socket', async () => {
-    const [nobody, deactivated, ...signedIn] = await Promise.all(
-      strangers.map(arrive => arrive()),
-    );
-    for (const { token } of [nobody, deactivated]) {
+    const outsiders = await Promise.all(strangers.map(arrive => arrive()));
+    const signedIn = outsiders.splice(-2);
+    for (const { token } of outsiders) {
       const socket = await openSocket(server.url);
       socket.send(JSON.stringify({ token }));
       expect(await socket.closed).toBe(SOCKET_UNAUTHENTICATED);
