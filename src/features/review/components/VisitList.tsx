@@ -9,6 +9,7 @@ import {
   RecordList,
   SkeletonRows,
 } from '../../../shared/components';
+import { ExportButton } from '../../export';
 import { selectIsFirstSync } from '../../sync';
 import type { Review } from '../hooks/useReview';
 import { useVisitCard } from '../hooks/useVisitCard';
@@ -48,14 +49,16 @@ export function VisitList({ review, onOpen, ...frame }: VisitListProps) {
         query={review.visits}
         countLine={count => t('review.count', { count })}
         countActions={
-          isQueue &&
-          review.total > 1 && (
-            <Button
-              kind="plain"
-              label={t('common.selectAll', { count: review.total })}
-              onPress={selection.selectAll}
-            />
-          )
+          <>
+            {isQueue && review.total > 1 && (
+              <Button
+                kind="plain"
+                label={t('common.selectAll', { count: review.total })}
+                onPress={selection.selectAll}
+              />
+            )}
+            <ExportButton filter={review.filter} count={review.total} />
+          </>
         }
         empty={isFirstSync ? <SkeletonRows /> : nothing}
         card={toCard}

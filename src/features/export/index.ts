@@ -1,0 +1,2 @@
+export { ExportButton } from './components/ExportButton';
+export { ReceiptButton } from './components/ReceiptButton';

@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import type {
+  ExportedVisit,
+  ExportScope,
+} from '../../services/database/queries/export.queries';
+import { momentCell } from './cell.utils';
+import type { Column, ReadCell } from './export.types';
+
+/** What the agent noted at the door reaches the customer's record only when the visit is accepted. */
+function contactOf(
+  { visit, customer }: ExportedVisit,
+  field: 'name' | 'phone',
+) {
+  const noted = visit.review === 'Accepted' ? undefined : visit.household;
+  return noted?.[field] ?? customer?.[field];
+}
+
+/** The columns that every export has. */
+export function visitColumns({ names }: ExportScope, t: TFunction): Column[] {
+  const titles = t('exporting.columns', { returnObjects: true });
+  const terms = t('terms', { returnObjects: true });
+  const followUpStates = t('exporting.followUpStatus', { returnObjects: true });
+  const yes = t('common.yes');
+
+  const cells: Record<keyof typeof titles, ReadCell> = {
+    campaign: ({ visit }) => names.get(visit.campaignId),
+    submitted: ({ visit }) => momentCell(visit.submittedAt),
+    agent: ({ visit }) => names.get(visit.agentId),
+    review: ({ visit }) => terms.reviewState[visit.review],
+    street: ({ address }) => address?.street,
+    number: ({ address }) => address?.number,
+    unit: ({ address }) => address?.unit,
+    postcode: ({ address }) => address?.postcode,
+    city: ({ address }) => address?.city,
+    doNotContact: ({ address }) => (address?.doNotContact ? yes : undefined),
+    customer: row => contactOf(row, 'name'),
+    phone: row => contactOf(row, 'phone'),
+    connection: ({ customer }) =>
+      customer && terms.connectionStatus[customer.connectionStatus],
+    outcomeCode: ({ visit }) => visit.outcomeCode,
+    outcome: ({ visit }) => visit.outcomeLabel,
+    tier: ({ visit }) => visit.serviceTier,
+    notes: ({ visit }) => visit.notes,
+    followUp: ({ visit: { followUp } }) =>
+      followUp && terms.followUpType[followUp.type],
+    followUpDue: ({ visit: { followUp } }) =>
+      followUp && { date: followUp.dueDate },
+    followUpNote: ({ visit }) => visit.followUp?.note,
+    followUpStatus: ({ followUp }) =>
+      followUp && followUpStates[followUp.status],
+    consentBy: ({ visit }) =>
+      visit.consents.find(({ accepted }) => accepted)?.givenBy,
+    signedBy: ({ visit }) => visit.signature?.signerName,
+    erased: ({ visit }) => momentCell(visit.erasedAt),
+    formVersion: ({ visit }) => visit.templateVersion,
+    reference: ({ visit }) => visit.id,
+  };
+  return Object.entries(cells).map(([name, read]) => [
+    titles[name as keyof typeof titles],
+    read,
+  ]);
+}
