@@ -1,3 +1,4 @@
+import { useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../../theme';
 import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
@@ -11,6 +12,8 @@ interface ScrollScreenProps extends ScreenProps {
   isScrollLocked?: boolean;
   /** A new value starts the content afresh, at the top. */
   pageKey?: string;
+  /** Above the content, and kept from page to page. */
+  lead?: ReactNode;
 }
 
 /** A form or a page of details: one centred column that scrolls. */
@@ -19,23 +22,32 @@ export function ScrollScreen({
   hasUnsavedChanges,
   isScrollLocked,
   pageKey,
+  lead,
   children,
   ...screen
 }: ScrollScreenProps) {
   const { PageEvents } = useDevice().views;
   const { targets, scroller, content } = useErrorFocus(refusals);
+  useLayoutEffect(() => {
+    if (pageKey) {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [pageKey, scroller]);
+
   return (
     <Screen {...screen}>
       {PageEvents && hasUnsavedChanges && <PageEvents hasUnsavedChanges />}
       <ScrollView
-        key={pageKey}
         ref={scroller}
         tabIndex={0}
         scrollEnabled={!isScrollLocked}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={content} collapsable={false} style={styles.content}>
-          <ErrorTargetsContext value={targets}>{children}</ErrorTargetsContext>
+          {lead}
+          <ErrorTargetsContext key={pageKey} value={targets}>
+            {children}
+          </ErrorTargetsContext>
         </View>
       </ScrollView>
     </Screen>
