@@ -30,6 +30,10 @@ export const FLAG_WORDS: Record<
     title: t('review.flags.late'),
     message: visit.late ? t(`review.flags.lateBecause.${visit.late}`) : '',
   }),
+  withdrawn: (_row, t) => ({
+    title: t('privacy.withdrawal.flag'),
+    message: t('privacy.withdrawal.flagMessage'),
+  }),
   filesMissing({ visit }, t) {
     const files = fileTally(visit);
     return {

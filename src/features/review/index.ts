@@ -2,6 +2,8 @@ import type { Route } from '../../shared/routes';
 import { ReviewScreen } from './screens/ReviewScreen';
 import { VisitScreen } from './screens/VisitScreen';
 
+export { ReviewStateChip } from './components/ReviewStateChip';
+
 export const reviewRoutes: Route[] = [
   {
     name: 'Review',

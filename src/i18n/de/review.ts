@@ -4,7 +4,6 @@ export const review: typeof english = {
   counts: {
     waiting: 'Zu prüfen',
     followUps: 'Wiedervorlagen',
-    accepted: 'Angenommen',
   },
   list: 'Liste',
   lists: {
@@ -58,7 +57,7 @@ export const review: typeof english = {
         'Ein anderer Besuch zu diesem Auftrag traf zuerst ein. Annehmen oder Verwerfen ändert den Auftrag nicht.',
     },
     noSignature: 'Unterschrift fehlt noch',
-    filesFollow: 'Was fehlt, folgt, sobald das Telefon online ist.',
+    filesFollow: 'Das Fehlende folgt, sobald das Telefon online ist.',
     farAway: 'Weit von der Adresse',
     distance: 'Der Besuch wurde {{metres, number}} m entfernt erfasst.',
     wrongClock: 'Telefonuhr ging falsch',
@@ -80,7 +79,7 @@ export const review: typeof english = {
   acceptEarly: {
     title: 'Trotz fehlender Dateien annehmen?',
     message:
-      '{{files}}. Was fehlt, kann noch eintreffen, aber ein angenommener Besuch lässt sich nicht zurückgeben.',
+      '{{files}}. Das Fehlende kann noch eintreffen, aber ein angenommener Besuch lässt sich nicht zurückgeben.',
     confirm: 'Trotzdem annehmen',
   },
   returning: {

@@ -2,7 +2,6 @@ export const review = {
   counts: {
     waiting: 'To review',
     followUps: 'Follow-ups',
-    accepted: 'Accepted',
   },
   list: 'List',
   lists: {

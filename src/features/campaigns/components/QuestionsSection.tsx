@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { LIMITS } from '../../../../domain/limits';
-import { FieldError, IconButton, Section } from '../../../shared/components';
+import { Section } from '../../../shared/components';
 import type { CampaignEditor } from '../hooks/useCampaignEditor';
 import { useCardList } from '../hooks/useCardList';
 import {
@@ -10,7 +11,7 @@ import {
   type QuestionDraft,
 } from '../questionDraft';
 import { AddButton } from './AddButton';
-import { FoldedCard } from './FoldedCard';
+import { QuestionCard, type CardAction } from './QuestionCard';
 import { QuestionFields } from './QuestionFields';
 import { ReadyForms } from './ReadyForms';
 
@@ -47,68 +48,51 @@ export function QuestionsSection({ editor }: QuestionsSectionProps) {
     return !stranded;
   }
 
-  function handleMove(question: QuestionDraft, place: number) {
+  function move(question: QuestionDraft, by: number) {
     const order = cards.without(question.id);
-    order.splice(place, 0, question);
+    order.splice(questions.indexOf(question) + by, 0, question);
     if (allows(order, question.id)) {
       editor.edit({ questions: order });
     }
   }
 
+  const handleAction = useLatestCallback(
+    (action: CardAction, question: QuestionDraft) => {
+      const { id, label } = question;
+      const actions = {
+        toggle: () => cards.toggle(id),
+        moveUp: () => move(question, -1),
+        moveDown: () => move(question, 1),
+        delete: () => allows(cards.without(id), id) && cards.remove(id, label),
+      };
+      void actions[action]();
+    },
+  );
+
   function renderCard(question: QuestionDraft, place: number) {
-    const { id, label, type, required, showIf } = question;
-    const number = place + 1;
+    const { id, showIf } = question;
     const path = `questions.${place}`;
+    const isRefused =
+      objection?.questions === questions && objection.cardId === id;
     return (
-      <FoldedCard
+      <QuestionCard
         key={id}
-        name={t('campaigns.questions.name', { number })}
-        title={`${number}. ${label || t('campaigns.questions.untitled')}`}
-        summary={[
-          t(`terms.questionType.${type}`),
-          required && t('common.required'),
-          showIf &&
-            t('campaigns.questions.dependsOn', {
-              number: numbers.get(showIf.questionId),
-            }),
-        ]}
-        isOpen={id === cards.openId || Boolean(editor.errorAt(path))}
-        onToggle={() => cards.toggle(id)}
-        notice={
-          objection?.questions === questions &&
-          objection.cardId === id && <FieldError message={objection.message} />
-        }
-        tools={
-          <>
-            <IconButton
-              icon="arrow-up"
-              label={t('campaigns.questions.moveUp', { number })}
-              isDisabled={place === 0}
-              onPress={() => handleMove(question, place - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              label={t('campaigns.questions.moveDown', { number })}
-              isDisabled={number === questions.length}
-              onPress={() => handleMove(question, place + 1)}
-            />
-            <IconButton
-              icon="trash-can-outline"
-              label={t('campaigns.questions.delete', { number })}
-              onPress={() =>
-                allows(cards.without(id), id) && cards.remove(id, label)
-              }
-            />
-          </>
-        }
+        question={question}
+        number={place + 1}
+        sourceNumber={showIf && numbers.get(showIf.questionId)}
+        isLast={place === questions.length - 1}
+        objection={isRefused ? objection.message : undefined}
+        onAction={handleAction}
       >
-        <QuestionFields
-          question={question}
-          earlier={questions.slice(0, place)}
-          errorAt={field => editor.errorAt(`${path}.${field}`)}
-          onChange={change => cards.change(id, change)}
-        />
-      </FoldedCard>
+        {id === cards.openId || editor.errorAt(path) ? (
+          <QuestionFields
+            question={question}
+            earlier={questions.slice(0, place)}
+            errorAt={field => editor.errorAt(`${path}.${field}`)}
+            onChange={change => cards.change(id, change)}
+          />
+        ) : null}
+      </QuestionCard>
     );
   }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Progress } from '../../../services/database/queries/progress.queries';
-import { Button, Loaded, ScrollScreen } from '../../../shared/components';
+import { IconButton, Loaded, ScrollScreen } from '../../../shared/components';
 import { AgentTable } from '../components/AgentTable';
 import { Breakdowns } from '../components/Breakdowns';
 import { DoorsCard } from '../components/DoorsCard';
@@ -22,8 +22,8 @@ export function CampaignProgressScreen() {
         subtitle={t(`terms.campaignType.${campaign.type}`)}
         pageKey={campaign.id}
         actions={
-          <Button
-            kind="plain"
+          <IconButton
+            icon="pencil"
             label={t('common.edit')}
             onPress={() => links.open('CampaignEditor')}
           />

@@ -18,14 +18,17 @@ export function BulkAcceptBar({ review }: BulkAcceptBarProps) {
   const { t } = useTranslation();
   const accept = useBulkAccept(review);
   const { count, clear } = review.selection;
-  const stage = t(`review.bulk.${accept.progress.stage}`);
+  const { progress } = accept;
   return (
     <>
       <Banner tone="danger" message={accept.error} />
-      {accept.isBusy && (
+      {accept.isBusy && progress && (
         <Card>
-          <Text variant="label">{stage}</Text>
-          <ProgressBar label={stage} fraction={accept.progress.fraction} />
+          <Text variant="label">{t(`review.bulk.${progress.stage}`)}</Text>
+          <ProgressBar
+            label={t(`review.bulk.${progress.stage}`)}
+            fraction={progress.fraction}
+          />
         </Card>
       )}
       <SelectionBar count={count} onClear={clear}>

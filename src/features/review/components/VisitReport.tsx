@@ -12,7 +12,7 @@ import {
   Row,
 } from '../../../shared/components';
 import { useAccount, useFormat } from '../../../shared/hooks';
-import { VisitContent } from '../../visits';
+import { ErasedBanner, VisitContent } from '../../visits';
 import { FLAG_WORDS } from '../flagWords';
 import { ReviewStateChip } from './ReviewStateChip';
 
@@ -32,6 +32,7 @@ export function VisitReport({ detail }: VisitReportProps) {
 
   return (
     <>
+      <ErasedBanner erasedAt={visit.erasedAt} />
       {flags
         .filter(flag => isPlanner || flag === 'late')
         .map(flag => (
@@ -64,7 +65,7 @@ export function VisitReport({ detail }: VisitReportProps) {
             />
           )}
         </Row>
-        <Columns narrowest={130}>
+        <Columns narrowest={115}>
           {[
             [t('review.agent'), detail.agent?.displayName],
             [t('review.submitted'), format.moment(visit.submittedAt)],

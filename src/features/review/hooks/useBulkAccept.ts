@@ -18,23 +18,22 @@ interface BulkProgress {
   fraction: number;
 }
 
-const NOT_BEGUN: BulkProgress = { stage: 'checking', fraction: 0 };
-
 /** Accepts the chosen visits, except those that deserve a look. */
-export function useBulkAccept({ filter, selection }: Review) {
+export function useBulkAccept({ filter, selection, setParams }: Review) {
   const { t } = useTranslation();
   const { database, outbox } = useAccount();
   const confirm = useConfirm();
   const toast = useToast();
-  const [progress, setProgress] = useState(NOT_BEGUN);
+  const [progress, setProgress] = useState<BulkProgress>();
   const report = (stage: BulkProgress['stage']) => (fraction: number) =>
     setProgress({ stage, fraction });
 
   const accept = useAction(async () => {
-    setProgress(NOT_BEGUN);
+    report('checking')(0);
     const ids = await listVisitIds(database, filter);
     const chosen = ids.filter(id => isPicked(selection.picked, id));
     const plain = await keepUnflagged(database, chosen, report('checking'));
+    setProgress(undefined);
     const count = plain.length;
     if (count === 0) {
       toast({ message: t('review.bulk.allMarked') });
@@ -61,6 +60,7 @@ export function useBulkAccept({ filter, selection }: Review) {
       );
       toast({ message: t('review.bulk.done', { count }) });
       selection.clear();
+      setParams({ visitId: undefined });
     }
   });
 

@@ -9,7 +9,7 @@ import { SideBySide } from '../components/SideBySide';
 import { VisitList } from '../components/VisitList';
 import { useReview } from '../hooks/useReview';
 
-const COUNTS = ['waiting', 'followUps', 'accepted'] as const;
+const COUNTS = ['waiting', 'followUps'] as const;
 
 /** A phone on its side is wide enough for two panes, but not tall enough. */
 const SIDE_BY_SIDE_HEIGHT = 600;

@@ -184,12 +184,11 @@ export async function keepUnflagged(
 }
 
 export async function countForReview(reader: Reader) {
-  const [waiting, followUps, accepted] = await Promise.all([
+  const [waiting, followUps] = await Promise.all([
     countOf(reader, `visits WHERE ${VISIT_LIST_SQL.Pending}`),
     countOf(reader, `followUps WHERE status = 'Open'`),
-    countOf(reader, `visits WHERE ${VISIT_LIST_SQL.Accepted}`),
   ]);
-  return { waiting, followUps, accepted };
+  return { waiting, followUps };
 }
 
 export interface VisitDetail extends VisitRow {
