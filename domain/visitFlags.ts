@@ -3,7 +3,8 @@ import type { Media } from './media';
 import type { Visit } from './visit';
 
 /** Why a planner should look at a visit before accepting it. */
-export type VisitFlag = 'late' | 'filesMissing' | 'farAway' | 'wrongClock';
+export type VisitFlag =
+  'late' | 'filesMissing' | 'farAway' | 'wrongClock' | 'withdrawn';
 
 type Spot = Pick<Address, 'lat' | 'lng'>;
 
@@ -44,6 +45,7 @@ export function visitFlags(visit: Visit, door: Spot): VisitFlag[] {
     (metresFromDoor(visit, door) ?? 0) - (visit.geo?.accuracyM ?? 0);
   const findings: [VisitFlag, boolean][] = [
     ['late', Boolean(visit.late)],
+    ['withdrawn', Boolean(visit.withdrawals?.length)],
     ['filesMissing', !visit.media.every(isReceived)],
     ['farAway', leastDistance > FAR_M],
     ['wrongClock', Boolean(visit.clockOffsetMs)],

@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { addressRoutes } from '../../features/addresses';
 import { agentRoutes } from '../../features/agents';
 import { campaignRoutes } from '../../features/campaigns';
+import { customerRoutes } from '../../features/customers';
 import { followUpRoutes } from '../../features/follow-ups';
 import { handOutRoutes } from '../../features/hand-out';
 import { importRoutes } from '../../features/import';
@@ -30,6 +31,7 @@ const ROUTES: Route[] = [
   ...agentRoutes,
   ...visitRoutes,
   ...addressRoutes,
+  ...customerRoutes,
   ...importRoutes,
   ...handOutRoutes,
   ...progressRoutes,

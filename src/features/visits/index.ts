@@ -1,7 +1,9 @@
 import type { Route } from '../../shared/routes';
 import { VisitWizardScreen } from './screens/VisitWizardScreen';
 
+export { ConsentEntry } from './components/content/ConsentEntry';
 export { VisitContent } from './components/content/VisitContent';
+export { ErasedBanner } from './components/ErasedBanner';
 export { FormPreview } from './components/FormPreview';
 export { OfficeDecisionBanner } from './components/OfficeDecisionBanner';
 export { draftSlice } from './draft.slice';

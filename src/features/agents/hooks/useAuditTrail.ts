@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuditEntry } from '../../../../domain/audit';
 import { fetchAuditPage } from '../../../services/api/team.api';
-import { findNames } from '../../../services/database/queries/team.queries';
+import { findAuditSubjects } from '../../../services/database/queries/audit.queries';
 import type { Api } from '../../../services/services.types';
 import { useFormat, useLiveQuery } from '../../../shared/hooks';
 import { useServerQuery } from './useServerQuery';
@@ -17,19 +17,27 @@ export function useAuditTrail() {
     useCallback((api: Api) => fetchAuditPage(api, before), [before]),
   );
   const { entries = [], more } = page.data ?? {};
-  const names = useLiveQuery(
-    findNames,
+  const { data: subjects } = useLiveQuery(
+    findAuditSubjects,
     entries.flatMap(({ actorId, subjectId }) =>
       actorId ? [actorId, subjectId] : subjectId,
     ),
   );
-  const nameOf = (id: string) => names.data?.get(id) ?? '…';
   const oldest = more ? entries.at(-1) : undefined;
 
-  function describe({ action, actorId, subjectId, at }: AuditEntry) {
+  function nameOf(id: string): string {
+    const door = subjects?.erasedDoors.get(id);
+    return door
+      ? t('privacy.erased.customerAt', { door })
+      : (subjects?.names.get(id) ?? '…');
+  }
+
+  function describe({ action, actorId, subjectId, keyName, at }: AuditEntry) {
     const actor = actorId ? nameOf(actorId) : t('agents.audit.operator');
     return {
-      what: t(`agents.audit.actions.${action}`, { name: nameOf(subjectId) }),
+      what: t(`agents.audit.actions.${action}`, {
+        name: keyName ?? nameOf(subjectId),
+      }),
       whoAndWhen: `${actor} · ${format.moment(at)}`,
     };
   }

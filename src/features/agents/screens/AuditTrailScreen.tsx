@@ -1,14 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { AuditAction } from '../../../../domain/audit';
 import {
   Button,
   Card,
+  IconTile,
   Loaded,
   Row,
   ScrollScreen,
   Text,
+  type IconName,
 } from '../../../shared/components';
+import { Space } from '../../../theme';
 import { useAuditTrail } from '../hooks/useAuditTrail';
+
+const ICONS: Record<AuditAction, IconName> = {
+  user_added: 'account-plus-outline',
+  user_deactivated: 'account-off-outline',
+  user_reactivated: 'account-check-outline',
+  code_issued: 'lock-reset',
+  password_set: 'lock-outline',
+  password_changed: 'lock-outline',
+  devices_lost: 'cellphone-remove',
+  key_created: 'key-outline',
+  key_revoked: 'key-remove',
+  visits_exported: 'download',
+  campaign_exported: 'download',
+  customer_exported: 'download',
+  consent_withdrawn: 'undo-variant',
+  customer_erased: 'eraser',
+};
 
 export function AuditTrailScreen() {
   const { t } = useTranslation();
@@ -27,11 +48,23 @@ export function AuditTrailScreen() {
               {entries.map(entry => {
                 const { what, whoAndWhen } = describe(entry);
                 return (
-                  <View key={entry.id} accessible role="listitem">
-                    <Text>{what}</Text>
-                    <Text variant="detail" isQuiet>
-                      {whoAndWhen}
-                    </Text>
+                  <View
+                    key={entry.id}
+                    accessible
+                    role="listitem"
+                    style={styles.entry}
+                  >
+                    <IconTile
+                      icon={ICONS[entry.action]}
+                      tone="neutral"
+                      size={36}
+                    />
+                    <View style={styles.words}>
+                      <Text>{what}</Text>
+                      <Text variant="detail" isQuiet>
+                        {whoAndWhen}
+                      </Text>
+                    </View>
                   </View>
                 );
               })}
@@ -58,3 +91,8 @@ export function AuditTrailScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'center', gap: Space.md },
+  words: { flex: 1 },
+});

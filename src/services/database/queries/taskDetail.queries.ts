@@ -9,7 +9,7 @@ import type { Reader } from '../database.service';
 import { countOf } from '../sql.utils';
 import { findChildren, findRecord } from './record.queries';
 
-/** A visit to the task's address. Of one that is only summed up here, the last two are null. */
+/** A visit to the task's address. Of one that is only summed up here, the last three are null. */
 export interface EarlierVisit {
   id: string;
   agentId: string;
@@ -17,6 +17,7 @@ export interface EarlierVisit {
   outcomeLabel: string;
   review: ReviewState | null;
   late: LateReason | null;
+  hasWithdrawal: number | null;
 }
 
 export interface TaskDetail {
@@ -32,23 +33,16 @@ export interface TaskDetail {
   isRemoved: boolean;
 }
 
-export async function findAddressOfTask(
-  reader: Reader,
-  taskId: string,
-): Promise<Address | undefined> {
-  const task = await findRecord(reader, 'tasks', taskId);
-  return findRecord(reader, 'addresses', task?.addressId);
-}
-
 function listEarlierVisits(
   reader: Reader,
   addressId: string,
 ): Promise<EarlierVisit[]> {
   return reader.all(
-    `SELECT id, agentId, submittedAt, outcomeLabel, review, late
+    `SELECT id, agentId, submittedAt, outcomeLabel, review, late,
+       instr(rest, '"withdrawals":[{') AS hasWithdrawal
      FROM visits WHERE addressId = ?
      UNION ALL
-     SELECT id, agentId, submittedAt, outcomeLabel, NULL, NULL
+     SELECT id, agentId, submittedAt, outcomeLabel, NULL, NULL, NULL
      FROM visitSummaries WHERE addressId = ? AND id NOT IN (SELECT id FROM visits)
      ORDER BY submittedAt DESC`,
     [addressId, addressId],

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../../../domain/time';
 import type { User } from '../../../../domain/user';
 import type { Reader } from '../database.service';
-import { findByField, findRecords } from './record.queries';
+import { findRecords } from './record.queries';
 import { TASK_STATE_SQL } from './workList.queries';
 
 interface Workload {
@@ -30,13 +30,4 @@ export async function listColleagues(
     overdue: 0,
     ...workloadOf.get(user.id),
   }));
-}
-
-/** The names behind the audit trail's ids. */
-export async function findNames(
-  reader: Reader,
-  ids: string[],
-): Promise<Map<string, string>> {
-  const users = await findByField(reader, 'users', 'id', ids);
-  return new Map(users.map(({ id, displayName }) => [id, displayName]));
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks';
 import { DoNotContactBanner, TriesChips } from '../../../attempts';
-import { OfficeDecisionBanner } from '../../../visits';
+import { ErasedBanner, OfficeDecisionBanner } from '../../../visits';
 import type { TaskControls } from '../../hooks/useTaskDetail';
 import { PriorityChip } from '../PriorityChip';
 
@@ -40,6 +40,7 @@ export function TaskState({ controls, address, agentName }: TaskStateProps) {
         ) : null}
       </Row>
       {decision && <OfficeDecisionBanner reason={decision} />}
+      <ErasedBanner erasedAt={task.erasedAt} />
       <DoNotContactBanner address={address} />
       {isUnfinished && task.returnComment ? (
         <Banner

@@ -18,7 +18,15 @@ export function VisitsSection({ visits, nameOf }: VisitsSectionProps) {
     <Section title={t('tasks.visits.title')}>
       {visits.length === 0 && <Text isQuiet>{t('tasks.visits.none')}</Text>}
       {visits.map(
-        ({ id, outcomeLabel, agentId, submittedAt, review, late }) => (
+        ({
+          id,
+          outcomeLabel,
+          agentId,
+          submittedAt,
+          review,
+          late,
+          hasWithdrawal,
+        }) => (
           <LogEntry
             key={id}
             icon="clipboard-check-outline"
@@ -28,6 +36,7 @@ export function VisitsSection({ visits, nameOf }: VisitsSectionProps) {
             remarks={[
               review && t(`terms.reviewState.${review}`),
               late && t(`tasks.late.${late}`),
+              hasWithdrawal ? t('privacy.withdrawal.flag') : undefined,
             ]}
           >
             {review && (

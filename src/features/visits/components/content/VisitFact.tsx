@@ -26,7 +26,8 @@ export function VisitFact({
   return (
     <Fact label={label}>
       <Text selectable isQuiet={!value}>
-        {value || t('visits.content.empty')}
+        {value ||
+          t(visit.erasedAt ? 'privacy.erased.answer' : 'visits.content.empty')}
       </Text>
       <ChangeMark isWorded visit={visit} previous={previous} read={read} />
     </Fact>

@@ -1,9 +1,9 @@
 import type { FormTemplate } from '../../../../../domain/template';
-import type { Submission } from '../../../../../domain/visit';
+import type { Submission, Visit } from '../../../../../domain/visit';
 
 export interface Compared {
   /** A stored `Visit` is a submission too. */
-  visit: Submission;
+  visit: Submission & Pick<Visit, 'withdrawals' | 'erasedAt'>;
   /** The visit that was returned. Whatever differs from it is marked. */
   previous?: Submission;
 }
