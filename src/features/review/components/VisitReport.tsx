@@ -55,15 +55,18 @@ export function VisitReport({ detail }: VisitReportProps) {
               <Chip icon="paperclip" label={t('review.files', files)} />
             )}
           </Row>
-          {isPlanner && (
-            <Button
-              kind="plain"
-              label={t('review.openTask')}
-              onPress={() =>
-                navigation.navigate('TaskDetail', { taskId: visit.taskId })
-              }
-            />
-          )}
+          <Row>
+            <ReceiptButton visit={visit} />
+            {isPlanner && (
+              <Button
+                kind="plain"
+                label={t('review.openTask')}
+                onPress={() =>
+                  navigation.navigate('TaskDetail', { taskId: visit.taskId })
+                }
+              />
+            )}
+          </Row>
         </Row>
         <Columns narrowest={115}>
           {[
