@@ -1,4 +1,9 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
@@ -21,6 +26,12 @@ interface AppProps {
   children?: ReactNode;
 }
 
+/** Not a Suspense fallback, which React keeps up for at least 300 ms. */
+function OnceStarted(props: ComponentProps<typeof RuntimeProviders>) {
+  const hasStarted = useDeferredValue(true, false);
+  return hasStarted ? <RuntimeProviders {...props} /> : <Splash />;
+}
+
 export function App({ device, startServices, children }: AppProps) {
   const [i18n] = useState(() =>
     createI18n(chooseLocale(device.languages, null)),
@@ -40,12 +51,10 @@ export function App({ device, startServices, children }: AppProps) {
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <CrashScreen onRetry={() => setRuntime(runtime.catch(start))}>
-          <Suspense fallback={<Splash />}>
-            <RuntimeProviders runtime={runtime}>
-              <RootNavigator />
-              {children}
-            </RuntimeProviders>
-          </Suspense>
+          <OnceStarted runtime={runtime}>
+            <RootNavigator />
+            {children}
+          </OnceStarted>
         </CrashScreen>
       </SafeAreaProvider>
     </I18nextProvider>
