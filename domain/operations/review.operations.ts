@@ -22,7 +22,9 @@ function decide(
   if (stored.review === review) {
     return [];
   }
-  if (stored.review !== 'Pending') {
+  // An acceptance is final, so once resent it beats a verdict given since the restore.
+  const prevails = review === 'Accepted' && context.precedent;
+  if (stored.review !== 'Pending' && !prevails) {
     throw new Refusal('visit_reviewed');
   }
   const { visit, task, changes = [] } = standingOf(stored, review, context);

@@ -62,8 +62,9 @@ export function standingOf(
 ): Standing {
   const { records, precedent } = context;
   const task = need(records, 'tasks', visit.taskId);
-  if (!precedent || Boolean(precedent.late) === Boolean(visit.late)) {
-    return visit.late ? { visit } : { visit, task };
+  const isAwaited = task.status === 'Submitted' && task.visitId === visit.id;
+  if (!precedent || isAwaited === !precedent.late) {
+    return isAwaited ? { visit, task } : { visit };
   }
   if (precedent.late) {
     return {

@@ -4,17 +4,12 @@ import { Failure } from '../../src/services/failure';
 import { createScene } from './steps/scene';
 import { shorten, STEP_KINDS, type Step, type Story } from './story';
 import { createChance } from './world/chance';
-import { Interruption, type Phone } from './world/phone';
+import { Interruption } from './world/phone';
 import { MINUTE, SECOND } from './world/timeline';
 import { createWorld, type World } from './world/world';
 
 const isSetback = (error: unknown) =>
   [Interruption, Refusal, Failure].some(kind => error instanceof kind);
-
-function signInAgain({ oracle }: World, phone: Phone) {
-  oracle.checkSignInIsDue(phone);
-  return phone.signIn();
-}
 
 async function playStep(
   world: World,
@@ -27,7 +22,11 @@ async function playStep(
   try {
     if (phone.wantsSignIn() && scene.chance.oneIn(2)) {
       scene.details.push('after signing in again');
-      await signInAgain(world, phone);
+      // A clock that has jumped locks the app until it can ask the server for the time.
+      if (phone.account()) {
+        world.oracle.checkSignInIsDue(phone);
+      }
+      await phone.signIn();
     }
     await STEP_KINDS[kind].play(scene);
   } catch (error: any) {
@@ -44,8 +43,7 @@ async function playStep(
 }
 
 /** The faults stop. People sign in where asked and retry failed files; timers do all else. */
-async function calmDown(world: World) {
-  const { phones, timeline, oracle } = world;
+async function calmDown({ phones, timeline, oracle }: World) {
   for (const phone of phones) {
     Object.assign(phone, {
       writesUntilDeath: Infinity,
@@ -56,7 +54,8 @@ async function calmDown(world: World) {
   }
   await timeline.advance(5 * MINUTE);
   for (const phone of phones.filter(({ wantsSignIn }) => wantsSignIn())) {
-    await signInAgain(world, phone);
+    oracle.checkSignInIsDue(phone);
+    await phone.signIn();
   }
   for (const phone of phones) {
     if (phone.account().sync.status.get().failedFiles > 0) {
@@ -98,7 +97,7 @@ export async function play({ pageLength, steps }: Story) {
     await calmDown(world);
     const installs = await installAfresh(world);
     world.rethrow();
-    world.oracle.checkMoment();
+    world.oracle.checkMoment({ isCalm: true });
     return { lines, ...(await world.oracle.checkEnd(installs)) };
   } catch (failure: any) {
     return { lines, failure };

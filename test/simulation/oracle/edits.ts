@@ -1,3 +1,4 @@
+import type { Erasures } from './erasures';
 import type { Mirror, Revision } from './mirror';
 import { demand } from './verdict';
 
@@ -21,7 +22,11 @@ function survivors(standing, arriving) {
 }
 
 /** Judges "the last write wins, field by field" by the true time, on the fields of addresses. */
-export function createEditJudge(mirror: Mirror, now: () => number) {
+export function createEditJudge(
+  mirror: Mirror,
+  erasures: Erasures,
+  now: () => number,
+) {
   const edits = new Map<string, any>();
   const latestByField = new Map<string, number>();
 
@@ -68,7 +73,7 @@ export function createEditJudge(mirror: Mirror, now: () => number) {
           before: after,
         };
         const own = saves.filter(save => save.id === id);
-        for (const field of after ? FIELDS : []) {
+        for (const field of after && !erasures.hasTouched(id) ? FIELDS : []) {
           checkField(before, after, field, own, sentAt);
         }
       }

@@ -1,3 +1,4 @@
+import type { Erasures } from './erasures';
 import type { Mirror, Revision } from './mirror';
 import { asJson, demand, isSame } from './verdict';
 
@@ -22,9 +23,12 @@ const OPENS = `
   WHERE tasks.id = ? AND templates.id = ?`;
 
 /** Knows what agents have entered, and holds phones and server to it. */
-export function createFieldwork(mirror: Mirror) {
+export function createFieldwork(mirror: Mirror, erasures: Erasures) {
   const files = new Map<string, Buffer>();
-  const drafts = new Map<string, { phone; taskId: string; versions: any[] }>();
+  const drafts = new Map<
+    string,
+    { phone; taskId: string; addressId: string; versions: any[] }
+  >();
   const visits = new Map<string, { phone; visit; task; template }>();
 
   /** With two versions, a save is under way. With none, the draft may go. */
@@ -34,6 +38,9 @@ export function createFieldwork(mirror: Mirror) {
       drafts.set(phone.name + taskId, {
         phone,
         taskId,
+        ...phone.disk.query('SELECT addressId FROM tasks WHERE id = ?', [
+          taskId,
+        ])[0],
         versions: versions.map(each => JSON.stringify(each)),
       });
     }
@@ -61,8 +68,11 @@ export function createFieldwork(mirror: Mirror) {
   }
 
   function checkDrafts() {
-    for (const { phone, taskId, versions } of drafts.values()) {
+    for (const { phone, taskId, addressId, versions } of drafts.values()) {
       const content = draftOn(phone, taskId);
+      if (!content && erasures.mayTake({ taskId, addressId })) {
+        continue;
+      }
       demand(versions.includes(content), 'A draft vanished or changed.', {
         versions,
         content,
@@ -93,13 +103,15 @@ export function createFieldwork(mirror: Mirror) {
     demand(visit, 'The server has a visit that nobody submitted.', evidence);
     demand(
       after?.agentId === phone.user.id &&
-        contains(after, visit) &&
-        isSame(after.answers, visit.answers),
+        (after.erasedAt
+          ? erasures.mayTake(after) && after.outcomeCode === visit.outcomeCode
+          : contains(after, visit) && isSame(after.answers, visit.answers)),
       'A visit on the server is not as it was submitted.',
       evidence,
     );
     demand(
-      [undefined, 'Pending', after.review].includes(before?.review),
+      after.review === 'Accepted' ||
+        [undefined, 'Pending', after.review].includes(before?.review),
       'A visit’s verdict changed.',
       evidence,
     );

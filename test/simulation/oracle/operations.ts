@@ -1,7 +1,7 @@
 import { unsettledOn } from './devices';
 import type { Mirror, Revision } from './mirror';
 import { isFinal } from './statuses';
-import { demand } from './verdict';
+import { demand, isSame } from './verdict';
 
 /** Follows each accepted operation through backups and restores. */
 export function createOperationLog(mirror: Mirror) {
@@ -9,8 +9,8 @@ export function createOperationLog(mirror: Mirror) {
   const everTasks = new Map<string, any>();
   /** Records that hang on an operation whose answer was still lost when a restore wiped it. */
   const unvouched = new Set<string>();
-  let applied = new Set<string>();
-  let backedUp = new Set<string>();
+  let applied = new Map<string, any>();
+  let backedUp = applied;
 
   function isUnvouched({ id, campaignId, convertedFrom }): boolean {
     const origin = [...everAccepted.values()].find(
@@ -32,14 +32,17 @@ export function createOperationLog(mirror: Mirror) {
         const operation = { ...sent, name: `${sent.entity}/${sent.action}` };
         const { id, status } = results[place];
         demand(
-          id === sent.id && (status === 200 || !applied.has(id)),
+          id === sent.id &&
+            (!applied.has(id) ||
+              status ===
+                (isSame(applied.get(id).payload, sent.payload) ? 200 : 409)),
           'An operation that was sent again got another answer.',
           { operation, result: results[place] },
         );
         if (status !== 200 || applied.has(id)) {
           return [];
         }
-        applied.add(id);
+        applied.set(id, operation);
         everAccepted.set(id, { ...operation, phone });
         return [operation];
       });
@@ -52,11 +55,11 @@ export function createOperationLog(mirror: Mirror) {
     },
 
     noteBackup() {
-      backedUp = new Set(applied);
+      backedUp = new Map(applied);
     },
 
     noteRestore() {
-      applied = new Set(backedUp);
+      applied = new Map(backedUp);
       for (const { id, phone, name, payload } of everAccepted.values()) {
         const isUnanswered =
           !applied.has(id) &&
@@ -73,9 +76,22 @@ export function createOperationLog(mirror: Mirror) {
         demand(
           applied.has(operation.id) ||
             operation.name === 'task/start' ||
+            mirror.get('erasures', operation.payload.id) ||
             unsettledOn(phone).some(({ id }) => id === operation.id),
           'An accepted operation is neither on the server nor shown as unsent.',
           operation,
+        );
+      }
+      for (const { name, payload } of applied.values()) {
+        demand(
+          name !== 'visit/withdrawConsent' ||
+            mirror
+              .get('visits', payload.id)
+              .withdrawals?.some(
+                ({ consentTextId }) => consentTextId === payload.consentTextId,
+              ),
+          'A withdrawn consent stands.',
+          payload,
         );
       }
       for (const once of everTasks.values()) {

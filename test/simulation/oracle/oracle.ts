@@ -1,6 +1,4 @@
 import { createHash } from 'node:crypto';
-import { gunzipSync } from 'node:zlib';
-import { unpack } from '../../../domain/packing';
 import {
   checkAgainstInstall,
   checkInstall,
@@ -8,24 +6,27 @@ import {
   unsettledOn,
 } from './devices';
 import { createEditJudge } from './edits';
+import { createErasures } from './erasures';
 import { createFieldwork } from './fieldwork';
 import { createMirror } from './mirror';
 import { createOperationLog } from './operations';
 import { checkPage, sightOf } from './sight';
-import { checkStatuses } from './statuses';
+import { checkStatuses, type Push } from './statuses';
 import { demand, isSame } from './verdict';
+import { readPage, readPush } from './wire';
 
 const FOURTEEN_DAYS = 14 * 24 * 3600 * 1000;
 
 /**
- * Judges a story by what people did, what crossed the wire and what the disks hold. Of the
- * product, this folder imports only `unpack`.
+ * Judges a story by what people did, what crossed the wire and what the disks hold. Nothing in
+ * this folder imports the product.
  */
 export function createOracle(host, phones, now: () => number) {
   const mirror = createMirror(host.query);
-  const fieldwork = createFieldwork(mirror);
+  const erasures = createErasures(mirror);
+  const fieldwork = createFieldwork(mirror, erasures);
   const operations = createOperationLog(mirror);
-  const edits = createEditJudge(mirror, now);
+  const edits = createEditJudge(mirror, erasures, now);
   const trace = createHash('sha256');
   const tokens = new Map<string, string>();
   const holders = new Set<string>();
@@ -39,7 +40,7 @@ export function createOracle(host, phones, now: () => number) {
   };
   let firstRestoreAt = Infinity;
 
-  function takeRevisions(accepted = [], userId?: string) {
+  function takeRevisions(push?: Push) {
     const revisions = mirror.refresh();
     for (const revision of revisions) {
       const { collection, id, before, after } = revision;
@@ -52,7 +53,7 @@ export function createOracle(host, phones, now: () => number) {
         demand(isSame(before, after), 'A version of a form changed.', revision);
       }
     }
-    checkStatuses(mirror, revisions, accepted, userId);
+    checkStatuses(mirror, revisions, push);
     return revisions;
   }
 
@@ -64,16 +65,15 @@ export function createOracle(host, phones, now: () => number) {
       return;
     }
     if (route === '/sync/push') {
-      const push = JSON.parse(
-        String(headers['Content-Encoding'] ? gunzipSync(body) : body),
-      );
+      const push = readPush({ headers, body });
       const accepted = operations.notePush(
         phone,
         push.operations,
         JSON.parse(text).results,
       );
+      const proven = push.operations.filter(({ proof }) => proof);
       edits.check(
-        takeRevisions(accepted, phone.user.id),
+        takeRevisions({ userId: phone.user.id, accepted, proven }),
         accepted,
         push.sentAt,
       );
@@ -81,11 +81,7 @@ export function createOracle(host, phones, now: () => number) {
       takeRevisions();
     } else if (route === '/sync/pull') {
       tokens.set(phone.name, headers.Authorization);
-      const { changes, removed } = JSON.parse(text);
-      checkPage(mirror, phone.user, now(), {
-        changes: unpack(changes),
-        removed,
-      });
+      checkPage(mirror, phone.user, now(), readPage(text));
     }
   }
 
@@ -141,6 +137,7 @@ export function createOracle(host, phones, now: () => number) {
     noteFile: fieldwork.noteFile,
     noteDraft: fieldwork.noteDraft,
     noteSubmit: fieldwork.noteSubmit,
+    noteErasure: erasures.note,
     noteBackup: operations.noteBackup,
     noteOperatorCommand: () => takeRevisions(),
     noteRestore() {
@@ -161,9 +158,11 @@ export function createOracle(host, phones, now: () => number) {
         name,
       ),
 
-    checkMoment() {
+    checkMoment({ isCalm = false } = {}) {
       fieldwork.checkDrafts();
-      phones.forEach(checkScreen);
+      phones.forEach(
+        phone => phone.user.role === 'agent' && checkScreen(phone, isCalm),
+      );
       for (const { user, taskId } of events.splice(0)) {
         demand(
           user.role === 'planner'
@@ -179,6 +178,8 @@ export function createOracle(host, phones, now: () => number) {
     async checkEnd(installs) {
       await checkVisits();
       operations.checkRecovered();
+      const visits = [...fieldwork.visits.values()].map(({ visit }) => visit);
+      erasures.checkGone(visits, host, phones);
       phones.forEach((phone, place) => {
         const waiting = unsettledOn(phone).filter(
           ({ state }) => state === 'pending',

@@ -6,7 +6,7 @@ const THIRTY_DAYS = 30 * 24 * 3600 * 1000;
 // prettier-ignore
 export const COLLECTIONS = [
   'users', 'campaigns', 'templates', 'addresses', 'customers', 'tasks', 'visits', 'visitSummaries',
-  'followUps', 'attempts',
+  'followUps', 'attempts', 'erasures',
 ];
 
 const SUMMARY_FIELD = /^(id|addressId|agentId|submittedAt|outcome\w+)$/;
@@ -14,7 +14,7 @@ const SUMMARY_FIELD = /^(id|addressId|agentId|submittedAt|outcome\w+)$/;
 const valuesOf = (records, field = 'id') =>
   new Set<string>(records.map(record => record[field]).filter(Boolean));
 
-/** The ids that a user may have, by collection. An agent needs only some of the `users`. */
+/** The ids that a user may have, by collection. An agent needs only some `users` and `erasures`. */
 export function sightOf(mirror: Mirror, user, now: number) {
   const all = (collection: string) => mirror.all(collection, user.orgId);
   if (user.role === 'planner') {
@@ -40,12 +40,16 @@ export function sightOf(mirror: Mirror, user, now: number) {
     agentId === user.id && (taskIds.has(taskId) || isRecent(receivedAt));
   return {
     users: valuesOf(all('users')),
+    erasures: valuesOf(all('erasures')),
     campaigns,
     templates: valuesOf(
       all('templates').filter(({ campaignId }) => campaigns.has(campaignId)),
     ),
     addresses,
-    customers: valuesOf(work, 'customerId'),
+    customers: valuesOf(
+      work.filter(({ erasedAt }) => !erasedAt),
+      'customerId',
+    ),
     tasks: taskIds,
     visits: valuesOf(all('visits').filter(isReadable)),
     visitSummaries: valuesOf(

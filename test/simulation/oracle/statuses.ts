@@ -7,6 +7,13 @@ interface State {
   visitId?: string;
 }
 
+export interface Push {
+  userId?: string;
+  /** The operations that the server had not taken before. */
+  accepted: any[];
+  proven: any[];
+}
+
 export const isFinal = task => ['Accepted', 'Cancelled'].includes(task?.status);
 
 const isAgentsTurn = (state: State, { afterReturnOf }, userId: string) =>
@@ -49,12 +56,11 @@ function birthsOf(mirror: Mirror, task, [first]): State[] {
 export function checkStatuses(
   mirror: Mirror,
   revisions: Revision[],
-  operations,
-  userId?: string,
+  { userId, accepted, proven }: Push = { accepted: [], proven: [] },
 ) {
   const taskIdOf = ({ entity, payload }) =>
     entity === 'visit' ? mirror.get('visits', payload.id)?.taskId : payload.id;
-  const moves = operations.filter(({ name }) => MOVES[name]);
+  const moves = accepted.filter(({ name }) => MOVES[name]);
   const changed = new Map(
     revisions
       .filter(({ collection }) => collection === 'tasks')
@@ -76,15 +82,22 @@ export function checkStatuses(
       evidence,
     );
     // Resent work puts a task back as it once was, by a shorter way. The end of the story checks that.
-    if (own.some(({ proof }) => proof)) {
+    if (proven.some(operation => taskIdOf(operation) === id)) {
       continue;
     }
-    let states = before ? [before] : birthsOf(mirror, after, own);
+    // An erasure cancels a task whenever it would send an agent to the door.
+    const orErased = (state: State) =>
+      after.erasedAt && !['Submitted', 'Accepted'].includes(state.status)
+        ? [state, { ...state, status: 'Cancelled' }]
+        : [state];
+    let states = (before ? [before] : birthsOf(mirror, after, own)).flatMap(
+      orErased,
+    );
     for (const { name, payload } of own) {
       states = states.flatMap(state =>
-        ((!isFinal(state) && MOVES[name](state, payload, userId)) || [{}]).map(
-          change => ({ ...state, ...change }),
-        ),
+        (
+          (!isFinal(state) && MOVES[name](state, payload, userId)) || [{}]
+        ).flatMap(change => orErased({ ...state, ...change })),
       );
     }
     demand(

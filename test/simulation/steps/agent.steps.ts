@@ -108,7 +108,7 @@ async function writeDraft(scene: Scene, where: string) {
   const stored = await phone.waitFor<any>(
     findDraft(account().database, taskId),
   );
-  oracle.noteDraft(phone, taskId, stored);
+  oracle.noteDraft(phone, taskId, scene.need(stored, 'it has been erased'));
   const setting = await phone.waitFor<any>(
     findDraftSetting(account().database, phone.user.id, stored),
   );

@@ -1,3 +1,4 @@
+import { eraseCustomer } from '../../../server/privacy/erase';
 import type { Chance } from '../world/chance';
 import { about, type Scene, type StepKind } from './scene';
 
@@ -213,6 +214,37 @@ export const PLANNER_STEPS: Record<string, StepKind> = {
     'visits',
     `${IN_REVIEW} AND late IS NOT NULL`,
   ]),
+  'records a withdrawal': about(
+    2,
+    'visit/withdrawConsent',
+    ['visits'],
+    ({ chance }) => ({
+      consentTextId: chance.pick(['data', 'offers']),
+    }),
+  ),
+  'exports results': {
+    weight: 1,
+    play: ({ chance, commit }) =>
+      commit('export/record', { id: chance.uuid() }),
+  },
+  'has a household erased': {
+    weight: 1,
+    async play({ world: { host }, oracle, phone, chance, need, pick }) {
+      need(chance.oneIn(2), 'the operator is away');
+      const { id } = await pick('customers');
+      need(
+        host.query(
+          'SELECT body FROM records WHERE id = ? AND collection = ?',
+          id,
+          'customers',
+        )[0]?.body,
+        'the server lacks it',
+      );
+      oracle.noteErasure(id);
+      await host.operate(core => eraseCustomer(core, phone.user.orgId, id));
+      oracle.noteOperatorCommand();
+    },
+  },
   'ticks off an agent’s follow-up': about(1, 'followUp/done', [
     'followUps',
     `status = 'Open'`,

@@ -20,8 +20,10 @@ function needsOf(targets: string): Partial<Record<Collection, string>> {
   return {
     tasks: targets,
     followUps: targets,
+    // Where a restored server has the task but not its visit, the unsent submit makes that anew.
     visits: `SELECT id FROM visits
-      WHERE addressId IN (${named('addressId')}) AND taskId IN (${targets})`,
+      WHERE addressId IN (${named('addressId')}) AND taskId IN (${targets})
+        AND (review = 'Returned' OR taskId IN (SELECT id FROM removals WHERE collection = 'tasks'))`,
     addresses: named('addressId'),
     customers: named('customerId'),
     campaigns: named('campaignId'),
