@@ -7,11 +7,8 @@ export type SqlValue = string | number | null;
 export interface Store {
   get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
-  /** Reads row by row, each as a list. Nothing can be written until the loop over it has ended. */
-  iterate<Row extends unknown[]>(
-    sql: string,
-    ...values: SqlValue[]
-  ): Iterable<Row>;
+  /** Reads one column row by row. Nothing can be written until the loop over it has ended. */
+  iterate<Value>(sql: string, ...values: SqlValue[]): Iterable<Value>;
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
   /** Takes the write lock at once, since the operator's commands share the file. It can nest. */
   transaction<Result>(work: () => Result): Result;
@@ -67,9 +64,9 @@ export function openStore(file: string): Store {
       prepare<Row>(sql).get(...values),
     all: <Row>(sql: string, ...values: SqlValue[]) =>
       prepare<Row>(sql).all(...values),
-    iterate: <Row>(sql: string, ...values: SqlValue[]) =>
-      prepare<Row>(sql)
-        .raw()
+    iterate: <Value>(sql: string, ...values: SqlValue[]) =>
+      prepare<Value>(sql)
+        .pluck()
         .iterate(...values),
     run: (sql, ...values) => prepare(sql).run(...values),
     transaction: <Result>(work: () => Result) =>

@@ -1,5 +1,3 @@
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import { Refusal } from '../../domain/errors';
 import type { Core } from '../core';
@@ -11,6 +9,7 @@ import { platformRoutes } from '../routes/platform.routes';
 import { teamRoutes } from '../routes/team.routes';
 import type { SyncHub } from '../sync/hub';
 import { answerError } from './answerError';
+import { compress } from './compress';
 import { logRequests } from './logRequests';
 import { securityHeaders } from './securityHeaders';
 
@@ -33,14 +32,8 @@ export function createApp(
   return express()
     .set('trust proxy', proxies)
     .set('etag', false)
-    .use(
-      logRequests(log),
-      securityHeaders(),
-      compression({
-        level: constants.Z_BEST_SPEED,
-        brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-      }),
-    )
+    .set('x-powered-by', false)
+    .use(logRequests(log), securityHeaders(), compress())
     .use((request, response, next) => {
       const isRead = request.method === 'GET' || request.method === 'HEAD';
       if (web && isRead && !API_PATH.test(request.path)) {

@@ -1,10 +1,13 @@
-import helmet from 'helmet';
+import type { RequestHandler } from 'express';
+import helmet, { xContentTypeOptions } from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export function securityHeaders() {
-  return helmet({
+/** Sync answers only a script that has a token, in JSON. A page's headers would double a small one. */
+export function securityHeaders(): RequestHandler {
+  const forSync = xContentTypeOptions();
+  const forAllElse = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -22,4 +25,10 @@ export function securityHeaders() {
     },
     xFrameOptions: { action: 'deny' },
   });
+  return (request, response, next) =>
+    (request.url.startsWith('/sync/') ? forSync : forAllElse)(
+      request,
+      response,
+      next,
+    );
 }

@@ -1,6 +1,6 @@
 import type { Collection } from '../../domain/records';
 import type { Tenant } from '../database/store';
-import { POSITION_OF, type PullRow } from './record.queries';
+import { POSITION_OF } from './record.queries';
 
 export interface FeedEntry {
   userId: string;
@@ -86,10 +86,10 @@ export function readFeed(
   userId: string,
   after: number,
   removalsAfter: number,
-): Iterable<PullRow> {
+): Iterable<string> {
   return store.iterate(
-    `SELECT feed.seq, sent_as, coalesce(iif(holds > 0, body), json_quote(id)),
-       holds > 0 AND body IS NOT NULL, abridged
+    `SELECT concat('[', feed.seq, ',"', sent_as, '",',
+       coalesce(iif(holds > 0, body), json_quote(id)), ',', abridged, ']')
      FROM feed CROSS JOIN records ON position = record
      WHERE user_id = ? AND org_id = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
      ORDER BY feed.seq`,

@@ -7,12 +7,11 @@ import {
 } from '../../domain/records';
 import type { Tenant } from '../database/store';
 
-/** One line of a pull. Its JSON is the record, or the id of one that is no longer present. */
-export type PullRow = [
+/** Read as one JSON text, which takes less than half the time of a row with several columns. */
+export type PullLine = [
   seq: number,
   collection: Collection,
-  json: string,
-  isPresent: number,
+  recordOrRemovedId: Records[Collection] | string,
   isAbridged?: number,
 ];
 
@@ -115,10 +114,10 @@ export function readOrganisation(
   { store, orgId }: Tenant,
   after: number,
   removalsAfter: number,
-): Iterable<PullRow> {
+): Iterable<string> {
   return store.iterate(
-    `SELECT seq, collection, coalesce(body, json_quote(id)), body IS NOT NULL FROM records
-     WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) ORDER BY seq`,
+    `SELECT concat('[', seq, ',"', collection, '",', coalesce(body, json_quote(id)), ']')
+     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) ORDER BY seq`,
     orgId,
     after,
     removalsAfter,

@@ -28,7 +28,7 @@ export function syncRoutes(parts: SyncParts): Router {
       user,
       parseOrRefuse(pullRequestSchema, request.query),
     );
-    response.type('json').end(page);
+    response.json(page);
   });
 
   return router;

@@ -1,11 +1,10 @@
-import { mapValues, pack } from '../../domain/packing';
+import { pack } from '../../domain/packing';
 import type { PullRequest } from '../../domain/protocol';
-import type { Collection } from '../../domain/records';
 import { toInstant } from '../../domain/time';
 import type { User } from '../../domain/user';
 import { findHead } from '../queries/epoch.queries';
 import { readFeed } from '../queries/feed.queries';
-import { readOrganisation, type PullRow } from '../queries/record.queries';
+import { readOrganisation, type PullLine } from '../queries/record.queries';
 import { checkMark, readCursor, toCursor, toMark } from './history';
 import { abridge } from './scope';
 import { sweepFeed, type RecordParts } from './writeRecords';
@@ -17,45 +16,33 @@ export interface PullOptions {
   pageLength?: number;
 }
 
-type JsonLists = { [C in Collection]?: string[] };
-
-function joinLists(lists: JsonLists): string {
-  const members = Object.entries(lists).map(
-    ([collection, items]) => `"${collection}":[${items.join()}]`,
-  );
-  return `{${members.join()}}`;
-}
-
-function packLists(lists: JsonLists): string {
-  return JSON.stringify(
-    pack(mapValues(lists, items => items.map(item => JSON.parse(item)))),
-  );
-}
-
-function fillPage(rows: Iterable<PullRow>, userId: string, pageLength: number) {
-  const changes: JsonLists = {};
-  const removed: JsonLists = {};
+function fillPage(lines: Iterable<string>, userId: string, pageLength: number) {
+  const changes: Record<string, object[]> = {};
+  const removed: Record<string, string[]> = {};
   let length = 0;
-  for (const [seq, collection, json, isPresent, isAbridged] of rows) {
+  for (const line of lines) {
+    const [seq, collection, item, isAbridged]: PullLine = JSON.parse(line);
     if (length >= pageLength) {
       return { changes, removed, nextSeq: seq };
     }
-    const text =
-      isPresent && isAbridged
-        ? JSON.stringify(abridge(collection, json, userId))
-        : json;
-    ((isPresent ? changes : removed)[collection] ??= []).push(text);
-    length += text.length;
+    if (typeof item === 'string') {
+      (removed[collection] ??= []).push(item);
+    } else {
+      (changes[collection] ??= []).push(
+        isAbridged ? abridge(collection, item, userId) : item,
+      );
+    }
+    length += line.length;
   }
   return { changes, removed };
 }
 
-/** One `PullResponse` as JSON, joined from the stored text of its records. */
+/** One `PullResponse`, with its changes packed if the caller asks. */
 export function pull(
   parts: RecordParts & PullOptions,
   user: User,
   { since, mark, packed }: PullRequest,
-): string {
+) {
   const { store, now, pageLength = PAGE_LENGTH } = parts;
   const tenant = { store, orgId: user.orgId };
   checkMark(store, mark);
@@ -75,14 +62,14 @@ export function pull(
     user.id,
     pageLength,
   );
-  const rest = JSON.stringify({
+  return {
+    changes: packed ? pack(changes) : changes,
+    removed,
     cursor: nextSeq
       ? toCursor(head, { after: nextSeq - 1, removalsAfter })
       : toMark(head),
     more: Boolean(nextSeq),
     mark: toMark(head),
     serverTime: toInstant(now()),
-  });
-  const write = packed ? packLists : joinLists;
-  return `{"changes":${write(changes)},"removed":${joinLists(removed)},${rest.slice(1)}`;
+  };
 }

@@ -172,9 +172,9 @@ const ABRIDGEMENTS = {
 /** Cuts a stored record down to what an agent may know of a colleague's work. */
 export function abridge(
   collection: Collection,
-  body: string,
+  record: Records[Collection],
   agentId: string,
 ): Records[Collection] {
   const cut = ABRIDGEMENTS[collection as keyof typeof ABRIDGEMENTS];
-  return cut(JSON.parse(body), agentId);
+  return cut(record as never, agentId);
 }

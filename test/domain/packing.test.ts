@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { mapValues, toRecords } from '../../domain/columns';
 import { pack, unpack } from '../../domain/packing';
 
 const overTheWire = value => JSON.parse(JSON.stringify(value));
@@ -17,7 +18,8 @@ test('packed records come out as they went in', () => {
     .map(overTheWire);
   fc.assert(
     fc.property(lists, sent => {
-      expect(unpack(overTheWire(pack(sent)))).toStrictEqual(sent);
+      const arrived = unpack(overTheWire(pack(sent)));
+      expect(mapValues(arrived, toRecords)).toStrictEqual(sent);
     }),
     { seed: 1 },
   );

@@ -49,7 +49,7 @@ const packedChanges = z
     values: z.custom<unknown[]>(Array.isArray),
     lists: z.record(z.string(), z.custom<Record<string, number[]>>(holdsLists)),
   })
-  .transform(packed => unpack(packed) as PullResponse['changes']);
+  .transform(unpack);
 
 export const pullAnswer = z.object({
   changes: packedChanges,
@@ -59,6 +59,7 @@ export const pullAnswer = z.object({
   mark: z.string(),
   serverTime: instantField,
 });
+export type PulledPage = z.output<typeof pullAnswer>;
 
 export const uploadAnswer = z.object({
   id: z.string(),

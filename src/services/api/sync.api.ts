@@ -1,7 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
-import type { PullResponse, PushResponse } from '../../../domain/protocol';
+import type { PushResponse } from '../../../domain/protocol';
 import { MINUTE, SECOND, toInstant } from '../../../domain/time';
-import { pullAnswer, pushAnswer } from './answers';
+import { pullAnswer, pushAnswer, type PulledPage } from './answers';
 import type { Client } from './client';
 
 /** These calls report no progress, so their limits allow for a whole page on a 2G link. */
@@ -35,7 +35,7 @@ export function pullPage(
   client: Client,
   cursor: string,
   mark: string | null,
-): Promise<PullResponse> {
+): Promise<PulledPage> {
   const seen = mark ? `&mark=${encodeURIComponent(mark)}` : '';
   return client.call({
     method: 'GET',

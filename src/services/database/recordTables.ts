@@ -1,6 +1,8 @@
+import { fieldsAt, type Columns } from '../../../domain/columns';
 import type { Collection, Records } from '../../../domain/records';
 import { foldForSearch } from '../../../domain/search';
 import type { SqlValue } from '../device/sql.types';
+import type { SqlColumns } from './sql.utils';
 
 export type RecordRow = Record<string, SqlValue>;
 
@@ -60,39 +62,43 @@ const LAYOUTS: { [C in Collection]: Layout<keyof Records[C] & string> } = {
 
 export const COLLECTIONS = Object.keys(LAYOUTS) as Collection[];
 
-export function columnsOf(collection: Collection): string[] {
-  const { columns, searchBy } = LAYOUTS[collection];
-  return [...columns, 'rest', ...(searchBy ? ['search'] : [])];
+/** A column that none of the records has is left out. */
+export function toSqlColumns(
+  collection: Collection,
+  records: Columns,
+): SqlColumns {
+  const { columns, searchBy }: Layout = LAYOUTS[collection];
+  const table: [string, unknown[]][] = [];
+  const rest: Record<string, unknown[]> = {};
+  for (const [field, values] of Object.entries(records)) {
+    if (!columns.includes(field)) {
+      rest[field] = values;
+    } else if (BOOLEAN_COLUMNS.has(field)) {
+      table.push([field, values.map(toBit)]);
+    } else {
+      table.push([field, values]);
+    }
+  }
+  if (Object.keys(rest).length > 0) {
+    table.push([
+      'rest',
+      records.id.map((_id, row) => JSON.stringify(fieldsAt(rest, row))),
+    ]);
+  }
+  if (searchBy) {
+    table.push(['search', searchColumn(records, searchBy)]);
+  }
+  return table as SqlColumns;
 }
 
-/** The values of each record, in the order of `columnsOf`. */
-export function toRows(
-  collection: Collection,
-  records: readonly object[],
-): SqlValue[][] {
-  const { columns, searchBy }: Layout = LAYOUTS[collection];
-  const places = new Map(columns.map((column, place) => [column, place]));
+function toBit(value: unknown) {
+  return typeof value === 'boolean' ? Number(value) : value;
+}
 
-  return (records as Record<string, SqlValue | boolean | undefined>[]).map(
-    record => {
-      const row: SqlValue[] = columns.map(() => null);
-      let rest: Record<string, unknown> | undefined;
-      for (const field in record) {
-        const value = record[field];
-        const place = places.get(field);
-        if (place !== undefined) {
-          row[place] =
-            typeof value === 'boolean' ? Number(value) : (value ?? null);
-        } else if (value !== undefined) {
-          (rest ??= {})[field] = value;
-        }
-      }
-      row.push(rest ? JSON.stringify(rest) : null);
-      if (searchBy) {
-        row.push(foldForSearch(searchBy.map(field => record[field]).join(' ')));
-      }
-      return row;
-    },
+function searchColumn(records: Columns, fields: readonly string[]): string[] {
+  const parts = fields.map(field => records[field] ?? []);
+  return records.id.map((_id, row) =>
+    foldForSearch(parts.map(values => values[row]).join(' ')),
   );
 }
 

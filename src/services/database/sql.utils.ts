@@ -18,35 +18,44 @@ export function marks(count: number): string {
   return Array(count).fill('?').join();
 }
 
+/** Columns of the same length, by name. `undefined` is stored as NULL. */
+export type SqlColumns = [name: string, values: (SqlValue | undefined)[]][];
+
 /**
  * Packs rows into few statements, since each statement and each value crosses a bridge. Where one
- * would not hold them, a value that all rows share in a column after the first is bound only once.
+ * would not hold them, a value that fills a whole column after the first is bound only once.
  */
-export function insertRows(
-  into: string,
-  columns: readonly string[],
-  rows: readonly SqlValue[][],
-): Statement[] {
-  const [first = []] = rows;
-  const isBulk = rows.length * columns.length > MAX_VALUES;
-  const places = [...columns.keys()];
-  const shared = places.filter(
-    place =>
-      isBulk && place > 0 && rows.every(row => row[place] === first[place]),
-  );
-  const own = places.filter(place => !shared.includes(place));
-  const head = `${into} (${[...shared, ...own].map(place => columns[place]).join()})
-    SELECT ${'?,'.repeat(shared.length)} *`;
+export function insertColumns(into: string, columns: SqlColumns): Statement[] {
+  const count = columns[0]?.[1].length ?? 0;
+  const shared =
+    count * columns.length > MAX_VALUES
+      ? columns.slice(1).filter(([, all]) => all.every(one => one === all[0]))
+      : [];
+  const own = columns.filter(column => !shared.includes(column));
+  const ownValues = own.map(([, values]) => values);
+  const names = [...shared, ...own].map(([name]) => name);
+  const head = `${into} (${names.join()}) SELECT ${'?,'.repeat(shared.length)} *`;
   const rowsAtOnce = Math.floor((MAX_VALUES - shared.length) / own.length);
 
-  return chunks(rows, rowsAtOnce).map(chunk => {
-    const values = shared.map(place => first[place] ?? null);
-    for (const row of chunk) {
-      own.forEach(place => values.push(row[place] ?? null));
-    }
-    const tuples = `,(${marks(own.length)})`.repeat(chunk.length).slice(1);
+  return chunks([...Array(count).keys()], rowsAtOnce).map(rows => {
+    const values = shared.map(([, all]) => all[0] ?? null);
+    rows.forEach(row =>
+      ownValues.forEach(all => values.push(all[row] ?? null)),
+    );
+    const tuples = `,(${marks(own.length)})`.repeat(rows.length).slice(1);
     return [`${head} FROM (VALUES ${tuples})`, values];
   });
+}
+
+export function insertRows(
+  into: string,
+  names: readonly string[],
+  rows: readonly SqlValue[][],
+): Statement[] {
+  return insertColumns(
+    into,
+    names.map((name, place) => [name, rows.map(row => row[place])]),
+  );
 }
 
 /** Ends `sql` with `IN (…)`, in as many statements as the ids need. */

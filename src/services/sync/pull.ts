@@ -1,11 +1,12 @@
-import type { PullResponse } from '../../../domain/protocol';
+import { toRecords, type Columns } from '../../../domain/columns';
 import { put, type Collection, type Records } from '../../../domain/records';
 import { DAY } from '../../../domain/time';
 import type { AccountParts } from '../accountParts';
+import type { PulledPage } from '../api/answers';
 import { pullPage } from '../api/sync.api';
 import type { Reader } from '../database/database.service';
 import { ageSentWork, settleSent } from '../database/queries/outbox.queries';
-import { putRecords } from '../database/queries/record.queries';
+import { putColumns, putRecords } from '../database/queries/record.queries';
 import {
   canSweep,
   noteRemovals,
@@ -38,7 +39,7 @@ const RECOVERY_TIME = 14 * DAY;
 
 type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
 
-interface Page extends PullResponse {
+interface Page extends PulledPage {
   receivedAt: number;
   clockOffsetMs: number;
 }
@@ -62,25 +63,27 @@ async function fetchPage(
  * While an operation is pending, a touched row changes only in its shadow. With none pending, a
  * pulled row already holds all that this device did to it, and takes its place at once.
  */
-async function planArrivals<C extends Collection>(
+async function planArrivals(
   reader: Reader,
   ends: LooseEnds,
-  collection: C,
-  records: Records[C][],
+  collection: Collection,
+  arrivals: Columns,
 ): Promise<Statement[]> {
-  const ids = records.map(({ id }) => id);
-  const held = ends.pending
-    ? await findShadowed(reader, collection, ids)
-    : new Set<string>();
+  const struck = SIDE_TABLES.filter(table => ends[table]).flatMap(table =>
+    strikeFrom(table, collection, arrivals.id),
+  );
+  if (!ends.pending) {
+    return [...struck, ...putColumns(collection, arrivals)];
+  }
+  const held = await findShadowed(reader, collection, arrivals.id);
+  const records = toRecords<Records[Collection]>(arrivals);
   return [
-    ...SIDE_TABLES.filter(table => ends[table]).flatMap(table =>
-      strikeFrom(table, collection, ids),
-    ),
+    ...struck,
     ...putShadows(
       'REPLACE',
       records
         .filter(({ id }) => held.has(id))
-        .map(record => put<Collection>(collection, record)),
+        .map(record => put(collection, record)),
     ),
     ...putRecords(
       collection,
@@ -102,10 +105,12 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
     }),
   ];
   for (const collection of COLLECTIONS) {
-    const records = changes[collection] ?? [];
+    const arrivals = changes[collection];
     statements.push(
       ...noteRemovals(collection, removed[collection] ?? []),
-      ...(await planArrivals(database, ends, collection, records)),
+      ...(arrivals
+        ? await planArrivals(database, ends, collection, arrivals)
+        : []),
     );
   }
   if (more) {

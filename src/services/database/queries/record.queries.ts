@@ -1,3 +1,4 @@
+import { toColumns, type Columns } from '../../../../domain/columns';
 import {
   PARENT_FIELD,
   type ChildCollection,
@@ -6,8 +7,8 @@ import {
 } from '../../../../domain/records';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
-import { columnsOf, fromRow, toRows, type RecordRow } from '../recordTables';
-import { forIds, insertRows, type Clause } from '../sql.utils';
+import { fromRow, toSqlColumns, type RecordRow } from '../recordTables';
+import { forIds, insertColumns, type Clause } from '../sql.utils';
 
 /** Whole records. The clause is all that follows WHERE, so it may also order and limit. */
 export async function findRecords<C extends Collection>(
@@ -52,15 +53,21 @@ export function findChildren<C extends ChildCollection>(
   return findByField(reader, collection, PARENT_FIELD[collection], [parentId]);
 }
 
+export function putColumns(
+  collection: Collection,
+  records: Columns,
+): Statement[] {
+  return insertColumns(
+    `INSERT OR REPLACE INTO ${collection}`,
+    toSqlColumns(collection, records),
+  );
+}
+
 export function putRecords<C extends Collection>(
   collection: C,
   records: readonly Records[C][],
 ): Statement[] {
-  return insertRows(
-    `INSERT OR REPLACE INTO ${collection}`,
-    columnsOf(collection),
-    toRows(collection, records),
-  );
+  return putColumns(collection, toColumns(records));
 }
 
 export function deleteRecords(
