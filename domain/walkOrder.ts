@@ -27,6 +27,12 @@ export function buildingKey(building: Building): string {
   return naturalKey(streetOf(building) + SEPARATOR + building.number);
 }
 
+export function isSameBuilding(a: Building, b: Building): boolean {
+  // Most are spelt alike, which is quicker to see.
+  const isAlike = a.number === b.number && streetOf(a) === streetOf(b);
+  return isAlike || buildingKey(a) === buildingKey(b);
+}
+
 /**
  * Street by street, house by house, unit by unit. `isBySide` goes up a street's odd numbers and
  * comes back down its even ones.

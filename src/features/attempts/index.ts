@@ -3,4 +3,8 @@ export { AttemptSheet } from './components/AttemptSheet';
 export { DoNotContactBanner } from './components/DoNotContactBanner';
 export { DoNotContactChip } from './components/DoNotContactChip';
 export { TriesChips } from './components/TriesChips';
-export { useAttempts } from './hooks/useAttempts';
+export {
+  useAttempts,
+  type AttemptedDoor,
+  type Knock,
+} from './hooks/useAttempts';

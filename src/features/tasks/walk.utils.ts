@@ -1,7 +1,7 @@
 import { canKnock, foldOf, FOLDS, type Fold } from '../../../domain/doorState';
 import { isOverdue } from '../../../domain/task';
 import type { CalendarDate, Instant } from '../../../domain/time';
-import { buildingKey } from '../../../domain/walkOrder';
+import { isSameBuilding } from '../../../domain/walkOrder';
 import type { OwnTask } from '../../services/database/queries/ownTask.queries';
 
 const GROUPS = ['Today', 'Overdue', 'Upcoming', 'Earlier'] as const;
@@ -56,15 +56,13 @@ function doorLineOf(task: OwnTask, isUnit = false): WalkLine {
 /** Cuts a walk into the runs of units that share a front door. Any other door is a run of one. */
 function byBuilding(tasks: readonly OwnTask[]): OwnTask[][] {
   const runs: OwnTask[][] = [];
-  let previous: string | undefined;
   for (const task of tasks) {
-    const building = task.unit ? buildingKey(task) : undefined;
-    if (building && building === previous) {
-      runs.at(-1)?.push(task);
+    const run = runs.at(-1);
+    if (task.unit && run?.[0]?.unit && isSameBuilding(run[0], task)) {
+      run.push(task);
     } else {
       runs.push([task]);
     }
-    previous = building;
   }
   return runs;
 }

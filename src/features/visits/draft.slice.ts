@@ -1,12 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { dequal } from 'dequal';
 import type { Draft, DraftForm } from '../../../domain/draft';
 import type { ErrorCode } from '../../../domain/errors';
 import type { VisitProblem } from '../../../domain/submitConditions';
+import type { DraftSetting } from '../../services/database/queries/draft.queries';
 import type { FailureCode } from '../../services/failure';
 
 export interface OpenDraft {
   draft: Draft;
-  form: DraftForm;
+  /** A preview has a form, but no door. */
+  form: DraftForm | DraftSetting;
   lastSaved: Draft;
   saveError?: ErrorCode | FailureCode;
   /** An edit that would clear the signature, until the agent has answered the warning. */
@@ -33,10 +36,7 @@ export const draftSlice = createSlice({
       { payload }: PayloadAction<Pick<OpenDraft, 'draft' | 'form'>>,
     ) {
       const { draft, form } = payload;
-      if (state.open?.draft.id === draft.id) {
-        state.open.form.addressLine = form.addressLine;
-        state.open.form.customer = form.customer;
-      } else {
+      if (state.open?.draft.id !== draft.id) {
         state.open = {
           draft,
           form,
@@ -44,6 +44,8 @@ export const draftSlice = createSlice({
           flagged: [],
           refusals: 0,
         };
+      } else if (!dequal(original(state.open.form), form)) {
+        state.open.form = form;
       }
     },
     closed(state, { payload: taskId }: PayloadAction<string>) {

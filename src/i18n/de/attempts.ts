@@ -2,7 +2,6 @@ import type { attempts as english } from '../en/attempts';
 
 export const attempts: typeof english = {
   open: 'Kein Besuch…',
-  title: 'Kein Besuch',
   meaning: {
     NoAnswer: 'Niemand hat geöffnet',
     NoAccess: 'Die Tür ist nicht erreichbar',

@@ -1,6 +1,5 @@
 export const attempts = {
   open: 'No visit…',
-  title: 'No visit',
   meaning: {
     NoAnswer: 'Nobody came to the door',
     NoAccess: 'The door cannot be reached',

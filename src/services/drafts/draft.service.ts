@@ -56,27 +56,23 @@ export async function startVisit(
   account: Account,
   device: Device,
   taskId: string,
-): Promise<void> {
-  const draft = await findDraft(account.database, taskId);
-  const setting = await needSetting(account, draft ?? { taskId });
+): Promise<{ draft: Draft; setting: DraftSetting }> {
+  const saved = await findDraft(account.database, taskId);
+  const setting = await needSetting(account, saved ?? { taskId });
   const { task, lock } = setting;
-  if (lock) {
-    if (draft) {
-      return;
-    }
+  if (lock && !saved) {
     throw new Refusal(lock === 'DoNotContact' ? 'do_not_contact' : 'not_found');
   }
-  if (draft && task.status === 'InProgress') {
-    return;
+  if (saved && (lock || task.status === 'InProgress')) {
+    return { draft: saved, setting };
   }
-  // A new draft always goes with a start, which is refused if a pull has just taken the task away.
-  const alongside = draft
-    ? []
-    : [insertDraft(await firstDraft(account, device, setting))];
+  const draft = saved ?? (await firstDraft(account, device, setting));
   const payload = { id: taskId, afterReturnOf: task.visitId };
+  // A new draft always goes with a start, which is refused if a pull has just taken the task away.
   await account.outbox.commit([{ entity: 'task', action: 'start', payload }], {
-    alongside,
+    alongside: saved ? [] : [insertDraft(draft)],
   });
+  return { draft, setting };
 }
 
 export function saveDraft({ database }: Account, draft: Draft): Promise<void> {

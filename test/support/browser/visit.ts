@@ -57,11 +57,15 @@ export async function takePhotos(page, count) {
 }
 
 /** From the Attachments step back to My Tasks, for an interested household. */
-export async function signAndSubmit(page) {
+export async function signAndSubmit(page, followUp = []) {
   await nextTo(page, 'Outcome');
   await choose(page, 'Interested');
   await choose(page, 'Fibre 300');
-  await nextTo(page, 'Follow-up', 'Signature');
+  await nextTo(page, 'Follow-up');
+  for (const option of followUp) {
+    await choose(page, option);
+  }
+  await nextTo(page, 'Signature');
   await drawSignature(page);
   await nextTo(page, 'Review');
   await press(page, 'Submit');
@@ -69,11 +73,14 @@ export async function signAndSubmit(page) {
 }
 
 /** From My Tasks and back. */
-export async function completeVisit(page, { door = DOOR, photos = 0 } = {}) {
+export async function completeVisit(
+  page,
+  { door = DOOR, photos = 0, followUp = [] } = {},
+) {
   await startVisit(page, door);
   await answerAndConsent(page);
   await takePhotos(page, photos);
-  await signAndSubmit(page);
+  await signAndSubmit(page, followUp);
 }
 
 /** Waits until the named picture is drawn, and gives its own width and height. */

@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { doorLine } from '../../../../domain/address';
-import {
-  ATTEMPT_RESULTS,
-  type AttemptResult,
-} from '../../../../domain/attempt';
+import { ATTEMPT_RESULTS } from '../../../../domain/attempt';
 import { LIMITS } from '../../../../domain/limits';
 import {
   Banner,
@@ -14,30 +10,26 @@ import {
   TextField,
 } from '../../../shared/components';
 import { useAttemptSheet } from '../hooks/useAttemptSheet';
+import type { AttemptedDoor } from '../hooks/useAttempts';
 import { ResultButton } from './ResultButton';
 
 interface AttemptSheetProps {
-  taskId: string;
+  door: AttemptedDoor;
   onClose(): void;
-  onRecorded(result: AttemptResult): void;
+  onRecorded(): void;
 }
 
 /** Why a knock led to no visit. One tap on a result records it. */
-export function AttemptSheet({
-  taskId,
-  onClose,
-  onRecorded,
-}: AttemptSheetProps) {
+export function AttemptSheet({ door, onClose, onRecorded }: AttemptSheetProps) {
   const { t } = useTranslation();
-  const { address, note, setNote, time, setTime, listTimes, record } =
-    useAttemptSheet(taskId, onRecorded);
+  const { note, setNote, time, setTime, listTimes, record } = useAttemptSheet(
+    door,
+    onRecorded,
+  );
   const [hasDetails, setHasDetails] = useState(false);
 
   return (
-    <Sheet
-      title={address ? doorLine(address) : t('attempts.title')}
-      onClose={onClose}
-    >
+    <Sheet title={door.place} onClose={onClose}>
       {hasDetails ? (
         <>
           <TextField

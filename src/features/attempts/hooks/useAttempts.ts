@@ -4,12 +4,15 @@ import { toInstant } from '../../../../domain/time';
 import { errorCodeOf } from '../../../services/failure';
 import { useAccount, useDevice, useToast } from '../../../shared/hooks';
 
-interface Knock extends Pick<Attempt, 'result' | 'note' | 'comeBackAt'> {
+export interface AttemptedDoor {
   /** One task, or those of all the units behind one front door. */
   taskIds: string[];
   /** The door, as the agent reads it. */
   place: string;
 }
+
+export type Knock = AttemptedDoor &
+  Pick<Attempt, 'result' | 'note' | 'comeBackAt'>;
 
 /** Records door attempts, each with an offer to take it back. */
 export function useAttempts() {

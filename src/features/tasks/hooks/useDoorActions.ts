@@ -1,55 +1,79 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import type { AttemptResult } from '../../../../domain/attempt';
-import { useAction, useDevice, useErrorToast } from '../../../shared/hooks';
-import { useAttempts } from '../../attempts';
+import type { OwnTask } from '../../../services/database/queries/ownTask.queries';
+import {
+  useAction,
+  useDevice,
+  useErrorToast,
+  useToast,
+} from '../../../shared/hooks';
+import { useAttempts, type AttemptedDoor, type Knock } from '../../attempts';
 import { useStartVisit } from '../../visits';
+import type { MyTasks } from './useMyTasks';
 
 /** The next door slides under the thumb, where a double tap would mark it too. */
 const SETTLE_MS = 300;
 
 export interface DoorActions {
-  onOpen(taskId: string): void;
-  onStart(taskId: string): void;
-  onRecord(result: AttemptResult, taskIds: string[], place: string): void;
-  onOtherResult(taskId: string): void;
+  onOpen(task: OwnTask): void;
+  onStart(task: OwnTask): void;
+  onRecord(knock: Knock): void;
+  onOtherResult(door: AttemptedDoor): void;
+}
+
+interface ListParts
+  extends Pick<DoorActions, 'onOtherResult'>, Pick<MyTasks, 'foldAwayDuring'> {
+  onEnter(task: OwnTask): void;
 }
 
 /** What the rows do. `actions` never changes, so that a row draws again only when its task has. */
-export function useDoorActions() {
+export function useDoorActions({
+  onEnter,
+  onOtherResult,
+  foldAwayDuring,
+}: ListParts) {
   const navigation = useNavigation();
   const { clock } = useDevice();
+  const toast = useToast();
   const attempts = useAttempts();
-  const [sheetTaskId, setSheetTaskId] = useState<string>();
+  const startVisit = useStartVisit();
 
-  const start = useAction(useStartVisit());
-  const record = useAction(
-    async (result: AttemptResult, taskIds: string[], place: string) => {
-      await attempts.record({ result, taskIds, place });
-      await new Promise<void>(resolve => clock.after(SETTLE_MS, resolve));
-    },
+  const record = useAction((knock: Knock) =>
+    foldAwayDuring(
+      knock.taskIds,
+      Promise.all([
+        attempts.record(knock),
+        new Promise<void>(resolve => clock.after(SETTLE_MS, resolve)),
+      ]),
+    ),
   );
-  useErrorToast(start.error);
   useErrorToast(record.error);
 
-  const latest = useRef({ start, record });
+  // The last door's Undo has no place at the next one.
+  function enter(task: OwnTask) {
+    toast(undefined);
+    onEnter(task);
+  }
+
+  const latest = useRef({ enter, startVisit, record });
   useLayoutEffect(() => {
-    latest.current = { start, record };
+    latest.current = { enter, startVisit, record };
   });
   const actions = useMemo<DoorActions>(
     () => ({
-      onOpen: taskId => navigation.navigate('TaskDetail', { taskId }),
-      onStart: taskId => latest.current.start.run(taskId),
-      onRecord: (...knock) => latest.current.record.run(...knock),
-      onOtherResult: setSheetTaskId,
+      onOpen(task) {
+        latest.current.enter(task);
+        navigation.navigate('TaskDetail', { taskId: task.id });
+      },
+      onStart(task) {
+        latest.current.enter(task);
+        void latest.current.startVisit(task.id);
+      },
+      onRecord: knock => latest.current.record.run(knock),
+      onOtherResult,
     }),
-    [navigation],
+    [navigation, onOtherResult],
   );
 
-  return {
-    actions,
-    isSettling: record.isBusy,
-    sheetTaskId,
-    closeSheet: () => setSheetTaskId(undefined),
-  };
+  return { actions, isSettling: record.isBusy };
 }

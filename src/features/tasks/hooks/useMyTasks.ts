@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MINUTE, toInstant } from '../../../../domain/time';
 import { inWalkOrder } from '../../../../domain/walkOrder';
@@ -15,6 +15,7 @@ import { startOfDate, toCalendarDate } from '../../../shared/utils/date.utils';
 import { selectIsFirstSync } from '../../sync';
 import { filterTasks } from '../filter.utils';
 import { countDay, layOutWalk, type Present } from '../walk.utils';
+import { useJustTried } from './useJustTried';
 import { useListView } from './useListView';
 
 const toMinute = (now: number) => now - (now % MINUTE);
@@ -44,7 +45,7 @@ export function useMyTasks() {
   const [storedView, changeView] = useListView();
   const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const search = useDeferredValue(typed).trim();
+  const search = typed.trim();
 
   const { tasks, campaigns = [] } = query.data ?? {};
   const { status, isBySide } = storedView ?? {};
@@ -53,10 +54,11 @@ export function useMyTasks() {
     ({ id }) => id === storedView?.campaignId,
   )?.id;
 
-  const walk = useMemo(
+  const storedWalk = useMemo(
     () => inWalkOrder(tasks ?? [], { isBySide }),
     [tasks, isBySide],
   );
+  const [walk, foldAwayDuring] = useJustTried(storedWalk);
   const shown = useMemo(
     () => filterTasks(walk, { status, campaignId, search }, present.today),
     [walk, status, campaignId, search, present.today],
@@ -71,8 +73,8 @@ export function useMyTasks() {
     [shown, present, opened, search],
   );
   const day = useMemo(
-    () => tasks && countDay(tasks, present),
-    [tasks, present],
+    () => tasks && countDay(walk, present),
+    [tasks, walk, present],
   );
 
   const setOpen = useCallback(
@@ -109,6 +111,7 @@ export function useMyTasks() {
     search: typed,
     setSearch,
     setOpen,
+    foldAwayDuring,
   };
 }
 

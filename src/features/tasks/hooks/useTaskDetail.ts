@@ -84,7 +84,7 @@ export function useTaskDetail({
     overlay,
     setOverlay,
     error: action.error,
-    start: () => action.run(() => startVisit(task.id)),
+    start: () => startVisit(task.id),
     deleteDraft: () => action.run(deleteDraft),
     cancel: () => action.run(cancel),
     sendAgain: () => action.run(sendAgain),

@@ -1,15 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { doorLine, type Address } from '../../../../domain/address';
 import { deleteDraft } from '../../../services/drafts/draft.service';
 import { Button } from '../../../shared/components';
 import { useAccount, useAction } from '../../../shared/hooks';
 import { AttemptSheet } from '../../attempts';
 import { selectIsBlank } from '../draft.selectors';
+import { draftSlice } from '../draft.slice';
 import { useDraftStore, useDraftValue } from '../hooks/useDraft';
 import { useGoHome } from '../hooks/useGoHome';
 
+interface NoVisitButtonProps {
+  address: Address;
+}
+
 /** The way out when nobody answers or the household declines. A draft with anything in it is kept. */
-export function NoVisitButton() {
+export function NoVisitButton({ address }: NoVisitButtonProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const store = useDraftStore();
@@ -22,6 +28,7 @@ export function NoVisitButton() {
     goHome();
     if (selectIsBlank(store.getState())) {
       await deleteDraft(account, taskId);
+      store.dispatch(draftSlice.actions.closed(taskId));
     }
   });
 
@@ -35,7 +42,7 @@ export function NoVisitButton() {
       />
       {isOpen && (
         <AttemptSheet
-          taskId={taskId}
+          door={{ taskIds: [taskId], place: doorLine(address) }}
           onClose={() => setIsOpen(false)}
           onRecorded={leave.run}
         />

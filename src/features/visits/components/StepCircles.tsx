@@ -1,7 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { VISIT_STEPS } from '../../../../domain/submitConditions';
+import {
+  VISIT_STEPS,
+  type VisitStep,
+} from '../../../../domain/submitConditions';
 import { Text } from '../../../shared/components';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import {
@@ -11,26 +15,74 @@ import {
 } from '../draft.selectors';
 import { useDraftSelector, useEditDraft } from '../hooks/useDraft';
 
-export function StepCircles() {
+interface StepCircleProps {
+  step: VisitStep;
+  index: number;
+}
+
+function StepCircle({ step, index }: StepCircleProps) {
   const { t } = useTranslation();
   const edit = useEditDraft();
-  const current = VISIT_STEPS.indexOf(useDraftSelector(selectStep));
-  const furthest = VISIT_STEPS.indexOf(useDraftSelector(selectFurthestStep));
-  const isDone = useDraftSelector(
-    state =>
-      VISIT_STEPS.map(
-        (step, index) =>
-          index < current && selectProblemsAt(state, step).length === 0,
-      ),
-    shallowEqual,
+  const { isPassed, isCurrent, isDone, isClosed } = useDraftSelector(state => {
+    const current = VISIT_STEPS.indexOf(selectStep(state));
+    return {
+      isPassed: index < current,
+      isCurrent: index === current,
+      isDone: index < current && selectProblemsAt(state, step).length === 0,
+      isClosed: index > VISIT_STEPS.indexOf(selectFurthestStep(state)),
+    };
+  }, shallowEqual);
+
+  const line = (isWalked: boolean, isAtEnd: boolean) => (
+    <View
+      style={[
+        styles.line,
+        isWalked && styles.walkedLine,
+        isAtEnd && styles.noLine,
+      ]}
+    />
   );
 
-  const lineInto = (index: number) => [
-    styles.line,
-    index <= current && styles.walkedLine,
-    (index === 0 || index === VISIT_STEPS.length) && styles.noLine,
-  ];
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('visits.stepName', {
+        number: index + 1,
+        name: t(`visits.steps.${step}`),
+      })}
+      {...(isCurrent && { 'aria-current': 'step' })}
+      disabled={isClosed}
+      onPress={() => edit({ step })}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      {line(isPassed || isCurrent, index === 0)}
+      <View
+        style={[
+          styles.circle,
+          isDone && styles.walked,
+          isCurrent && styles.current,
+          isClosed && styles.closed,
+        ]}
+      >
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.2}
+          style={[
+            styles.number,
+            isDone && styles.walkedNumber,
+            isCurrent && styles.currentNumber,
+          ]}
+        >
+          {index + 1}
+        </Text>
+      </View>
+      {line(isPassed, index === VISIT_STEPS.length - 1)}
+    </Pressable>
+  );
+}
 
+function StepCirclesView() {
+  const { t } = useTranslation();
   return (
     <View
       role="navigation"
@@ -38,45 +90,14 @@ export function StepCircles() {
       style={styles.row}
     >
       {VISIT_STEPS.map((step, index) => (
-        <Pressable
-          key={step}
-          role="button"
-          aria-label={t('visits.stepName', {
-            number: index + 1,
-            name: t(`visits.steps.${step}`),
-          })}
-          {...(index === current && { 'aria-current': 'step' })}
-          disabled={index > furthest}
-          onPress={() => edit({ step })}
-          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-        >
-          <View style={lineInto(index)} />
-          <View
-            style={[
-              styles.circle,
-              isDone[index] && styles.walked,
-              index === current && styles.current,
-              index > furthest && styles.closed,
-            ]}
-          >
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={1.2}
-              style={[
-                styles.number,
-                isDone[index] && styles.walkedNumber,
-                index === current && styles.currentNumber,
-              ]}
-            >
-              {index + 1}
-            </Text>
-          </View>
-          <View style={lineInto(index + 1)} />
-        </Pressable>
+        <StepCircle key={step} step={step} index={index} />
       ))}
     </View>
   );
 }
+
+/** Each circle watches the draft for itself, so that a step forward draws two of them again. */
+export const StepCircles = memo(StepCirclesView);
 
 const styles = StyleSheet.create({
   // From edge to edge, so that eight targets are each wide enough for a thumb.

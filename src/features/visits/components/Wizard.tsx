@@ -1,4 +1,4 @@
-import { useState, type ComponentType } from 'react';
+import { memo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import {
@@ -39,7 +39,7 @@ interface WizardProps {
   setting: DraftSetting;
 }
 
-export function Wizard({ setting }: WizardProps) {
+function WizardView({ setting }: WizardProps) {
   const { t } = useTranslation();
   const wizard = useWizard();
   const [isDrawing, setIsDrawing] = useState(false);
@@ -56,13 +56,17 @@ export function Wizard({ setting }: WizardProps) {
       })}
       closeLabel={t('visits.close')}
       actions={<DeleteDraftButton />}
-      footer={<WizardFooter wizard={wizard} />}
+      footer={<WizardFooter wizard={wizard} address={setting.address} />}
+      lead={
+        <>
+          <StepCircles />
+          <StorageWarning />
+        </>
+      }
       pageKey={step}
       refusals={wizard.refusals}
       isScrollLocked={isDrawing && step === 'signature'}
     >
-      <StepCircles />
-      <StorageWarning />
       <TurnsContext value={wizard.inTurn}>
         <Step setting={setting} onDrawingChange={setIsDrawing} />
       </TurnsContext>
@@ -70,3 +74,6 @@ export function Wizard({ setting }: WizardProps) {
     </ScrollScreen>
   );
 }
+
+/** A sync that changes nothing at this door draws nothing again. */
+export const Wizard = memo(WizardView);

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import type { Address } from '../../../../domain/address';
 import { ActionBar, Banner, Button, Text } from '../../../shared/components';
 import { selectLacksConsent, selectProblems } from '../draft.selectors';
 import { useDraftSelector } from '../hooks/useDraft';
-import type { useWizard } from '../hooks/useWizard';
+import { useSubmit } from '../hooks/useSubmit';
+import type { WizardControls } from '../hooks/useWizard';
 import { NoVisitButton } from './NoVisitButton';
 
 interface WizardFooterProps {
-  wizard: ReturnType<typeof useWizard>;
+  wizard: WizardControls;
+  address: Address;
 }
 
-export function WizardFooter({ wizard }: WizardFooterProps) {
+export function WizardFooter({ wizard, address }: WizardFooterProps) {
   const { t } = useTranslation();
-  const { step, submit, saveError } = wizard;
+  const { step, saveError } = wizard;
+  const submit = useSubmit(wizard);
   const obstacle = useDraftSelector(state =>
     (step === 'consent' && selectLacksConsent(state)) ||
     (step === 'review' && selectProblems(state).length > 0)
@@ -39,7 +43,7 @@ export function WizardFooter({ wizard }: WizardFooterProps) {
       )}
       <ActionBar>
         {step === 'arrival' ? (
-          <NoVisitButton />
+          <NoVisitButton address={address} />
         ) : (
           <Button
             isMain

@@ -1,25 +1,16 @@
 import { useLayoutEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import type { Draft } from '../../../../domain/draft';
 import type { Reader } from '../../../services/database/database.service';
 import {
   findDraft,
   findDraftSetting,
-  type DraftSetting,
 } from '../../../services/database/queries/draft.queries';
-import {
-  useAccount,
-  useLiveQuery,
-  type LiveQuery,
-} from '../../../shared/hooks';
+import { useAccount, useLiveQuery } from '../../../shared/hooks';
 import { draftSlice } from '../draft.slice';
 import { useDraftDispatch, useDraftSelector } from './useDraft';
 
 /** Brings a task's draft into the store, and keeps up with what the office does to the task. */
-export function useOpenDraft(taskId: string): {
-  query: LiveQuery<{ setting: DraftSetting; draft?: Draft } | undefined>;
-  isOpen: boolean;
-} {
+export function useOpenDraft(taskId: string) {
   const { database, user } = useAccount();
   const dispatch = useDraftDispatch();
 
@@ -39,12 +30,16 @@ export function useOpenDraft(taskId: string): {
 
   useLayoutEffect(() => {
     if (draft && setting) {
-      const { template, addressLine, customer } = setting;
-      const form = { template, addressLine, customer };
-      dispatch(draftSlice.actions.opened({ draft, form }));
+      dispatch(draftSlice.actions.opened({ draft, form: setting }));
     }
   }, [dispatch, draft, setting]);
 
-  const openId = useDraftSelector(state => state.draft.open?.draft.id);
-  return { query, isOpen: draft !== undefined && draft.id === openId };
+  // Start puts the draft there first, so the wizard need not wait for the query.
+  const openAt = useDraftSelector(({ draft: { open } }) => {
+    const isThisOne = query.isLoading
+      ? open?.draft.taskId === taskId
+      : open?.draft.id === draft?.id;
+    return isThisOne && open && 'task' in open.form ? open.form : undefined;
+  });
+  return { query, openAt };
 }

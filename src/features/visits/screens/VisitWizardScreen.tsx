@@ -21,39 +21,37 @@ export function VisitWizardScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { taskId } = useParams<'VisitWizard'>();
-  const { query, isOpen } = useOpenDraft(taskId);
+  const { query, openAt } = useOpenDraft(taskId);
 
+  if (openAt) {
+    return openAt.lock ? (
+      <ReadOnlyDraft address={openAt.address} lock={openAt.lock} />
+    ) : (
+      <Wizard setting={openAt} />
+    );
+  }
   return (
     <Loaded query={query} screenTitle={t('visits.title')}>
-      {({ setting, draft }) => {
-        if (isOpen) {
-          return setting.lock ? (
-            <ReadOnlyDraft address={setting.address} lock={setting.lock} />
-          ) : (
-            <Wizard setting={setting} />
-          );
-        }
-        return (
-          <ScrollScreen title={doorLine(setting.address)}>
-            {isFocused && !draft && (
-              <EmptyState
-                icon="clipboard-text-off-outline"
-                title={t('visits.noDraft.title')}
-                hint={t('visits.noDraft.hint')}
-              >
-                <Button
-                  label={t('visits.noDraft.action')}
-                  onPress={() =>
-                    navigation.dispatch(
-                      StackActions.popTo('TaskDetail', { taskId }),
-                    )
-                  }
-                />
-              </EmptyState>
-            )}
-          </ScrollScreen>
-        );
-      }}
+      {({ setting, draft }) => (
+        <ScrollScreen title={doorLine(setting.address)}>
+          {isFocused && !draft && (
+            <EmptyState
+              icon="clipboard-text-off-outline"
+              title={t('visits.noDraft.title')}
+              hint={t('visits.noDraft.hint')}
+            >
+              <Button
+                label={t('visits.noDraft.action')}
+                onPress={() =>
+                  navigation.dispatch(
+                    StackActions.popTo('TaskDetail', { taskId }),
+                  )
+                }
+              />
+            </EmptyState>
+          )}
+        </ScrollScreen>
+      )}
     </Loaded>
   );
 }

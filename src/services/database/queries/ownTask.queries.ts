@@ -16,8 +16,19 @@ export type OwnCampaign = Pick<
 
 type Flag = 0 | 1 | null;
 
+/** The values that SQL gives in another form than the rules take them. */
+interface Stored {
+  attemptCount: number | null;
+  lastAttemptAt: Instant | null;
+  comeBackAt: Instant | null;
+  declined: Flag;
+  doNotContact: Flag;
+  hasDraft: Flag;
+}
+
 interface OwnTaskRow
   extends
+    Stored,
     Pick<
       Task,
       | 'id'
@@ -31,12 +42,6 @@ interface OwnTaskRow
     Pick<Address, 'street' | 'number' | 'postcode' | 'city'> {
   unit: string | null;
   customerName: string | null;
-  attemptCount: number | null;
-  lastAttemptAt: Instant | null;
-  comeBackAt: Instant | null;
-  declined: Flag;
-  doNotContact: Flag;
-  hasDraft: Flag;
   isRemoved: Flag;
 }
 
@@ -49,8 +54,8 @@ function toOwnTask(row: OwnTaskRow, campaign: OwnCampaign, agentId: string) {
     { status, assigneeId, isRemoved: row.isRemoved === 1 },
     agentId,
   );
-  return {
-    ...row,
+  // In place, since copying thousands of rows is a good part of a list's cost.
+  return Object.assign(row as Omit<OwnTaskRow, keyof Stored>, {
     campaign,
     decision,
     maxAttempts: campaign.maxAttempts,
@@ -60,7 +65,7 @@ function toOwnTask(row: OwnTaskRow, campaign: OwnCampaign, agentId: string) {
     declined: row.declined === 1,
     doNotContact: row.doNotContact === 1,
     hasDraft: row.hasDraft === 1,
-  };
+  });
 }
 
 /** The agent's tasks, and those taken from them that still hold a draft. */

@@ -10,7 +10,7 @@ import { Button, Section, type IconName } from '../../../../shared/components';
 import {
   useAccount,
   useAction,
-  useClockReading,
+  useDevice,
   useFormat,
 } from '../../../../shared/hooks';
 import { ATTEMPT_ICONS, useAttempts } from '../../../attempts';
@@ -45,7 +45,7 @@ export function HistorySection({
   const { t } = useTranslation();
   const format = useFormat();
   const { user } = useAccount();
-  const now = useClockReading(toInstant);
+  const now = toInstant(useDevice().clock.now());
   const undo = useAction(useAttempts().undo);
 
   const entries = [...fullHistory(task), ...attempts]

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine, townLine } from '../../../../../domain/address';
@@ -31,6 +32,9 @@ export function TaskPage({ detail }: TaskPageProps) {
   const controls = useTaskDetail(detail);
   const { task, address, campaign, customer, attempts, visits, names } = detail;
   const { isPlanner, decision, hasDraft, overlay, setOverlay } = controls;
+
+  // On a phone the past is out of sight at first, so it is drawn second.
+  const showsPast = useDeferredValue(true, false);
 
   const nameOf = (userId: string) => names.get(userId) ?? t('tasks.colleague');
   const closeOverlay = () => setOverlay(undefined);
@@ -80,13 +84,15 @@ export function TaskPage({ detail }: TaskPageProps) {
           <CampaignSection campaign={campaign} />
         </>
         <>
-          <VisitsSection visits={visits} nameOf={nameOf} />
-          <HistorySection task={task} attempts={attempts} nameOf={nameOf} />
+          {showsPast && <VisitsSection visits={visits} nameOf={nameOf} />}
+          {showsPast && (
+            <HistorySection task={task} attempts={attempts} nameOf={nameOf} />
+          )}
         </>
       </Columns>
       {overlay === 'attempt' && (
         <AttemptSheet
-          taskId={task.id}
+          door={{ taskIds: [task.id], place: doorLine(address) }}
           onClose={closeOverlay}
           onRecorded={controls.leaveAfterAttempt}
         />

@@ -54,6 +54,7 @@ interface DoorButtonsProps {
 export function DoorButtons({ task, isBeside, actions }: DoorButtonsProps) {
   const { t } = useTranslation();
   const place = doorLine(task);
+  const door = { taskIds: [task.id], place };
   const noAnswer = t('terms.attemptResult.NoAnswer');
   const go = task.hasDraft ? 'continue' : 'start';
   const at = (result: string) => t('attempts.resultAt', { result, place });
@@ -62,20 +63,20 @@ export function DoorButtons({ task, isBeside, actions }: DoorButtonsProps) {
       <Cell
         icon="dots-horizontal"
         spokenLabel={at(t('tasks.otherResult'))}
-        onPress={() => actions.onOtherResult(task.id)}
+        onPress={() => actions.onOtherResult(door)}
       />
       <Cell
         icon={ATTEMPT_ICONS.NoAnswer}
         label={noAnswer}
         spokenLabel={at(noAnswer)}
-        onPress={() => actions.onRecord('NoAnswer', [task.id], place)}
+        onPress={() => actions.onRecord({ ...door, result: 'NoAnswer' })}
       />
       <Cell
         icon="play"
         colour={Palette.brandText}
         label={t(`tasks.${go}.short`)}
         spokenLabel={at(t(`tasks.${go}.full`))}
-        onPress={() => actions.onStart(task.id)}
+        onPress={() => actions.onStart(task)}
       />
     </View>
   );

@@ -37,7 +37,7 @@ export function DoorCard({ task, today, actions }: DoorCardProps) {
     <View style={[styles.card, isDesk && styles.wide]}>
       <Pressable
         role="button"
-        onPress={() => actions.onOpen(task.id)}
+        onPress={() => actions.onOpen(task)}
         style={({ pressed }) => [
           styles.main,
           isDesk && styles.fill,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,6 +21,15 @@ export function ListControls({ list }: ListControlsProps) {
   const [isFiltering, setIsFiltering] = useState(false);
   const { view, campaigns, changeView } = list;
   const campaign = campaigns.find(({ id }) => id === view.campaignId);
+  const [typed, setTyped] = useOptimistic(list.search);
+
+  // The letter shows at once, and the list follows.
+  function handleTyping(text: string) {
+    startTransition(() => {
+      setTyped(text);
+      list.setSearch(text);
+    });
+  }
 
   return (
     <View>
@@ -28,8 +37,8 @@ export function ListControls({ list }: ListControlsProps) {
         <View style={styles.search}>
           <SearchBar
             label={t('tasks.search')}
-            value={list.search}
-            onChangeText={list.setSearch}
+            value={typed}
+            onChangeText={handleTyping}
           />
         </View>
         <IconButton

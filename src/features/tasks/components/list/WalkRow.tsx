@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dequal } from 'dequal';
 import type { CalendarDate } from '../../../../../domain/time';
-import { Palette, Space } from '../../../../theme';
+import { Palette, Size, Space } from '../../../../theme';
 import type { DoorActions } from '../../hooks/useDoorActions';
 import type { WalkLine } from '../../walk.utils';
 import { BuildingHeading } from './BuildingHeading';
@@ -17,7 +17,7 @@ interface WalkRowProps {
   onToggle(key: string, isOpen: boolean): void;
 }
 
-function WalkRowView({ line, today, actions, onToggle }: WalkRowProps) {
+function contentOf({ line, today, actions, onToggle }: WalkRowProps) {
   switch (line.kind) {
     case 'group':
       return (
@@ -40,7 +40,11 @@ function WalkRowView({ line, today, actions, onToggle }: WalkRowProps) {
             name={line.name}
             count={line.taskIds.length}
             onNoAccess={() =>
-              actions.onRecord('NoAccess', line.taskIds, line.name)
+              actions.onRecord({
+                result: 'NoAccess',
+                taskIds: line.taskIds,
+                place: line.name,
+              })
             }
           />
         </View>
@@ -54,10 +58,22 @@ function WalkRowView({ line, today, actions, onToggle }: WalkRowProps) {
   }
 }
 
+function WalkRowView(props: WalkRowProps) {
+  return <View style={styles.column}>{contentOf(props)}</View>;
+}
+
 /** Each query makes its lines anew, so they are compared by what they hold. */
 export const WalkRow = memo(WalkRowView, dequal);
 
+export const COLUMN = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: Size.list,
+  paddingHorizontal: Space.lg,
+} as const;
+
 const styles = StyleSheet.create({
+  column: COLUMN,
   building: {
     paddingLeft: Space.sm,
     borderLeftColor: Palette.outline,

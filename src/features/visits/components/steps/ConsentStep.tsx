@@ -1,11 +1,12 @@
 import { NoVisitButton } from '../NoVisitButton';
 import { ConsentFields } from './ConsentFields';
+import type { StepProps } from './step.types';
 
-export function ConsentStep() {
+export function ConsentStep({ setting }: StepProps) {
   return (
     <>
       <ConsentFields />
-      <NoVisitButton />
+      <NoVisitButton address={setting.address} />
     </>
   );
 }

@@ -1,0 +1,86 @@
+import { memo, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ListCell } from '../../../../shared/components';
+import { usePullToSync } from '../../../../shared/hooks';
+import { Space } from '../../../../theme';
+import { HomeBanner } from '../../../sync';
+import { useDoorActions, type DoorActions } from '../../hooks/useDoorActions';
+import { useMyTasks } from '../../hooks/useMyTasks';
+import { useNextDoor } from '../../hooks/useNextDoor';
+import type { WalkLine } from '../../walk.utils';
+import { LateVisitNotice } from './LateVisitNotice';
+import { ListControls } from './ListControls';
+import { NoDoors } from './NoDoors';
+import { COLUMN, WalkRow } from './WalkRow';
+
+const COUNTS = ['toDo', 'tried', 'visited', 'overdue'] as const;
+
+function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
+  const { t } = useTranslation();
+  const refreshControl = usePullToSync();
+  const list = useMyTasks();
+  const { listProps, onEnter } = useNextDoor(list.lines);
+  const { actions, isSettling } = useDoorActions({
+    onEnter,
+    onOtherResult,
+    foldAwayDuring: list.foldAwayDuring,
+  });
+  const { today, setOpen } = list;
+
+  const renderLine = useCallback(
+    ({ item }: { item: WalkLine }) => (
+      <WalkRow line={item} today={today} actions={actions} onToggle={setOpen} />
+    ),
+    [today, actions, setOpen],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <FlatList
+        {...listProps}
+        data={list.lines}
+        renderItem={renderLine}
+        CellRendererComponent={ListCell}
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
+        windowSize={4}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <HomeBanner
+              title={t('common.tabs.MyTasks')}
+              counts={COUNTS.map(name => ({
+                label: t(`tasks.counts.${name}`),
+                value: list.counts[name],
+              }))}
+            />
+            <View style={styles.controls}>
+              <LateVisitNotice />
+              {list.hasTasks && <ListControls list={list} />}
+            </View>
+          </>
+        }
+        ListEmptyComponent={
+          <View style={COLUMN}>
+            <NoDoors list={list} />
+          </View>
+        }
+      />
+      {isSettling && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+export const DoorList = memo(DoorListView);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // The last door can be scrolled clear of a toast.
+  content: { paddingBottom: Space.huge * 3 },
+  controls: { ...COLUMN, gap: Space.sm, paddingTop: Space.sm },
+});
