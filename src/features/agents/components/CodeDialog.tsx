@@ -39,6 +39,7 @@ export function CodeDialog({ issued, onClose }: CodeDialogProps) {
               {toPassOn.code.replace(/^\d{4}/, '$& ')}
             </Text>
           </Fact>
+          <Fact label={t('session.serverAddress')}>{serverAddress}</Fact>
           <Fact label={t('session.organisation')}>{toPassOn.organisation}</Fact>
           <Fact label={t('session.login')}>{login}</Fact>
           <Fact label={t('agents.code.link')}>

@@ -77,6 +77,7 @@ export function InviteDialog({
         {...login}
         error={login.error && t('agents.invite.loginInvalid')}
       />
+      <Banner tone="danger" message={send.error} />
       <RadioField
         isInline
         label={t('session.account.role')}
@@ -88,7 +89,6 @@ export function InviteDialog({
         value={role.value}
         onChange={role.onChangeText}
       />
-      <Banner tone="danger" message={send.error} />
     </Dialog>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import {
   Button,
@@ -33,6 +34,7 @@ export function AgentsScreen() {
   const navigation = useNavigation();
   const { list, counts, group, setGroup, search, setSearch } = useAgents();
   const [isInviting, setIsInviting] = useState(false);
+  const nobody = group === 'agent' ? 'noAgents' : 'noneDeactivated';
 
   const columns: Column<Teammate>[] = [
     {
@@ -98,23 +100,28 @@ export function AgentsScreen() {
         controls={
           <>
             <Row>
+              <View style={styles.search}>
+                {' '}
+                <SearchBar
+                  label={t('agents.search')}
+                  value={search}
+                  onChangeText={setSearch}
+                />
+              </View>
               <Button
                 icon="account-plus-outline"
                 label={t('agents.invite.action')}
+                style={styles.action}
                 onPress={() => setIsInviting(true)}
               />
               <Button
                 kind="outline"
                 icon="history"
                 label={t('agents.audit.title')}
+                style={styles.action}
                 onPress={() => navigation.navigate('AuditTrail')}
               />
             </Row>
-            <SearchBar
-              label={t('agents.search')}
-              value={search}
-              onChangeText={setSearch}
-            />
             <FilterPills<Group>
               label={t('agents.show')}
               options={GROUPS.map(value => ({
@@ -133,16 +140,8 @@ export function AgentsScreen() {
           ) : (
             <EmptyState
               icon="account-group-outline"
-              title={t(
-                group === 'agent'
-                  ? 'agents.noAgents.title'
-                  : 'agents.noneDeactivated.title',
-              )}
-              hint={t(
-                group === 'agent'
-                  ? 'agents.noAgents.hint'
-                  : 'agents.noneDeactivated.hint',
-              )}
+              title={t(`agents.${nobody}.title`)}
+              hint={t(`agents.${nobody}.hint`)}
             />
           )
         }
@@ -160,3 +159,8 @@ export function AgentsScreen() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 100, flexBasis: 240 },
+  action: { flexGrow: 1 },
+});
