@@ -12,6 +12,7 @@ import {
   Row,
 } from '../../../shared/components';
 import { useAccount, useFormat } from '../../../shared/hooks';
+import { ReceiptButton } from '../../export';
 import { ErasedBanner, VisitContent } from '../../visits';
 import { FLAG_WORDS } from '../flagWords';
 import { ReviewStateChip } from './ReviewStateChip';
