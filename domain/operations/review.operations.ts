@@ -19,15 +19,15 @@ function decide(
   carryOut: (visit: Visit, task?: Task) => Change[],
 ): Change[] {
   const stored = need(context.records, 'visits', id);
-  if (stored.review === review) {
-    return [];
-  }
+  const { visit, task, changes = [] } = standingOf(stored, review, context);
   // An acceptance is final, so once resent it beats a verdict given since the restore.
   const prevails = review === 'Accepted' && context.precedent;
+  if (stored.review === review && !(prevails && task)) {
+    return [];
+  }
   if (stored.review !== 'Pending' && !prevails) {
     throw new Refusal('visit_reviewed');
   }
-  const { visit, task, changes = [] } = standingOf(stored, review, context);
   const { actor, at } = context;
   return [
     ...changes,

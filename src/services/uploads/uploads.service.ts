@@ -1,6 +1,10 @@
 import type { AccountParts } from '../accountParts';
 import { uploadFile } from '../api/media.api';
-import { noteMark, readSyncState } from '../database/queries/syncState.queries';
+import {
+  epochOf,
+  noteMark,
+  readSyncState,
+} from '../database/queries/syncState.queries';
 import {
   listSendableUploads,
   markUploaded,
@@ -14,7 +18,7 @@ import type { SyncEngine } from '../sync/sync.service';
 import { afterFailure, timeUntilDue } from './ladder';
 
 export function createUploads(
-  { client, database, device, lifetime, status }: AccountParts,
+  { client, database, device, exclusively, lifetime, status }: AccountParts,
   sync: SyncEngine,
   { pathOf }: MediaStore,
 ): Uploads {
@@ -38,7 +42,13 @@ export function createUploads(
       mime,
       onProgress,
     });
-    await database.write([markUploaded(mediaId), noteMark(answer.mark)]);
+    await exclusively(async () => {
+      // A slow answer may come from a server that has since been restored. Then the file goes again.
+      const { mark: latest } = await readSyncState(database);
+      if (latest === mark || epochOf(latest) === epochOf(answer.mark)) {
+        await database.write([markUploaded(mediaId), noteMark(answer.mark)]);
+      }
+    });
   }
 
   /** Resolves to false when the fault lies with the session or the server's history, not the file. */

@@ -30,13 +30,14 @@ export function checkInstall(fresh, sight: Record<string, Set<string>>) {
   }
 }
 
-/** A phone may have more than a fresh install only for the sake of a draft or a refused operation. */
+/** A phone may have more than a fresh install only for the sake of a draft or unsettled work. */
 export function checkAgainstInstall(phone, fresh) {
   const { query } = phone.disk;
   const holdsWork =
     unsettledOn(phone).length + query('SELECT 1 FROM drafts').length > 0;
   const spared = holdsWork
-    ? query('SELECT collection || id AS key FROM removals')
+    ? query(`SELECT collection || id AS key FROM removals
+ UNION SELECT collection || id FROM shadows WHERE record IS NULL`)
     : [];
   for (const collection of COLLECTIONS) {
     const [used, installed] = [

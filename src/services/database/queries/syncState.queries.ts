@@ -32,12 +32,17 @@ export function updateSyncState(fields: Partial<SyncState>): Statement {
   return [`UPDATE syncState SET ${columns.join()}`, Object.values(fields)];
 }
 
-/** Answers can overtake one another, so the mark with the highest number stays. */
+/** Names one run of the server. Only the marks of one epoch are sure to share their history. */
+export function epochOf(mark: string | null): string {
+  return mark?.split('.')[0] ?? '';
+}
+
+/** Answers can overtake one another, so within an epoch the mark with the highest number stays. */
 export function noteMark(mark: string): Statement {
   const number = Number(mark.split('.').at(-1));
   return [
-    'UPDATE syncState SET mark = ?, markNumber = ? WHERE markNumber <= ?',
-    [mark, number, number],
+    'UPDATE syncState SET mark = ?, markNumber = ? WHERE markNumber <= ? OR instr(mark, ?) <> 1',
+    [mark, number, number, epochOf(mark)],
   ];
 }
 
