@@ -77,8 +77,8 @@ export function installServer(webRoot?: string) {
       once(lines, message).then(([entry]) => entry);
 
     /** Resolves with the exit status. */
-    function stop() {
-      child.kill('SIGTERM');
+    function stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       return exited;
     }
     running.add(stop);
