@@ -38,7 +38,7 @@ async function shootAgent(page: Page) {
   await shoot(page, 'my-tasks');
   await page.context().setOffline(true);
 
-  await pressFirst(page, / · Fibre for Mahlsdorf/);
+  await pressFirst(page, /Fibre for Mahlsdorf/);
   await shoot(page, 'task-detail');
   await press(page, 'No visit…');
   await shoot(page, 'door-attempt');
@@ -46,7 +46,7 @@ async function shootAgent(page: Page) {
 
   await press(page, 'Start visit');
   await press(page, 'Confirm address');
-  await choose(page, 'Cable');
+  await page.getByRole('combobox').selectOption('Cable');
   await choose(page, 'Yes');
   await shoot(page, 'wizard-questions');
   await nextTo(page, 'Consent');
