@@ -82,7 +82,7 @@ async function pickOrAdd(scene: Scene, collection: string, where: string, add) {
 
 export const PLANNER_STEPS: Record<string, StepKind> = {
   'adds a campaign': { weight: 1, play: addCampaign },
-  'adds an address': { weight: 2, play: addAddress },
+  'adds an address': { weight: 4, play: addAddress },
   'assigns a task': {
     weight: 18,
     async play(scene) {
@@ -145,7 +145,7 @@ export const PLANNER_STEPS: Record<string, StepKind> = {
       return { [field]: value };
     },
   ),
-  'deletes an address': about(1, 'address/delete', [
+  'deletes an address': about(2, 'address/delete', [
     'addresses',
     'id NOT IN (SELECT addressId FROM tasks)',
   ]),
@@ -163,7 +163,7 @@ export const PLANNER_STEPS: Record<string, StepKind> = {
     ['customers'],
     ({ chance }) => ({ phone: chance.word() }),
   ),
-  'deletes a customer': about(1, 'customer/delete', [
+  'deletes a customer': about(2, 'customer/delete', [
     'customers',
     'id NOT IN (SELECT customerId FROM tasks WHERE customerId IS NOT NULL)',
   ]),
