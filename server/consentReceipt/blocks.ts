@@ -26,12 +26,7 @@ export interface Voice extends Words {
 type Part = (evidence: Evidence, say: Voice) => Block[];
 
 const fact = (label: string, value?: string): Block[] =>
-  value
-    ? [
-        ['label', label],
-        ['body', value],
-      ]
-    : [];
+  value ? [['row', label, value]] : [];
 
 const alert = (text?: string | false): Block[] =>
   text ? [['alert', text]] : [];
@@ -59,7 +54,8 @@ const consents: Part = ({ visit, template }, say) =>
     const withdrawnAt = withdrawalOf(visit, id)?.at;
     return [
       ...(index === 0 ? [['heading', say.consents] as Block] : []),
-      ...fact(say.consent(index + 1, version, mandatory), text),
+      ['label', say.consent(index + 1, version, mandatory)],
+      ['body', text],
       [
         'strong',
         given ? say.given(given.givenBy, say.moment(given.at)) : say.notGiven,

@@ -9,6 +9,7 @@ const STYLES = {
   title: { font: 'Condensed-Bold', size: 22, before: 0, ink: 'black' },
   heading: { font: 'Condensed-Bold', size: 12, before: 18, ink: 'black' },
   label: { font: 'Condensed', size: 8.5, before: 8, ink: 'dimgray' },
+  quiet: { font: 'Condensed', size: 10.5, before: 1, ink: 'dimgray' },
   body: { font: 'Condensed', size: 10.5, before: 1, ink: 'black' },
   strong: { font: 'Condensed-Bold', size: 10.5, before: 3, ink: 'black' },
   alert: { font: 'Condensed-Bold', size: 10.5, before: 3, ink: 'darkred' },
@@ -17,11 +18,19 @@ const STYLES = {
 type Style = keyof typeof STYLES;
 
 /** The room that a text needs below it, so that it never ends a page without what it names. */
-const ROOM_NEEDED: { [S in Style]?: number } = { heading: 80, label: 42 };
+const ROOM_NEEDED: { [Kind in Block[0]]?: number } = {
+  heading: 130,
+  label: 42,
+};
 const MARGIN = 56;
+const GAP = 4;
+const LABEL_WIDTH = 180;
 const IMAGE_BOX: [number, number] = [260, 90];
 
-export type Block = [Style, string] | ['image', Buffer];
+type Pdf = PDFKit.PDFDocument;
+
+export type Block =
+  [Style, string] | ['row', label: string, value: string] | ['image', Buffer];
 
 export interface Paper {
   title: string;
@@ -38,35 +47,56 @@ function printable(text: string): string {
     .normalize()
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Cc}\n]/gu, ' ')
-    .replace(/[^ \n]{200}/gu, '$&\u200b');
+    .replace(/[^ \n]{70}/gu, '$&\u200b');
 }
 
-function draw(pdf: PDFKit.PDFDocument, [style, content]: Block): void {
-  const room = style === 'image' ? IMAGE_BOX[1] : (ROOM_NEEDED[style] ?? 0);
-  if (pdf.y + room > pdf.page.maxY()) {
+function makeRoom(pdf: Pdf, height: number): void {
+  if (pdf.y + height > pdf.page.maxY()) {
     pdf.addPage();
   }
-  if (style === 'image') {
-    pdf.image(content, { fit: IMAGE_BOX });
-    return;
-  }
-  const { font, size, before, ink } = STYLES[style];
-  pdf.y += before;
-  pdf.font(fontFile(font), size).fillColor(ink);
-  pdf.text(printable(content), { lineGap: 2 });
-  if (style === 'heading') {
-    pdf.rect(MARGIN, pdf.y + 1, pdf.page.width - 2 * MARGIN, 0.5).fill('gray');
-    pdf.y += 2;
+}
+
+function takeUp(pdf: Pdf, style: Style): Pdf {
+  const { font, size, ink } = STYLES[style];
+  return pdf.font(fontFile(font), size).fillColor(ink).lineGap(2);
+}
+
+function drawRow(pdf: Pdf, label: string, value: string): void {
+  const box = { width: LABEL_WIDTH - 3 * GAP };
+  pdf.y += GAP;
+  makeRoom(pdf, takeUp(pdf, 'quiet').heightOfString(label, box) + GAP);
+  const { page, y: top } = pdf;
+  const labelEnd = pdf.text(label, MARGIN, top, box).y;
+  takeUp(pdf, 'body').text(value, MARGIN + LABEL_WIDTH, top);
+  if (pdf.page === page) {
+    pdf.y = Math.max(pdf.y, labelEnd);
   }
 }
 
-function drawFooters(pdf: PDFKit.PDFDocument, footer: Paper['footer']): void {
-  const { font, size, ink } = STYLES.label;
+function draw(pdf: Pdf, [kind, content, value]: Block): void {
+  makeRoom(pdf, ROOM_NEEDED[kind] ?? 0);
+  if (kind === 'row') {
+    drawRow(pdf, printable(content), printable(value));
+  } else if (kind === 'image') {
+    pdf.image(content, { fit: IMAGE_BOX });
+  } else {
+    takeUp(pdf, kind).text(
+      printable(content),
+      MARGIN,
+      pdf.y + STYLES[kind].before,
+    );
+  }
+  if (kind === 'heading') {
+    pdf.rect(MARGIN, pdf.y, pdf.page.width - 2 * MARGIN, 0.5).fill('gray');
+    pdf.y += 3;
+  }
+}
+
+function drawFooters(pdf: Pdf, footer: Paper['footer']): void {
   const { count } = pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {
-    const { height } = pdf.switchToPage(page);
-    pdf.font(fontFile(font), size).fillColor(ink);
-    pdf.text(footer(page + 1, count), MARGIN, height - MARGIN * 0.7, {
+    const y = pdf.switchToPage(page).height - MARGIN * 0.7;
+    takeUp(pdf, 'label').text(footer(page + 1, count), MARGIN, y, {
       lineBreak: false,
     });
   }

@@ -5,9 +5,10 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** A `date` is `2027-03-28` or `2027-03-28 14:05:00`, which Excel reads alike in every language. */
 export type Cell = string | number | { date: string } | null | undefined;
 
-/** At a text's start, or where Excel would start a cell if it were set to another delimiter. */
-const FORMULA_START =
-  /^(?=\s*[=+\-@]|[\t\r])|[,;\r\n](?="*(?:[=@]|[+-].*[(|!]))/g;
+const FORMULA = /^(?=\s*[=+\-@]|[\t\r])/;
+
+/** An Excel that expects another delimiter starts a new cell within a text. */
+const BEFORE_FORMULA = /[,;\r\n](?="*(?:[=@]|[+-].*[(|!]))/g;
 
 const SHOWN_UNCHANGED = /^(?:0|[1-9]\d{0,10})$/;
 const MONTH = 'jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz]';
@@ -20,7 +21,7 @@ const CONVERTED = new RegExp(
 
 /** An apostrophe disarms a formula. A closing tab, which does not show, keeps `01067` and `3-5` as typed. */
 function guard(text: string): string {
-  const safe = text.replace(FORMULA_START, "$&'");
+  const safe = text.replace(FORMULA, "'").replace(BEFORE_FORMULA, "$&'");
   return CONVERTED.test(safe) && !SHOWN_UNCHANGED.test(safe)
     ? `${safe}\t`
     : safe;

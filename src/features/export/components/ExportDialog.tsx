@@ -41,7 +41,7 @@ export function ExportDialog({ filter, count, onClose }: ExportDialogProps) {
       }
     >
       <Text>{t('exporting.hint')}</Text>
-      <RadioField
+      <RadioField<CsvFormat>
         label={t('exporting.format')}
         options={FORMATS.map(value => ({
           value,
