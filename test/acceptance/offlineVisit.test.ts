@@ -17,19 +17,19 @@ beforeAll(async () => {
 
 afterAll(() => stage.stop());
 
-test('a visit made offline shows as submitted, with its work pending', async () => {
+test('check 3: a visit made offline shows as submitted, with its work pending', async () => {
   const row = agent.getByRole('button', { name: /^Eschenstraße 4/ });
   await row.waitFor();
   await agent.context().setOffline(true);
 
-  await completeVisit(agent, { photos: 2 });
+  await completeVisit(agent, { photos: 2, followUp: ['Revisit', 'Tomorrow'] });
 
   await row.getByText('Submitted').waitFor();
   // The start, the visit, two photos and the signature.
   await agent.getByText('5 pending').waitFor();
 });
 
-test('on reconnect it reaches Review, with photos and signature', async () => {
+test('check 4: on reconnect it reaches Review, with photos and signature', async () => {
   await agent.context().setOffline(false);
   await agent.getByText('0 pending').waitFor();
 
@@ -46,4 +46,18 @@ test('on reconnect it reaches Review, with photos and signature', async () => {
     1600,
   );
   await expectAccessible(planner);
+});
+
+test('check 11: its follow-up, due tomorrow, converts to an Assigned task', async () => {
+  await agent.context().setOffline(true);
+  await agent.getByRole('tab', { name: 'Follow-ups' }).click();
+  await agent.getByText('Due: Tomorrow').waitFor();
+  await expectAccessible(agent);
+  await press(agent, 'Convert to task: Eschenstraße 4');
+  await press(agent.getByRole('dialog'), 'Convert to task');
+  await agent.getByText('No open follow-ups').waitFor();
+
+  await agent.getByRole('tab', { name: 'My Tasks' }).click();
+  const row = agent.getByRole('button', { name: /Due: Tomorrow$/ });
+  expect(await row.innerText()).toMatch(/Eschenstraße 4.*Assigned/s);
 });

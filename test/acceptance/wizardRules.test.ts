@@ -27,7 +27,7 @@ beforeAll(async () => {
 
 afterAll(() => stage.stop());
 
-test('an unticked mandatory consent closes every way to the signature', async () => {
+test('check 5: an unticked mandatory consent closes every way to the signature', async () => {
   await agent.getByText('Tick each required consent to go on.').waitFor();
   for (const name of ['Next', 'Step 7: Signature', 'Step 8: Review']) {
     expect(await button(agent, name).isDisabled()).toBe(true);
@@ -38,7 +38,7 @@ test('an unticked mandatory consent closes every way to the signature', async ()
   await nextTo(agent, 'Attachments');
 });
 
-test('with the camera refused, Photo points to the settings and a PDF can still be attached', async () => {
+test('check 9: with the camera refused, Photo points to the settings and a PDF can still be attached', async () => {
   await press(agent, 'Photo');
   await agent.getByText(/Lintel needs the camera.*settings/).waitFor();
 
@@ -49,7 +49,7 @@ test('with the camera refused, Photo points to the settings and a PDF can still 
   await expectAccessible(agent);
 });
 
-test('"Interested" without a tier blocks Submit, with a message on the tier field', async () => {
+test('check 6: "Interested" without a tier blocks Submit, with a message on the tier field', async () => {
   await nextTo(agent, 'Outcome');
   await choose(agent, 'Interested');
   const focusedMessage = agent
@@ -70,10 +70,12 @@ test('"Interested" without a tier blocks Submit, with a message on the tier fiel
   await focusedMessage.waitFor();
 });
 
-test('a task cancelled while the agent is offline mid-draft leaves the draft read-only', async () => {
+test('check 8: a task cancelled while the agent is offline mid-draft leaves the draft read-only', async () => {
   await agent.context().setOffline(true);
   const planner = await stage.open(stage.organisation.planners[0]);
   await planner.goto(`/tasks/${door.taskId}`);
+  await planner.getByText('Visit started').waitFor();
+  await expectAccessible(planner);
   await press(planner, 'Cancel task');
   await press(planner.getByRole('dialog'), 'Cancel task');
   await field(agent, 'Notes').fill('Written offline');
