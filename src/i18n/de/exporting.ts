@@ -5,10 +5,10 @@ export const exporting: typeof english = {
   title_one: '1 Besuch exportieren',
   title_other: '{{count, number}} Besuche exportieren',
   hint: 'Die Datei hat eine Zeile je Besuch. Sie enthält personenbezogene Daten, daher wird der Export im Protokoll vermerkt.',
-  format: 'Wie schreibt Ihre Tabellenkalkulation Zahlen?',
+  format: 'Zahlenformat Ihrer Tabellenkalkulation',
   formats: {
-    comma: '12.5 wie im Englischen (Kommas zwischen Spalten)',
-    semicolon: '12,5 wie im Deutschen (Semikolons zwischen Spalten)',
+    comma: 'Englisch: 12.5',
+    semicolon: 'Deutsch: 12,5',
   },
   save: 'CSV speichern',
   progress: 'Die Datei wird geschrieben',

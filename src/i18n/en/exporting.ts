@@ -3,10 +3,10 @@ export const exporting = {
   title_one: 'Export 1 visit',
   title_other: 'Export {{count, number}} visits',
   hint: 'The file has one row for each visit. It holds personal data, so the export is noted in the audit trail.',
-  format: 'How does your spreadsheet write numbers?',
+  format: 'Number format of your spreadsheet',
   formats: {
-    comma: '12.5, as in English (commas between columns)',
-    semicolon: '12,5, as in German (semicolons between columns)',
+    comma: 'English: 12.5',
+    semicolon: 'German: 12,5',
   },
   save: 'Save CSV',
   progress: 'Writing the file',

@@ -1,22 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components';
+import { Button, IconButton } from '../../../shared/components';
+import { useIsDesk } from '../../../shared/hooks';
 import { ExportDialog, type ExportProps } from './ExportDialog';
 
 export function ExportButton({ filter, count }: ExportProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isDesk = useIsDesk();
   if (count === 0) {
     return null;
   }
+  const button = {
+    icon: 'tray-arrow-down',
+    label: t('exporting.open'),
+    onPress: () => setIsOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        kind="plain"
-        icon="tray-arrow-down"
-        label={t('exporting.open')}
-        onPress={() => setIsOpen(true)}
-      />
+      {isDesk ? (
+        <Button kind="plain" {...button} />
+      ) : (
+        <IconButton {...button} />
+      )}
       {isOpen && (
         <ExportDialog
           filter={filter}

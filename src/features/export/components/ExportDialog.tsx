@@ -40,6 +40,10 @@ export function ExportDialog({ filter, count, onClose }: ExportDialogProps) {
         </>
       }
     >
+      {save.isBusy && (
+        <ProgressBar label={t('exporting.progress')} fraction={fraction} />
+      )}
+      <Banner tone="danger" message={save.error} />
       <Text>{t('exporting.hint')}</Text>
       <RadioField<CsvFormat>
         label={t('exporting.format')}
@@ -51,10 +55,6 @@ export function ExportDialog({ filter, count, onClose }: ExportDialogProps) {
         isDisabled={save.isBusy}
         onChange={setFormat}
       />
-      {save.isBusy && (
-        <ProgressBar label={t('exporting.progress')} fraction={fraction} />
-      )}
-      <Banner tone="danger" message={save.error} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { drawingOf } from '../../../../domain/signature';
 import type { Visit } from '../../../../domain/visit';
-import { Button } from '../../../shared/components';
+import { Button, Row } from '../../../shared/components';
 import { useAccount, useAction, useErrorToast } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
 
@@ -25,12 +25,14 @@ export function ReceiptButton({ visit }: ReceiptButtonProps) {
   useErrorToast(open.error);
 
   return drawingOf(visit)?.uploadState === 'Done' ? (
-    <Button
-      kind="plain"
-      icon="file-certificate-outline"
-      label={label}
-      isBusy={open.isBusy}
-      onPress={open.run}
-    />
+    <Row>
+      <Button
+        kind="outline"
+        icon="file-certificate-outline"
+        label={label}
+        isBusy={open.isBusy}
+        onPress={open.run}
+      />
+    </Row>
   ) : null;
 }

@@ -5,7 +5,6 @@ import { Button, Card, Row, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks';
 import { Palette, Space } from '../../../theme';
 import { CampaignStatusChip, DoorsDone } from '../../campaigns';
-import { ExportButton } from '../../export';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';
 import { sumOf } from '../progress.utils';
 import { Figure } from './Figure';
@@ -46,17 +45,11 @@ export function DoorsCard({ progress, links }: DoorsCardProps) {
 
   return (
     <Card>
-      <Row isSpread>
-        <Row>
-          <CampaignStatusChip status={campaign.status} />
-          <Text variant="detail" isQuiet>
-            {`${format.date(campaign.startDate)} – ${format.date(campaign.endDate)}`}
-          </Text>
-        </Row>
-        <ExportButton
-          filter={{ list: 'Counted', campaignId: campaign.id }}
-          count={sumOf(progress.results, 'visits')}
-        />
+      <Row>
+        <CampaignStatusChip status={campaign.status} />
+        <Text variant="detail" isQuiet>
+          {`${format.date(campaign.startDate)} – ${format.date(campaign.endDate)}`}
+        </Text>
       </Row>
       <DoorsDone variant="title" done={sumOf(agents, 'Done')} doors={doors} />
       {doors > 0 && <Row style={styles.tiles}>{STATES.map(renderTile)}</Row>}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { Progress } from '../../../services/database/queries/progress.queries';
 import { IconButton, Loaded, ScrollScreen } from '../../../shared/components';
+import { ExportButton } from '../../export';
 import { AgentTable } from '../components/AgentTable';
 import { Breakdowns } from '../components/Breakdowns';
 import { DoorsCard } from '../components/DoorsCard';
 import { StreetTable } from '../components/StreetTable';
 import { VisitsPerDay } from '../components/VisitsPerDay';
 import { useCampaignProgress } from '../hooks/useCampaignProgress';
+import { sumOf } from '../progress.utils';
 
 export function CampaignProgressScreen() {
   const { t } = useTranslation();
@@ -22,11 +24,17 @@ export function CampaignProgressScreen() {
         subtitle={t(`terms.campaignType.${campaign.type}`)}
         pageKey={campaign.id}
         actions={
-          <IconButton
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => links.open('CampaignEditor')}
-          />
+          <>
+            <ExportButton
+              filter={{ list: 'Counted', campaignId: campaign.id }}
+              count={sumOf(results, 'visits')}
+            />
+            <IconButton
+              icon="pencil"
+              label={t('common.edit')}
+              onPress={() => links.open('CampaignEditor')}
+            />
+          </>
         }
       >
         <DoorsCard progress={progress} links={links} />

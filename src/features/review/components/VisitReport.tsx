@@ -56,18 +56,15 @@ export function VisitReport({ detail }: VisitReportProps) {
               <Chip icon="paperclip" label={t('review.files', files)} />
             )}
           </Row>
-          <Row>
-            <ReceiptButton visit={visit} />
-            {isPlanner && (
-              <Button
-                kind="plain"
-                label={t('review.openTask')}
-                onPress={() =>
-                  navigation.navigate('TaskDetail', { taskId: visit.taskId })
-                }
-              />
-            )}
-          </Row>
+          {isPlanner && (
+            <Button
+              kind="plain"
+              label={t('review.openTask')}
+              onPress={() =>
+                navigation.navigate('TaskDetail', { taskId: visit.taskId })
+              }
+            />
+          )}
         </Row>
         <Columns narrowest={115}>
           {[
@@ -94,6 +91,7 @@ export function VisitReport({ detail }: VisitReportProps) {
         </Columns>
       </Card>
       <VisitContent visit={visit} template={template} previous={previous} />
+      <ReceiptButton visit={visit} />
     </>
   );
 }
