@@ -44,7 +44,6 @@ export function createSystem({ os, emit }) {
       removeBuiltIns();
       Object.assign(globalThis, {
         NitroModulesProxy: undefined,
-        FormData: require('react-native/Libraries/Network/FormData').default,
         expo: {
           EventEmitter,
           NativeModule: EventEmitter,
@@ -54,7 +53,11 @@ export function createSystem({ os, emit }) {
           getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
         },
       });
-      for (const path of ['Network/XMLHttpRequest', 'WebSocket/WebSocket']) {
+      for (const path of [
+        'Network/FormData',
+        'Network/XMLHttpRequest',
+        'WebSocket/WebSocket',
+      ]) {
         Object.defineProperty(globalThis, basename(path), {
           configurable: true,
           get: () => require(`react-native/Libraries/${path}`).default,
