@@ -86,6 +86,8 @@ module.exports = (
       isRelease && precompress,
     ],
     optimization: {
+      // Each further file costs a start another trip through the service worker.
+      splitChunks: false,
       minimizer: [
         new MinimizerPlugin({ minify: MinimizerPlugin.esbuildMinify }),
       ],

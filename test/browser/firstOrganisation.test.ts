@@ -79,7 +79,9 @@ test('an invitation’s link and code let an agent in', async () => {
   const code = await planner.getByText(/^\d{4} \d{4}$/).innerText();
   await expectAccessible(planner);
 
-  agent = await browser.visit(await planner.getByText(/^https:/).innerText());
+  agent = await browser.visit(
+    await planner.getByText(/^https:.*login=/).innerText(),
+  );
   expect(await field(agent, 'Login').inputValue()).toBe('+491713920001');
   await expectAccessible(agent);
   await choosePassword(agent, code);

@@ -44,6 +44,17 @@ export function mountApp(App: ComponentType<AppProps>, device: Device): void {
     );
   }
 
-  // At once, so that the screens are gone before their services stop.
-  turns.onChange(state => flushSync(() => root.render(pageFor(state))));
+  let release: ServiceWorker | null = null;
+  void navigator.serviceWorker.ready.then(({ active }) => (release = active));
+
+  turns.onChange(state => {
+    // Another tab has updated the app meanwhile, and this release's files are gone.
+    const isOutdated = release?.state === 'redundant';
+    if (state === 'running' && isOutdated) {
+      location.reload();
+    } else {
+      // At once, so that the screens are gone before their services stop.
+      flushSync(() => root.render(pageFor(state)));
+    }
+  });
 }

@@ -1,6 +1,6 @@
 import { createObservable } from '../../../observable';
 
-export const TAB_LOCK = 'running-tab';
+const TAB_LOCK = 'running-tab';
 
 /** `taken`: this tab gets the app when the other one closes, or on `takeOver`. */
 export type TabState = 'running' | 'taken' | 'handedOver';

@@ -1,19 +1,16 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { TAB_LOCK } from '../page/tabTurns';
 import { PRESSED_TASK_PARAMETER, type NoticePressed } from './messages';
 
 declare const self: ServiceWorkerGlobalScope;
 
 async function showPressedTask(message: NoticePressed) {
-  const { held = [] } = await navigator.locks.query();
-  const runningId = held.find(({ name }) => name === TAB_LOCK)?.clientId;
+  // The last one used comes first. Only the one that runs the app listens.
   const tabs = await self.clients.matchAll({ type: 'window' });
-  const running = tabs.find(({ id }) => id === runningId);
-  if (running) {
-    running.postMessage(message);
-    await running.focus();
+  if (tabs[0]) {
+    tabs.forEach(tab => tab.postMessage(message));
+    await tabs[0].focus();
   } else {
     await self.clients.openWindow(
       message.taskId ? `/?${PRESSED_TASK_PARAMETER}=${message.taskId}` : '/',
@@ -25,7 +22,7 @@ async function showPressedTask(message: NoticePressed) {
 precacheAndRoute(self.__WB_MANIFEST, { directoryIndex: '' });
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), {
-    denylist: [/^\/health/],
+    denylist: [/^\/(health|api\/)/],
   }),
 );
 clientsClaim();
