@@ -11,13 +11,14 @@ async function main() {
   const askedPort = Number(process.env.PORT || 3000);
   const dataDir = resolve(process.env.DATA_DIR || '.data');
   const log = pino({ level: 'warn' });
+  const web = startWebApp();
   await seedSamples({ dataDir, log });
 
   const server = createServer({
     dataDir,
     log,
     now: Date.now,
-    web: startWebApp(),
+    web,
     // An invitation opens beside the planner who sent it.
     publicUrl: `http://${HOST}:${askedPort}`,
     messengers: { mail: printingMailbox, sms: printingMailbox },

@@ -35,11 +35,13 @@ export function createCanvas(width: number, height: number) {
   return {
     box(colour: string, left: number, top: number, wide: number, high: number) {
       const rgb = hexToBytes(colour.slice(1));
-      const right = within(left + wide, width);
+      const first = within(left, width);
+      const line = Uint8Array.from(
+        { length: (within(left + wide, width) - first) * 3 },
+        (_, at) => rgb[at % 3] ?? 0,
+      );
       for (let y = within(top, height); y < within(top + high, height); y++) {
-        for (let x = within(left, width); x < right; x++) {
-          rows.set(rgb, y * stride + 1 + x * 3);
-        }
+        rows.set(line, y * stride + 1 + first * 3);
       }
     },
     toPng: () =>

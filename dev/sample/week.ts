@@ -101,7 +101,10 @@ export function sampleWeek(agentIds: string[]): Deed[] {
         campaign: campaign === SURVEY ? survey : canvass,
         address,
         customer,
-        task: { dueDate, priority: seed % 19 === 0 ? 'High' : 'Normal' },
+        task: {
+          dueDate,
+          priority: letter === '.' && seed % 19 === 0 ? 'High' : 'Normal',
+        },
       });
       planning.intents.push(...intents);
       return deedsAt(
