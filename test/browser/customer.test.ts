@@ -1,6 +1,7 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
+import { eventually } from '../services/field';
 import { expectAccessible, startStage } from '../support/browser';
 import {
   contentOf,
@@ -98,9 +99,7 @@ test('a household sees its data, withdraws a consent and is erased, and the trai
   await see('All that is held on a customer at Eschenstraße 4 was exported');
   await see('A consent given at Eschenstraße 4 was withdrawn');
   await expectAccessible(page);
-  while (filesWithTraces(storage).length > 0) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
+  await eventually(() => expect(filesWithTraces(storage)).toEqual([]));
   await page.context().close();
   expect(filesWithTraces(profile)).toEqual([]);
 });

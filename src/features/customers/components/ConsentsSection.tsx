@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { shareConsent, withdrawalOf } from '../../../../domain/withdrawal';
 import type { CustomerFile } from '../../../services/database/queries/customer.queries';
-import { Banner, Button, Row, Section, Text } from '../../../shared/components';
+import {
+  Banner,
+  Button,
+  Card,
+  Row,
+  Section,
+  Text,
+} from '../../../shared/components';
 import { ConsentEntry } from '../../visits';
 import { useWithdrawal } from '../hooks/useWithdrawal';
 
@@ -31,16 +38,9 @@ export function ConsentsSection({ visits }: ConsentsSectionProps) {
         <Text isQuiet>{t('privacy.consents.none')}</Text>
       )}
       {consents.map(({ visit, wording, campaign }) => (
-        <ConsentEntry
-          key={`${visit.id} ${wording.id}`}
-          visit={visit}
-          wording={wording}
-          aside={
-            <Text variant="detail" isQuiet>
-              {campaign}
-            </Text>
-          }
-        >
+        <Card key={`${visit.id} ${wording.id}`}>
+          <Text variant="label">{campaign}</Text>
+          <ConsentEntry visit={visit} wording={wording} />
           {!withdrawalOf(visit, wording.id) && (
             <Row>
               <Button
@@ -51,7 +51,7 @@ export function ConsentsSection({ visits }: ConsentsSectionProps) {
               />
             </Row>
           )}
-        </ConsentEntry>
+        </Card>
       ))}
     </Section>
   );

@@ -4,6 +4,7 @@ import type { Reader } from '../database.service';
 import { forIds } from '../sql.utils';
 import type { QueuedOperation } from './outbox.queries';
 import { findRecords } from './record.queries';
+import { emptyJournal } from './syncState.queries';
 
 /** Those that have been pulled, but not yet carried out on this device. */
 export function listOwedErasures(reader: Reader): Promise<Erasure[]> {
@@ -57,5 +58,5 @@ export async function holdsNothingYet(reader: Reader): Promise<boolean> {
 /** `secure_delete` is not enough: a row that once moved between pages can have left a copy behind. */
 export async function rewriteFile(reader: Reader): Promise<void> {
   await reader.all('VACUUM');
-  await reader.all('PRAGMA wal_checkpoint(TRUNCATE)');
+  await emptyJournal(reader);
 }

@@ -1,3 +1,5 @@
+import { rewriteFile } from '../../../../src/services/database/queries/erasure.queries';
+import { filesWithTraces, NOTE } from '../../../support/household';
 import { bootPhone, PLATFORMS } from '../../../support/phone';
 import { SQL_CONTRACT } from '../../../support/sqlContract';
 
@@ -12,6 +14,21 @@ describe.each(PLATFORMS)('the SQL driver on %s', os => {
   test.each(SQL_CONTRACT)('$name', async ({ run, expected }) => {
     expect(await run(driver())).toEqual(expected);
     expect(phone.sqlite.files()).toEqual([]);
+  });
+
+  test('leaves no byte of a deleted row in a rewritten file or its journal', async () => {
+    const database = await driver().open('erasure');
+    await database.batch([
+      ['CREATE TABLE notes (text TEXT)'],
+      ['INSERT INTO notes VALUES (?)', [NOTE]],
+    ]);
+    await database.batch([['DELETE FROM notes']]);
+    expect(filesWithTraces(phone.sqlite.folder)).not.toEqual([]);
+
+    await rewriteFile(database);
+
+    expect(filesWithTraces(phone.sqlite.folder)).toEqual([]);
+    await database.close();
   });
 
   test('drops half a batch that an ended background sync left open', async () => {

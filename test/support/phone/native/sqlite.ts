@@ -66,5 +66,5 @@ export function createSqlite({ os, home }) {
     },
   };
 
-  return { modules: { SQLite }, files: () => readdirSync(folder) };
+  return { modules: { SQLite }, folder, files: () => readdirSync(folder) };
 }

@@ -12,16 +12,10 @@ import type { Compared } from './content.types';
 interface ConsentEntryProps extends Pick<Compared, 'visit'> {
   wording: ConsentText;
   /** Follows the version. */
-  aside: ReactNode;
-  children?: ReactNode;
+  aside?: ReactNode;
 }
 
-export function ConsentEntry({
-  visit,
-  wording,
-  aside,
-  children,
-}: ConsentEntryProps) {
+export function ConsentEntry({ visit, wording, aside }: ConsentEntryProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, text, version } = wording;
@@ -62,7 +56,6 @@ export function ConsentEntry({
           })}
         </Text>
       )}
-      {children}
     </View>
   );
 }
