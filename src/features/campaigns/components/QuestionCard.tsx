@@ -19,8 +19,7 @@ interface QuestionCardProps {
   onAction(action: CardAction, question: QuestionDraft): void;
 }
 
-/** Typing into a long form leaves its folded cards alone. */
-export const QuestionCard = memo(function QuestionCard({
+function NumberedCard({
   question,
   number,
   sourceNumber,
@@ -62,4 +61,7 @@ export const QuestionCard = memo(function QuestionCard({
       {children}
     </FoldedCard>
   );
-});
+}
+
+/** Typing into a long form leaves its folded cards alone. */
+export const QuestionCard = memo(NumberedCard);

@@ -62,7 +62,7 @@ export function VisitList({ review, onOpen, ...frame }: VisitListProps) {
         }
         empty={isFirstSync ? <SkeletonRows /> : nothing}
         card={toCard}
-        onOpen={({ id }) => onOpen(id)}
+        onOpen={handleOpen}
       />
       <BulkAcceptBar review={review} />
     </>
