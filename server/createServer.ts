@@ -1,3 +1,5 @@
+// First, so that every schema is compiled into one function when it is first used.
+import 'zod/compile';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';

@@ -70,8 +70,8 @@ function mediaOf(
       before => before.id === item.id && before.sha256 === item.sha256,
     );
     return {
-      ...item,
       visitId: id,
+      ...item,
       uploadState: same?.uploadState ?? 'Pending',
       remoteKey: same?.remoteKey,
     };
@@ -113,8 +113,9 @@ function toVisit(
     shownQuestions(template.questions, answers).map(({ id }) => id),
   );
   return {
-    ...submission,
+    // Node is many times slower to add fields to an object that begins with a spread.
     state: 'Submitted',
+    ...submission,
     agentId: actor.id,
     campaignId: task.campaignId,
     addressId: task.addressId,
@@ -133,13 +134,13 @@ function toVisit(
     outcomeLabel: outcome.label,
     // The snapshot says which wording was shown, so it also gives the version.
     consents: consents.map(consent => ({
-      ...consent,
       visitId,
+      ...consent,
       textVersion:
         template.consentTexts.find(({ id }) => id === consent.consentTextId)
           ?.version ?? consent.textVersion,
     })),
-    signature: signature && { ...signature, visitId },
+    signature: signature && { visitId, ...signature },
     media: mediaOf(submission, context),
     withdrawals: inheritedWithdrawals(submission, context),
     late: lateReason(task, submission, actor.id),
@@ -173,8 +174,8 @@ function planFollowUp(visit: Visit, { records }: Context): Change[] {
   }
   return [
     put('followUps', {
-      ...followUp,
       visitId,
+      ...followUp,
       taskId,
       campaignId,
       addressId,

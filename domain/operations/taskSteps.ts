@@ -14,8 +14,8 @@ export function newTask(
   { actor, at }: Context,
 ): Task {
   return {
-    ...fields,
     orgId: actor.orgId,
+    ...fields,
     status: 'Assigned',
     createdAt: at,
     createdBy: actor.id,
@@ -31,7 +31,7 @@ export function advance(
   deeds: TaskDeed[],
   { actor, at }: Context,
 ): Task {
-  const events = deeds.map(deed => ({ ...deed, by: actor.id, at }));
+  const events = deeds.map(deed => ({ by: actor.id, at, ...deed }));
   return {
     ...task,
     ...changes,

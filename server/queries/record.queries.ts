@@ -1,7 +1,6 @@
 import {
   PARENT_FIELD,
   type Change,
-  type ChildCollection,
   type Collection,
   type Records,
 } from '../../domain/records';
@@ -33,23 +32,20 @@ export function findRecord<C extends Collection>(
   return row?.body ? JSON.parse(row.body) : undefined;
 }
 
-export function findChildIds(
+export type Child = Pick<Change, 'collection' | 'id'>;
+
+export function findChildren(
   { store, orgId }: Tenant,
-  collection: ChildCollection,
   parentId: string,
-): string[] {
-  return store
-    .all<{ id: string }>(
-      `SELECT id FROM records
-       WHERE parent_id = ? AND collection = ? AND org_id = ? ORDER BY position`,
-      parentId,
-      collection,
-      orgId,
-    )
-    .map(({ id }) => id);
+): Child[] {
+  return store.all(
+    'SELECT collection, id FROM records WHERE parent_id = ? AND org_id = ? ORDER BY position',
+    parentId,
+    orgId,
+  );
 }
 
-function parentIdOf({ collection, record }: Change): string | null {
+export function parentIdOf({ collection, record }: Change): string | null {
   const parentFields: { [C in Collection]?: string } = PARENT_FIELD;
   const field = parentFields[collection];
   return field && record ? Reflect.get(record, field) : null;

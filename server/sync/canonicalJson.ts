@@ -7,9 +7,11 @@ export function canonicalJson(value: unknown): string {
     return `[${value.map(canonicalJson).join()}]`;
   }
   const fields = value as Record<string, unknown>;
-  return `{${Object.keys(fields)
-    .filter(key => fields[key] !== undefined)
-    .sort()
-    .map(key => `${JSON.stringify(key)}:${canonicalJson(fields[key])}`)
-    .join()}}`;
+  let members = '';
+  for (const key of Object.keys(fields).sort()) {
+    if (fields[key] !== undefined) {
+      members += `${members && ','}${JSON.stringify(key)}:${canonicalJson(fields[key])}`;
+    }
+  }
+  return `{${members}}`;
 }

@@ -14,7 +14,7 @@ import {
   type FeedEntry,
   type Shift,
 } from '../queries/feed.queries';
-import { findChildIds } from '../queries/record.queries';
+import { findChildren } from '../queries/record.queries';
 import type { Ledger, Revision } from './ledger';
 import { viewsOfDoor } from './scope';
 
@@ -72,16 +72,12 @@ function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
 }
 
 function withTemplates(ledger: Ledger, shift: Shift): Shift[] {
-  const templateIds =
-    shift.collection === 'campaigns'
-      ? findChildIds(ledger, 'templates', shift.id)
-      : [];
+  const children =
+    shift.collection === 'campaigns' ? findChildren(ledger, shift.id) : [];
   return [
-    ...templateIds.map(id => ({
-      ...shift,
-      collection: 'templates' as const,
-      id,
-    })),
+    ...children
+      .filter(({ collection }) => collection === 'templates')
+      .map(template => ({ ...shift, ...template })),
     shift,
   ];
 }

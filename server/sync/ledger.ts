@@ -1,5 +1,6 @@
 import type {
   Change,
+  ChildCollection,
   Collection,
   Records,
   RecordSource,
@@ -7,9 +8,11 @@ import type {
 import type { Tenant } from '../database/store';
 import { findHead, moveHead } from '../queries/epoch.queries';
 import {
-  findChildIds,
+  findChildren,
   findRecord,
+  parentIdOf,
   saveChange,
+  type Child,
 } from '../queries/record.queries';
 
 /** A record before and after one transaction. */
@@ -26,39 +29,58 @@ export interface Ledger extends Tenant, RecordSource {
   close(): void;
 }
 
-export function openLedger(tenant: Tenant, now: number): Ledger {
-  const known = new Map<string, Records[Collection] | undefined>();
-  const revisions = new Map<string, Revision>();
-  let { seq } = findHead(tenant.store);
+export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
+  const tenant = { store, orgId };
+  const known: { [C in Collection]?: Map<string, Revision> } = {};
+  const revised = new Set<Revision>();
+  /** By parent. A child that has gone stays listed, since it may come back. */
+  const families = new Map<string | null, Child[]>();
+  let { seq } = findHead(store);
 
-  function get<C extends Collection>(collection: C, id: string) {
-    const key = `${collection}/${id}`;
-    if (!known.has(key)) {
-      known.set(key, findRecord(tenant, collection, id));
+  function revisionOf(collection: Collection, id: string): Revision {
+    const revisions = (known[collection] ??= new Map());
+    if (!revisions.has(id)) {
+      const record = findRecord(tenant, collection, id);
+      revisions.set(id, { collection, id, record, before: record });
     }
-    return known.get(key) as Records[C] | undefined;
+    return revisions.get(id);
+  }
+
+  function children<C extends ChildCollection>(
+    collection: C,
+    parentId: string,
+  ) {
+    const family = families.get(parentId) ?? findChildren(tenant, parentId);
+    families.set(parentId, family);
+    return family
+      .filter(child => child.collection === collection)
+      .map(({ id }) => revisionOf(collection, id))
+      .filter(revision => parentIdOf(revision) === parentId)
+      .map(({ record }) => record as Records[C]);
   }
 
   function writeOne(change: Change) {
     const { collection, id, record } = change;
-    const key = `${collection}/${id}`;
-    const { before } = revisions.get(key) ?? { before: get(collection, id) };
-    revisions.set(key, { collection, id, record, before } as Revision);
-    known.set(key, record);
+    const revision = revisionOf(collection, id);
+    const family = families.get(parentIdOf(change));
+    if (!family?.some(one => one.id === id && one.collection === collection)) {
+      family?.push(change);
+    }
+    revision.record = record;
+    revised.add(revision);
     saveChange(tenant, change, ++seq);
   }
 
   return {
-    ...tenant,
+    store,
+    orgId,
     now,
-    get,
-    children: (collection, parentId) =>
-      findChildIds(tenant, collection, parentId)
-        .map(id => get(collection, id))
-        .filter(record => record !== undefined),
+    get: <C extends Collection>(collection: C, id: string) =>
+      revisionOf(collection, id).record as Records[C] | undefined,
+    children,
     write: changes => changes.forEach(writeOne),
-    revisions: () => [...revisions.values()],
+    revisions: () => [...revised],
     nextSeq: () => ++seq,
-    close: () => moveHead(tenant.store, seq),
+    close: () => moveHead(store, seq),
   };
 }

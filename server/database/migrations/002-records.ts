@@ -20,8 +20,7 @@ export const records = `
   ) STRICT;
   CREATE UNIQUE INDEX records_by_id ON records (id, collection, org_id);
   CREATE INDEX records_by_seq ON records (org_id, seq);
-  CREATE INDEX records_by_parent ON records (parent_id, collection, org_id)
-    WHERE parent_id IS NOT NULL;
+  CREATE INDEX records_by_parent ON records (parent_id) WHERE parent_id IS NOT NULL;
 
   CREATE TABLE receipts (
     id TEXT NOT NULL,
