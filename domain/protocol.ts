@@ -48,6 +48,8 @@ export interface OperationResult {
   id: string;
   status: number;
   error?: ErrorBody;
+  /** With a refusal: a record that it names was deleted, so no resent work will bring that. */
+  namesDeleted?: boolean;
   /** Opaque: the server's word that it has accepted this operation. */
   proof?: string;
 }

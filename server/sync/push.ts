@@ -24,7 +24,7 @@ import { checkMark, currentMark } from './history';
 import { writeLatest } from './lastWrite';
 import type { Ledger } from './ledger';
 import { issueProof, readProof } from './proof';
-import { clearTheWay, keepRemains } from './recovery';
+import { clearTheWay, keepRemains, namesDeleted } from './recovery';
 import type { SyncParts } from './syncParts';
 
 /** A long push goes in turns of this many, and other people's requests run in between. */
@@ -119,7 +119,12 @@ function resultOf(
     if (!(error instanceof Refusal)) {
       throw error;
     }
-    return { id: input.id, status: error.status, error: error.toJSON() };
+    return {
+      id: input.id,
+      status: error.status,
+      error: error.toJSON(),
+      ...(namesDeleted(ledger, input) && { namesDeleted: true }),
+    };
   }
 }
 

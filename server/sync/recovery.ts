@@ -1,7 +1,11 @@
 import type { Operation } from '../../domain/protocol';
 import { need, put, type Change } from '../../domain/records';
 import type { TaskFields } from '../../domain/task';
-import { saveRemains, takeRemains } from '../queries/remains.queries';
+import {
+  saveRemains,
+  takeRemains,
+  wasDeleted,
+} from '../queries/remains.queries';
 import type { Ledger } from './ledger';
 
 /**
@@ -40,6 +44,16 @@ export function keepRemains(ledger: Ledger, deletions: Change[]): void {
   }
 }
 
+/** The operation need not be valid. */
+export function namesDeleted(ledger: Ledger, operation: object): boolean {
+  const { id, campaignId, addressId, customerId } = Object(
+    Reflect.get(operation, 'payload'),
+  );
+  return [id, campaignId, addressId, customerId].some(
+    each => typeof each === 'string' && wasDeleted(ledger, each),
+  );
+}
+
 /** Sees to it that nothing but a missing address or campaign holds up a task that once existed. */
 export function clearTheWay(
   ledger: Ledger,
@@ -48,7 +62,7 @@ export function clearTheWay(
 ): void {
   const { customerId, ...rest } = proven.payload as Partial<TaskFields>;
   for (const id of [rest.id, rest.campaignId, rest.addressId]) {
-    const remains = id ? takeRemains(ledger, id) : [];
+    const remains = typeof id === 'string' ? takeRemains(ledger, id) : [];
     ledger.write(remains.filter(each => !ledger.get(each.collection, each.id)));
   }
   // The task comes back at once, and the operation goes on waiting for its customer.

@@ -6,7 +6,7 @@ import { shorten, STEP_KINDS, type Step, type Story } from './story';
 import { createChance } from './world/chance';
 import { Interruption } from './world/phone';
 import { MINUTE, SECOND } from './world/timeline';
-import { createWorld, type World } from './world/world';
+import { createWorld, SECOND_DEVICE, type World } from './world/world';
 
 const isSetback = (error: unknown) =>
   [Interruption, Refusal, Failure].some(kind => error instanceof kind);
@@ -89,7 +89,7 @@ export async function play({ pageLength, steps }: Story) {
   const { error: logError } = console;
   console.error = world.fail;
   try {
-    await world.populate();
+    await world.populate(steps.some(({ who }) => who === SECOND_DEVICE));
     for (const step of steps) {
       await playStep(world, step, lines);
     }

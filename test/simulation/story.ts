@@ -2,7 +2,7 @@ import { AGENT_STEPS } from './steps/agent.steps';
 import { PLANNER_STEPS } from './steps/planner.steps';
 import { FAULTS, REMEDIES } from './steps/trouble.steps';
 import { createChance } from './world/chance';
-import { CAST } from './world/world';
+import { CAST, SECOND_DEVICE } from './world/world';
 
 export const STEP_KINDS = {
   ...PLANNER_STEPS,
@@ -18,6 +18,7 @@ const OPENING = [
   ...Array(4).fill('assigns a task'),
   'waits while the server is backed up',
   ...Array(6).fill('assigns a task'),
+  'has a clock that jumps',
 ];
 
 /** A step has chance of its own, so it does the same when others are left out. */
@@ -41,8 +42,12 @@ export function inventStory(seed: number, length: number): Story {
     return Array(weight * stress).fill(kind);
   });
 
+  const north = chance.oneIn(4)
+    ? { ...CAST.north, agent: ['Anna', SECOND_DEVICE, 'Ben'] }
+    : CAST.north;
+
   function inventStep(kind: string): Step {
-    const { planner, agent } = chance.oneIn(8) ? CAST.south : CAST.north;
+    const { planner, agent } = chance.oneIn(8) ? CAST.south : north;
     const who = chance.pick([
       ...(kind in AGENT_STEPS ? [] : planner),
       ...(kind in PLANNER_STEPS ? [] : agent),

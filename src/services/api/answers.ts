@@ -32,6 +32,7 @@ export const pushAnswer = z.object({
       id: z.string(),
       status: z.int(),
       error: errorSchema.optional(),
+      namesDeleted: z.boolean().optional(),
       proof: z.string().optional(),
     }),
   ),

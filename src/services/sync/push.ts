@@ -36,8 +36,9 @@ function toJson(operation: QueuedOperation): string {
 
 function firstBatch(operations: QueuedOperation[]): QueuedOperation[] {
   let characters = 0;
-  return operations.filter(({ payload, replaces }, index) => {
-    characters += payload.length + (replaces?.length ?? 0);
+  return operations.filter(({ payload, replaces, proof }, index) => {
+    characters +=
+      payload.length + (replaces?.length ?? 0) + (proof?.length ?? 0);
     return index === 0 || characters <= BATCH_CHARACTERS;
   });
 }
@@ -72,7 +73,7 @@ function noteResult(
   }
   const code = error?.code ?? 'internal';
   // After a restore, the device that made the missing record may yet send it again.
-  if (isRecovering && MISSING_RECORD.includes(code)) {
+  if (isRecovering && MISSING_RECORD.includes(code) && !result.namesDeleted) {
     return [];
   }
   // A start holds nothing that a person could lose, and the visit does not depend on it.

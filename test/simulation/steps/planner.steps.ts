@@ -137,7 +137,7 @@ export const PLANNER_STEPS: Record<string, StepKind> = {
   'edits an address': about(
     8,
     'address/save',
-    ['addresses'],
+    ['addresses', 'id = (SELECT min(id) FROM addresses)'],
     ({ chance, oracle, phone }, address) => {
       const field = chance.pick(['unit', 'accessNotes']);
       const value = chance.word();

@@ -104,12 +104,12 @@ export const FAULTS: Record<string, StepKind> = {
   },
   'is deactivated for a minute': {
     weight: 1,
-    play({ world: { host, timeline, oracle }, phone, need }) {
+    play({ world: { host, timeline, oracle, phones }, phone, need }) {
       const { id, orgId, role } = phone.user;
       need(role === 'agent', 'planners stay');
       host.server.accounts.deactivate({ orgId }, id);
       oracle.noteOperatorCommand();
-      phone.mayNeedSignIn = true;
+      phones.forEach(each => (each.mayNeedSignIn ||= each.user.id === id));
       timeline.after(MINUTE, () => {
         host.server.accounts.reactivate({ orgId }, id);
         oracle.noteOperatorCommand();

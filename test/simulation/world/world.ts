@@ -10,6 +10,8 @@ export const CAST = {
   south: { planner: ['Rosa'], agent: ['Dario'] },
 };
 
+export const SECOND_DEVICE = 'Anna, on her tablet,';
+
 export type World = ReturnType<typeof createWorld>;
 
 /** One server, two organisations, and a phone for each of their people. */
@@ -71,9 +73,15 @@ export function createWorld(pageLength: number | undefined) {
       await phone.signIn();
       return phone;
     },
-    async populate() {
+    async populate(hasSecondDevice: boolean) {
       for (const person of await enrolCast()) {
         phones.push(await world.install(person));
+      }
+      if (hasSecondDevice) {
+        const first = phones.find(({ name }) => SECOND_DEVICE.startsWith(name));
+        phones.push(
+          Object.assign(await world.install(first), { name: SECOND_DEVICE }),
+        );
       }
       await timeline.advance(SECOND);
     },
