@@ -33,7 +33,10 @@ module.exports = (
     },
     // The default wraps modules in `eval`, which the content policy forbids.
     devtool: !isRelease && 'cheap-module-source-map',
-    cache: { type: 'filesystem', buildDependencies: { config: [__filename] } },
+    cache: {
+      type: 'filesystem',
+      buildDependencies: { config: [at('webpack.config.js')] },
+    },
     resolve: {
       alias: { 'react-native$': 'react-native-web' },
       extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
