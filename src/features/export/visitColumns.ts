@@ -7,12 +7,10 @@ import { momentCell } from './cell.utils';
 import type { Column, ReadCell } from './export.types';
 
 /** What the agent noted at the door reaches the customer's record only when the visit is accepted. */
-function contactOf(
-  { visit, customer }: ExportedVisit,
-  field: 'name' | 'phone',
-) {
-  const noted = visit.review === 'Accepted' ? undefined : visit.household;
-  return noted?.[field] ?? customer?.[field];
+function contactOf(row: ExportedVisit, field: 'name' | 'phone') {
+  const { review, household } = row.visit;
+  const noted = review === 'Accepted' ? undefined : household;
+  return noted?.[field] ?? row[field];
 }
 
 /** The columns that every export has. */
@@ -27,16 +25,16 @@ export function visitColumns({ names }: ExportScope, t: TFunction): Column[] {
     submitted: ({ visit }) => momentCell(visit.submittedAt),
     agent: ({ visit }) => names.get(visit.agentId),
     review: ({ visit }) => terms.reviewState[visit.review],
-    street: ({ address }) => address?.street,
-    number: ({ address }) => address?.number,
-    unit: ({ address }) => address?.unit,
-    postcode: ({ address }) => address?.postcode,
-    city: ({ address }) => address?.city,
-    doNotContact: ({ address }) => (address?.doNotContact ? yes : undefined),
+    street: row => row.street,
+    number: row => row.number,
+    unit: row => row.unit,
+    postcode: row => row.postcode,
+    city: row => row.city,
+    doNotContact: row => (row.doNotContact ? yes : undefined),
     customer: row => contactOf(row, 'name'),
     phone: row => contactOf(row, 'phone'),
-    connection: ({ customer }) =>
-      customer && terms.connectionStatus[customer.connectionStatus],
+    connection: ({ connectionStatus }) =>
+      connectionStatus && terms.connectionStatus[connectionStatus],
     outcomeCode: ({ visit }) => visit.outcomeCode,
     outcome: ({ visit }) => visit.outcomeLabel,
     tier: ({ visit }) => visit.serviceTier,
@@ -46,8 +44,8 @@ export function visitColumns({ names }: ExportScope, t: TFunction): Column[] {
     followUpDue: ({ visit: { followUp } }) =>
       followUp && { date: followUp.dueDate },
     followUpNote: ({ visit }) => visit.followUp?.note,
-    followUpStatus: ({ followUp }) =>
-      followUp && followUpStates[followUp.status],
+    followUpStatus: ({ followUpStatus }) =>
+      followUpStatus && followUpStates[followUpStatus],
     consentBy: ({ visit }) =>
       visit.consents.find(({ accepted }) => accepted)?.givenBy,
     signedBy: ({ visit }) => visit.signature?.signerName,

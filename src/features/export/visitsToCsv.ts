@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Reader } from '../../services/database/database.service';
 import {
   findExportedVisits,
+  type ExportedVisit,
   type ExportScope,
 } from '../../services/database/queries/export.queries';
 import { chunks } from '../../services/database/sql.utils';
@@ -23,16 +24,25 @@ export async function visitsToCsv(
   { t, delimiter, isWanted, onProgress }: CsvOptions,
 ): Promise<string | undefined> {
   const columns = [...visitColumns(scope, t), ...formColumns(scope, t)];
+  const readers = columns.map(([, read]) => read);
+  const linesOf = (rows: ExportedVisit[]) =>
+    toCsvLines(
+      rows.map(row => readers.map(read => read(row))),
+      delimiter,
+    );
+
   const parts = chunks(scope.visitIds);
   const texts = [toCsv([columns.map(([title]) => title)], delimiter)];
+  let visits: ExportedVisit[] = [];
+  // The database reads each part while the one before it is written.
   for (const ids of parts) {
-    const visits = await findExportedVisits(reader, ids);
+    const next = findExportedVisits(reader, ids);
+    texts.push(linesOf(visits));
+    visits = await next;
     if (!isWanted()) {
       return undefined;
     }
-    onProgress(texts.length / parts.length);
-    const rows = visits.map(row => columns.map(([, read]) => read(row)));
-    texts.push(toCsvLines(rows, delimiter));
+    onProgress((texts.length - 1) / parts.length);
   }
-  return texts.join('');
+  return texts.join('') + linesOf(visits);
 }

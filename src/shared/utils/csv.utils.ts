@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** A `date` is `2027-03-28` or `2027-03-28 14:05:00`, which Excel reads alike in every language. */
@@ -9,6 +7,8 @@ const FORMULA = /^(?=\s*[=+\-@]|[\t\r])/;
 
 /** An Excel that expects another delimiter starts a new cell within a text. */
 const BEFORE_FORMULA = /[,;\r\n](?="*(?:[=@]|[+-].*[(|!]))/g;
+
+const NEEDS_QUOTES = /^'|["\t\r\n]/;
 
 const SHOWN_UNCHANGED = /^(?:0|[1-9]\d{0,10})$/;
 const MONTH = 'jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz]';
@@ -39,11 +39,15 @@ function writeCell(cell: Cell, decimalMark: string): string {
 /** Whole lines, to follow `toCsv`'s. Where Excel expects semicolons, it expects decimal commas. */
 export function toCsvLines(rows: Cell[][], delimiter: string): string {
   const decimalMark = delimiter === ';' ? ',' : '.';
-  const lines = Papa.unparse(
-    rows.map(row => row.map(cell => writeCell(cell, decimalMark))),
-    { delimiter, quotes: (text: string) => /^'|\t/.test(text) },
-  );
-  return rows.length > 0 ? `${lines}\r\n` : '';
+  // Quoted here, since papaparse's writer would take a large export twice as long.
+  function quote(text: string): string {
+    return text && (NEEDS_QUOTES.test(text) || text.includes(delimiter))
+      ? `"${text.replace(/"/g, '""')}"`
+      : text;
+  }
+  const toLine = (row: Cell[]) =>
+    `${row.map(cell => quote(writeCell(cell, decimalMark))).join(delimiter)}\r\n`;
+  return rows.map(toLine).join('');
 }
 
 /** Text that Excel opens as UTF-8, and in which no value can run as a formula. */

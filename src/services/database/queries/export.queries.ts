@@ -1,10 +1,10 @@
-import type { Address } from '../../../../domain/address';
-import type { Customer } from '../../../../domain/customer';
+import type { ConnectionStatus } from '../../../../domain/customer';
 import type { FollowUp } from '../../../../domain/followUp';
-import type { Collection } from '../../../../domain/records';
 import type { FormTemplate } from '../../../../domain/template';
 import type { Visit } from '../../../../domain/visit';
 import type { Reader } from '../database.service';
+import { fromRow, type RecordRow } from '../recordTables';
+import { marks } from '../sql.utils';
 import { findByField } from './record.queries';
 import { visitsMatching, type VisitFilter } from './review.queries';
 
@@ -17,12 +17,16 @@ export interface ExportScope {
   names: Map<string, string>;
 }
 
-export interface ExportedVisit {
-  visit: Visit;
-  address?: Address;
-  customer?: Customer;
-  followUp?: FollowUp;
-}
+type Surroundings = Record<
+  'street' | 'number' | 'unit' | 'postcode' | 'city' | 'name' | 'phone',
+  string | null
+> & {
+  doNotContact: number | null;
+  connectionStatus: ConnectionStatus | null;
+  followUpStatus: FollowUp['status'] | null;
+};
+
+export type ExportedVisit = Surroundings & { visit: Visit };
 
 export async function findExportScope(
   reader: Reader,
@@ -46,42 +50,27 @@ export async function findExportScope(
   };
 }
 
-/** In the order of the ids. */
+/** In the order of the ids. A visit names its follow-up only within `rest`. */
 export async function findExportedVisits(
   reader: Reader,
   ids: string[],
 ): Promise<ExportedVisit[]> {
-  async function byId<C extends Collection>(
-    collection: C,
-    wanted: (string | undefined)[],
-  ) {
-    const known = wanted.filter(id => id !== undefined);
-    const records = await findByField(reader, collection, 'id', known);
-    return new Map(
-      records.map(record => [record.id as string | undefined, record]),
-    );
-  }
-
-  const found = await byId('visits', ids);
-  const visits = ids.flatMap(id => found.get(id) ?? []);
-  const [addresses, customers, followUps] = await Promise.all([
-    byId(
-      'addresses',
-      visits.map(({ addressId }) => addressId),
-    ),
-    byId(
-      'customers',
-      visits.map(({ customerId }) => customerId),
-    ),
-    byId(
-      'followUps',
-      visits.map(({ followUp }) => followUp?.id),
-    ),
-  ]);
-  return visits.map(visit => ({
-    visit,
-    address: addresses.get(visit.addressId),
-    customer: customers.get(visit.customerId),
-    followUp: followUps.get(visit.followUp?.id),
-  }));
+  const rows = await reader.all<Surroundings & RecordRow>(
+    `SELECT visits.*, street, number, unit, postcode, city, doNotContact,
+       name, phone, connectionStatus,
+       (SELECT status FROM followUps WHERE addressId = visits.addressId
+          AND taskId = visits.taskId AND instr(visits.rest, followUps.id)) AS followUpStatus
+     FROM visits
+     LEFT JOIN addresses ON addresses.id = visits.addressId
+     LEFT JOIN customers ON customers.id = visits.customerId
+     WHERE visits.id IN (${marks(ids.length)})`,
+    ids,
+  );
+  const found = new Map(
+    rows.map(row => [
+      row.id,
+      Object.assign(row, { visit: fromRow('visits', row) }),
+    ]),
+  );
+  return ids.flatMap(id => found.get(id) ?? []);
 }
