@@ -98,6 +98,8 @@ function applyOnce(
     }
     write(operation);
     insertReceipt(ledger, operation.id, digest);
+    // Even where no record changed, the mark must tell a restore that loses this receipt.
+    ledger.nextSeq();
     auditOperation(ledger.store, operation as Intent, sender.user, at);
   }
   return sender.wantsProofs && !proven

@@ -30,7 +30,10 @@ import {
 } from '../database/queries/outbox.queries';
 import { putRecords } from '../database/queries/record.queries';
 import { listShadows, putShadows } from '../database/queries/shadow.queries';
-import { dropUploadsOf } from '../database/queries/upload.queries';
+import {
+  dropUploadsOf,
+  dropUploadsOfVisits,
+} from '../database/queries/upload.queries';
 import type { Statement } from '../device/sql.types';
 import { isDocumentCopy } from '../media/media.service';
 import { lastVersions, writeVersions } from './changes.utils';
@@ -101,6 +104,8 @@ async function planErasures(
     ),
     ...putShadows('REPLACE', erasedShadows),
     ...taskIds.map(removeDraft),
+    // A file that went up late is kept for longer than its visit's operation.
+    ...dropUploadsOfVisits([...concerned]),
     ...(await run(() => operations.flatMap(each => redact(each, records)))),
   ];
 }

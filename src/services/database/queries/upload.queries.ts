@@ -1,7 +1,7 @@
 import type { Media } from '../../../../domain/media';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
-import { insertRows } from '../sql.utils';
+import { forIds, insertRows } from '../sql.utils';
 
 export interface Upload extends Pick<Media, 'visitId' | 'kind' | 'mime'> {
   mediaId: string;
@@ -64,6 +64,10 @@ export function resetUploads(mediaId?: string): Statement {
      WHERE failures > 0 AND mediaId = coalesce(?, mediaId)`,
     [mediaId ?? null],
   ];
+}
+
+export function dropUploadsOfVisits(visitIds: string[]): Statement[] {
+  return forIds('DELETE FROM uploads WHERE visitId', visitIds);
 }
 
 export function dropUploadsOf(operationId: string): Statement {
