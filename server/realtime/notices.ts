@@ -1,5 +1,5 @@
 import type { TaskNews } from '../../domain/protocol';
-import type { Task } from '../../domain/task';
+import { newsTypeOf } from '../../domain/taskNews';
 import type { User } from '../../domain/user';
 import type { FeedEntry } from '../queries/feed.queries';
 import type { Revision } from '../sync/ledger';
@@ -12,15 +12,6 @@ export interface Notice {
 
 export function audienceOf({ id, role, orgId }: User): string {
   return role === 'planner' ? orgId : id;
-}
-
-function typeOf(task: Task, before?: Task): TaskNews['type'] {
-  if (task.status === 'Cancelled' && before?.status !== 'Cancelled') {
-    return 'task.cancelled';
-  }
-  return task.assigneeId === before?.assigneeId
-    ? 'task.updated'
-    : 'task.assigned';
 }
 
 /** Planners hear of every revision, and an agent of what moved in their feed. */
@@ -44,7 +35,7 @@ export function noticesOf(
     }
     const { record, before } = revision;
     const isFormerHolder = audience !== orgId && audience !== record.assigneeId;
-    const type = isFormerHolder ? 'task.updated' : typeOf(record, before);
+    const type = isFormerHolder ? 'task.updated' : newsTypeOf(record, before);
     return { audience, news: { type, taskId: id } };
   }
   return [

@@ -4,6 +4,7 @@ import type { Database } from './database/database.service';
 import type { Device } from './device/device.types';
 import type { Lifetime } from './lifetime';
 import type { Lock } from './lock';
+import type { Notices } from './notices/notices.service';
 import type { StatusBoard } from './sync/status';
 
 /** What the services of one signed-in user are built from. */
@@ -15,6 +16,7 @@ export interface AccountParts {
   folder: string;
   client: Client;
   status: StatusBoard;
+  notices: Notices;
   lifetime: Lifetime;
   /** Held by all that reads records and then writes them: commits, pull pages and rebases. */
   exclusively: Lock;

@@ -1,10 +1,10 @@
 import type { ErrorCode } from '../../domain/errors';
 import type { DeclaredMedia, Media } from '../../domain/media';
 import type { Intent } from '../../domain/operations';
-import type { LoginRequest, TaskNews } from '../../domain/protocol';
+import type { LoginRequest } from '../../domain/protocol';
 import type { User } from '../../domain/user';
 import type { Database } from './database/database.service';
-import type { Device, Unsubscribe } from './device/device.types';
+import type { Device } from './device/device.types';
 import type { FileLabel } from './device/files.types';
 import type { Statement } from './device/sql.types';
 import type { FailureCode } from './failure';
@@ -52,10 +52,8 @@ export interface SyncStatus {
 
 export interface Sync {
   status: Observable<SyncStatus>;
-  /** Pushes, then pulls. It never rejects: the status says how it went. */
+  /** Pushes, pulls, and notifies an agent of the news. It never rejects: the status says how it went. */
   run(): Promise<void>;
-  /** What the socket said of tasks: one call for a burst, once its pull has been stored. */
-  onTaskNews(listener: (news: TaskNews[]) => void): Unsubscribe;
 }
 
 export interface Uploads {

@@ -7,6 +7,7 @@ import { updateSyncState } from '../database/queries/syncState.queries';
 import type { Device } from '../device/device.types';
 import { createLifetime } from '../lifetime';
 import { createMediaStore } from '../media/media.service';
+import { createNotices } from '../notices/notices.service';
 import { createRealtime } from '../realtime/realtime.service';
 import type { Account } from '../services.types';
 import { startHousekeeping } from '../sync/housekeeping';
@@ -45,6 +46,7 @@ export async function openAccount(
     client,
     lifetime,
     status: await createStatusBoard(database, lifetime),
+    notices: createNotices(device, database),
     exclusively: lifetime.lock(),
   };
   await startHousekeeping(parts);

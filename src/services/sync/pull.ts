@@ -28,6 +28,7 @@ import {
 } from '../database/queries/syncState.queries';
 import { COLLECTIONS } from '../database/recordTables';
 import type { Statement } from '../device/sql.types';
+import { findNews } from '../notices/findNews';
 import { openCursor } from './cursor';
 import { planRebase } from './rebase';
 
@@ -140,7 +141,7 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
 
 /** Brings the record tables up to date, fetching each page while the one before it is stored. */
 export async function pull(parts: AccountParts): Promise<void> {
-  const { database, exclusively, status } = parts;
+  const { database, exclusively, status, notices } = parts;
   const { mark, databaseId } = await readSyncState(database);
   const cursor = await openCursor(parts, databaseId);
   let page: Page | undefined = await fetchPage(parts, cursor.since, mark);
@@ -154,7 +155,9 @@ export async function pull(parts: AccountParts): Promise<void> {
       : undefined;
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
+    const news = await findNews(parts, current);
     await exclusively(() => storePage(parts, current));
+    notices.notePulled(news);
     await cursor.moveTo(current.cursor);
     if (!more) {
       status.report({ lastSyncAt: receivedAt });

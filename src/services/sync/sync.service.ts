@@ -14,7 +14,7 @@ const SYNC_INTERVAL = 15 * MINUTE;
 export interface SyncEngine extends Sync {
   /** Syncs after a local change, unless it is plain that the server cannot take it. */
   sendSoon(): void;
-  /** Syncs, and passes the news on once a pull has brought what it speaks of. */
+  /** Syncs, and tells an agent the news once a pull has brought what it speaks of. */
   hear(news: TaskNews[]): void;
   /** Each `true` is a new link, as after a move from Wi-Fi to mobile data. */
   setOnline(isOnline: boolean): void;
@@ -34,16 +34,18 @@ function phaseAfter(
 }
 
 export function createSync(parts: AccountParts): SyncEngine {
-  const { device, lifetime, status } = parts;
+  const { device, user, lifetime, status, notices } = parts;
   const nextRun = lifetime.timer();
   const runEnd = createEmitter();
-  const taskNews = createEmitter<TaskNews[]>();
   const unreported: TaskNews[] = [];
   let failures = 0;
   let isOnline = true;
+  /** A sign-in during a run outdates that run's word on the session. */
+  let hasNewSession = false;
 
   const run = lifetime.job(async () => {
     const newsCount = unreported.length;
+    hasNewSession = false;
     // Offline and paused last until the server answers, so that retries do not flicker.
     if (status.get().phase === 'idle') {
       status.report({ phase: 'syncing' });
@@ -53,7 +55,9 @@ export function createSync(parts: AccountParts): SyncEngine {
       errorCodeOf,
     );
     await status.counted();
-    const phase = phaseAfter(error, status.get().phase);
+    const phase = hasNewSession
+      ? 'syncing'
+      : phaseAfter(error, status.get().phase);
     isOnline ||= !error;
     failures = error ? failures + 1 : 0;
     nextRun.set(
@@ -63,16 +67,14 @@ export function createSync(parts: AccountParts): SyncEngine {
       run,
     );
     status.report({ phase, error });
-    if (!error && newsCount > 0) {
-      taskNews.emit(unreported.splice(0, newsCount));
-    }
     runEnd.emit();
+    // Awaited, because a phone suspends the app as soon as a background sync ends.
+    await notices.show(error ? [] : unreported.splice(0, newsCount));
   });
 
   return {
     status,
     run,
-    onTaskNews: taskNews.subscribe,
     onRunEnd: runEnd.subscribe,
 
     sendSoon() {
@@ -82,7 +84,9 @@ export function createSync(parts: AccountParts): SyncEngine {
     },
 
     hear(news) {
-      news.forEach(item => unreported.push(item));
+      if (user.role === 'agent') {
+        news.forEach(item => unreported.push(item));
+      }
       void run();
     },
 
@@ -98,6 +102,7 @@ export function createSync(parts: AccountParts): SyncEngine {
     },
 
     resume() {
+      hasNewSession = true;
       status.report({ phase: 'syncing', error: undefined });
       void run();
     },

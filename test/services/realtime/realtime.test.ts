@@ -11,17 +11,13 @@ test('an assignment is announced once the task is on the device', async () => {
   const { office, agent, agents } = await startField();
   const { taskId, intents } = newDoor(agents[0].user.id);
   agent.requests.length = 0;
-  const announced = new Promise(resolve =>
-    agent.account.sync.onTaskNews(async news =>
-      resolve([news, await agent.find('tasks', taskId)]),
-    ),
-  );
   await office.send(...intents);
 
-  expect(await announced).toMatchObject([
-    [{ type: 'task.assigned', taskId }],
-    { status: 'Assigned' },
-  ]);
+  await eventually(() =>
+    expect(agent.notices).toEqual([
+      { title: 'New task', body: 'Eschenstraße 4', taskId },
+    ]),
+  );
   expect(agent.requests).toHaveLength(1);
 });
 
@@ -47,17 +43,15 @@ test('five hundred events are one burst, and an endless stream still gets throug
 
 test('news waits for a pull that works', async () => {
   const { office, agent, door } = await startField();
-  const onNews = jest.fn();
-  agent.account.sync.onTaskNews(onNews);
   agent.on('GET /sync/pull', dropped);
   await office.send(intent('task/cancel', { id: door.taskId }));
   await eventually(() => expect(agent.status.phase).toBe('offline'));
-  expect(onNews).not.toHaveBeenCalled();
+  expect(agent.notices).toEqual([]);
 
   agent.intercept();
   await agent.sync();
-  expect(onNews.mock.calls).toEqual([
-    [[{ type: 'task.cancelled', taskId: door.taskId }]],
+  expect(agent.notices).toMatchObject([
+    { title: 'Task cancelled', taskId: door.taskId },
   ]);
 });
 

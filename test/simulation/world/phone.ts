@@ -63,7 +63,8 @@ export function createPhone(world, person) {
         fraction: () => 0.5,
       },
       camera: { shrink: async uri => uri },
-      notifications: { clear: async () => {} },
+      languages: [],
+      notifications: { show: async () => {}, clear: async () => {} },
       lifecycle: {
         onForeground: () => () => {},
         setBackgroundSync: async () => {},

@@ -21,12 +21,16 @@ export function createNotifications(): Notifications {
     async show({ title, body, taskId }) {
       if (isSupported && Notification.permission === 'granted') {
         const data: NoticePressed = { type: 'NOTICE_PRESSED', taskId };
-        const registration = await serviceWorker.ready;
-        await registration.showNotification(title, {
-          body,
-          data,
-          icon: '/icons/icon-192.png',
-        });
+        // Not awaited: a worker that fails to install is never ready, and sync would wait with it.
+        serviceWorker.ready
+          .then(registration =>
+            registration.showNotification(title, {
+              body,
+              data,
+              icon: '/icons/icon-192.png',
+            }),
+          )
+          .catch(console.error);
       }
     },
 

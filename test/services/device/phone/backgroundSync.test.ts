@@ -34,6 +34,7 @@ describe.each(PLATFORMS)('background sync on %s', os => {
     const { device, startServices } = launch();
     const { session, stop } = await startServices();
     await session.signIn(credentials);
+    await device.notifications.requestPermission();
     const { sync, media, outbox } = session.state.get().account;
     await sync.run();
 
@@ -50,7 +51,7 @@ describe.each(PLATFORMS)('background sync on %s', os => {
     return mediaId;
   }
 
-  test('sends a visit from a locked phone with no screen, until sign-out', async () => {
+  test('sends a visit and announces a task on a locked phone with no screen, until sign-out', async () => {
     const server = await startTestServer();
     try {
       const { planners, agents } = await server.addOrganisation();
@@ -66,9 +67,14 @@ describe.each(PLATFORMS)('background sync on %s', os => {
       ]);
 
       phone.http.setLink({ type: 'cellular', isConnected: true });
+      const next = newDoor(agents[0].user.id);
+      await office.must(next.intents);
       phone.storage.isLocked = true;
       const { create, startServices } = launch();
       expect(await phone.tasks.wake()).toBe(SUCCESS);
+      expect(phone.tray.shown).toMatchObject([
+        { title: 'New task', data: { taskId: next.taskId } },
+      ]);
       const { changes } = await office.pull();
       expect(changes.visits).toMatchObject([
         { media: [{ id: signatureId, uploadState: 'Done' }] },

@@ -1,9 +1,9 @@
-import type { TFunction } from 'i18next';
 import { doorLine } from '../../../domain/address';
 import type { TaskNews } from '../../../domain/protocol';
-import type { Reader } from '../../services/database/database.service';
-import { findRecord } from '../../services/database/queries/record.queries';
-import type { Notice } from '../../services/device/device.types';
+import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../../i18n';
+import type { Reader } from '../database/database.service';
+import { findRecord } from '../database/queries/record.queries';
+import type { Device, Notice } from '../device/device.types';
 
 const KINDS = {
   'task.assigned': 'assigned',
@@ -15,8 +15,11 @@ const KINDS = {
 export async function noticeFor(
   news: TaskNews[],
   reader: Reader,
-  t: TFunction,
+  { languages, settings }: Device,
 ): Promise<Notice> {
+  const { t } = createI18n(
+    chooseLocale(languages, await settings.getItem(LANGUAGE_SETTING)),
+  );
   const latest = new Map(news.map(({ taskId, type }) => [taskId, KINDS[type]]));
   const [kind = 'updated', otherKind] = new Set(latest.values());
   const [taskId] = latest.keys();
