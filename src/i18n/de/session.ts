@@ -41,6 +41,7 @@ export const session: typeof english = {
     passwordChanged: 'Passwort geändert',
     device: 'Dieses Gerät',
     language: 'Sprache',
+    privacyPolicy: 'Datenschutzerklärung',
     version: 'Lintel, Version {{version}}',
   },
   signOut: {

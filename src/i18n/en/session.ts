@@ -39,6 +39,7 @@ export const session = {
     passwordChanged: 'Password changed',
     device: 'This device',
     language: 'Language',
+    privacyPolicy: 'Privacy policy',
     version: 'Lintel version {{version}}',
   },
   signOut: {

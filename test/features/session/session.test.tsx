@@ -1,8 +1,13 @@
+import { Linking } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 import { DAY } from '../../../domain/time';
 import { createMailbox } from '../../support/mailbox';
 import { newDoor, newVisit } from '../../support/samples';
 import { press, setUpScreens, type } from '../../support/screens';
+
+jest.mock('../../../app.json', () => ({
+  privacyPolicyUrl: 'https://publisher.example/privacy',
+}));
 
 const mail = createMailbox();
 const stage = setUpScreens({ messengers: { mail } });
@@ -134,5 +139,14 @@ test('sign-out asks before it loses unsent work', async () => {
   expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Login')).toHaveDisplayValue(
     stage.agents[0].login,
+  );
+});
+
+test('Account links to the publisher’s privacy policy', async () => {
+  await stage.open(stage.agents[0]);
+  await press('Account');
+  await press('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'https://publisher.example/privacy',
   );
 });

@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { ChangePasswordDialog } from '../components/ChangePasswordDialog';
+import { PrivacyPolicyButton } from '../components/PrivacyPolicyButton';
 import { useAccountSettings } from '../hooks/useAccountSettings';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({
@@ -71,6 +72,7 @@ export function AccountScreen() {
           />
         </Row>
       </Section>
+      <PrivacyPolicyButton />
       <Text variant="detail" isQuiet selectable>
         {t('session.account.version', { version: manifest.version })}
       </Text>

@@ -6,7 +6,7 @@ import { Text } from '../../../shared/components';
 import { useTaskNotices } from '../hooks/useTaskNotices';
 import { selectSettledState } from '../sync.slice';
 
-/** Speaks for sync while no screen does: notifications, and changes of state for screen readers. */
+/** Works for sync under every screen: opens tapped notifications, and tells screen readers its state. */
 export function SyncAnnouncer() {
   useTaskNotices();
   const { t } = useTranslation();

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import app from '../../../../app.json';
+import { Banner, Button, Row } from '../../../shared/components';
+import { useAction } from '../../../shared/hooks';
+
+/** Both app stores ask for a link to the publisher's policy inside the app. */
+export function PrivacyPolicyButton() {
+  const { t } = useTranslation();
+  const open = useAction(() => Linking.openURL(app.privacyPolicyUrl));
+  if (!app.privacyPolicyUrl) {
+    return null;
+  }
+  return (
+    <>
+      <Banner tone="danger" message={open.error} />
+      <Row>
+        <Button
+          kind="plain"
+          label={t('session.account.privacyPolicy')}
+          onPress={open.run}
+        />
+      </Row>
+    </>
+  );
+}
