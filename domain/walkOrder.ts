@@ -28,7 +28,10 @@ export function buildingKey(building: Building): string {
 }
 
 export function isSameBuilding(a: Building, b: Building): boolean {
-  // Most are spelt alike, which is quicker to see.
+  // The first two answers are much quicker than the keys, and nearly always enough.
+  if (!Object.is(parseInt(a.number, 10), parseInt(b.number, 10))) {
+    return false;
+  }
   const isAlike = a.number === b.number && streetOf(a) === streetOf(b);
   return isAlike || buildingKey(a) === buildingKey(b);
 }

@@ -30,7 +30,7 @@ beforeAll(async () => {
 afterAll(() => stage.stop());
 
 /** 1800×1200 and white in its left half, tagged to be turned clockwise: upright, white is on top. */
-async function sidewaysJpeg(page) {
+async function sidewaysJpeg() {
   const dataUri = await page.evaluate(() => {
     const canvas = document.createElement('canvas');
     Object.assign(canvas, { width: 1800, height: 1200 });
@@ -48,7 +48,7 @@ async function sidewaysJpeg(page) {
 }
 
 /** Where a picture's dark pixels begin and end, as shares of its width and height. */
-function darkArea(page, name) {
+function darkArea(name) {
   return page.getByRole('img', { name, exact: true }).evaluate(async img => {
     await img.decode();
     const { naturalWidth: width, naturalHeight: height } = img;
@@ -108,7 +108,7 @@ test('the focus moves to the first answer that is wrong', async () => {
 test('a photo stored sideways is kept upright, at 1067×1600', async () => {
   await page.getByRole('checkbox').check();
   await nextTo(page, 'Attachments');
-  const buffer = await sidewaysJpeg(page);
+  const buffer = await sidewaysJpeg();
   await pickFile(page, /^File$/, {
     name: 'a.jpg',
     mimeType: 'image/jpeg',
@@ -116,7 +116,7 @@ test('a photo stored sideways is kept upright, at 1067×1600', async () => {
   });
 
   expect(await pictureSize(page, 'Photo 1')).toEqual([1067, 1600]);
-  expect((await darkArea(page, 'Photo 1')).top).toBeCloseTo(0.5);
+  expect((await darkArea('Photo 1')).top).toBeCloseTo(0.5);
 });
 
 test('the signature stays whole when the keyboard opens and the window narrows', async () => {
@@ -135,7 +135,7 @@ test('the signature stays whole when the keyboard opens and the window narrows',
   await page.getByRole('img', { name: 'Signature pad' }).click();
   await nextTo(page, 'Review');
 
-  const { left, right } = await darkArea(page, 'Signature');
+  const { left, right } = await darkArea('Signature');
   // The stroke ran from one tenth of the pad to nine tenths.
   expect(left / right).toBeCloseTo(1 / 9, 1);
 });

@@ -13,15 +13,12 @@ export interface Present {
   now: Instant;
 }
 
-interface Heading {
-  key: string;
-  count: number;
-  isOpen: boolean;
-}
+type Place =
+  | { key: string; kind: 'group'; group: Group }
+  | { key: string; kind: 'fold'; fold: Fold };
 
 export type WalkLine =
-  | (Heading & { kind: 'group'; group: Group })
-  | (Heading & { kind: 'fold'; fold: Fold })
+  | (Place & { count: number; isOpen: boolean })
   | { key: string; kind: 'building'; name: string; taskIds: string[] }
   | { key: string; kind: 'door'; task: OwnTask; isUnit: boolean };
 
@@ -80,6 +77,17 @@ function buildingLines(units: OwnTask[]): WalkLine[] {
   ];
 }
 
+function pileUp<Pile extends string>(
+  tasks: readonly OwnTask[],
+  pileOf: (task: OwnTask) => Pile,
+) {
+  const piles: Partial<Record<Pile, OwnTask[]>> = {};
+  for (const task of tasks) {
+    (piles[pileOf(task)] ??= []).push(task);
+  }
+  return piles;
+}
+
 /**
  * Lays out tasks that are already in walking order: each group with its urgent doors first, and
  * under them its folds. `isOpen` says which headings show what is under them.
@@ -89,45 +97,41 @@ export function layOutWalk(
   present: Present,
   isOpen: (key: string, byDefault: boolean) => boolean,
 ): WalkLine[] {
-  return GROUPS.flatMap((group): WalkLine[] => {
-    const members = tasks.filter(
-      task => groupOf(task, present.today) === group,
-    );
-    const within = (fold?: Fold) =>
-      members.filter(task => foldOf(task, present) === fold);
+  const lines: WalkLine[][] = [];
+  const groups = pileUp(tasks, task => groupOf(task, present.today));
 
-    function section(
-      line: { key: string } & (
-        { kind: 'group'; group: Group } | { kind: 'fold'; fold: Fold }
-      ),
-      count: number,
-      content: () => WalkLine[],
-    ): WalkLine[] {
-      const heading = {
-        ...line,
-        count,
-        isOpen: isOpen(line.key, line.kind === 'group'),
-      };
-      return count === 0 ? [] : [heading, ...(heading.isOpen ? content() : [])];
+  function addHeading(place: Place, count: number): boolean {
+    const isShown = isOpen(place.key, place.kind === 'group');
+    lines.push([{ ...place, count, isOpen: isShown }]);
+    return isShown;
+  }
+
+  for (const group of GROUPS) {
+    const members = groups[group];
+    if (
+      !members ||
+      !addHeading({ key: group, kind: 'group', group }, members.length)
+    ) {
+      continue;
     }
-
-    return section({ key: group, kind: 'group', group }, members.length, () => {
-      const ahead = within(undefined);
-      const urgentFirst = [
-        ...ahead.filter(({ priority }) => priority === 'High'),
-        ...ahead.filter(({ priority }) => priority !== 'High'),
-      ];
-      return [
-        ...byBuilding(urgentFirst).flatMap(buildingLines),
-        ...FOLDS.flatMap(fold => {
-          const folded = within(fold);
-          return section(
-            { key: `${group}/${fold}`, kind: 'fold', fold },
-            folded.length,
-            () => folded.map(task => doorLineOf(task)),
-          );
-        }),
-      ];
-    });
-  });
+    const {
+      urgent = [],
+      other = [],
+      ...folds
+    } = pileUp(
+      members,
+      task =>
+        foldOf(task, present) ??
+        (task.priority === 'High' ? 'urgent' : 'other'),
+    );
+    lines.push(byBuilding(urgent.concat(other)).flatMap(buildingLines));
+    for (const fold of FOLDS) {
+      const folded = folds[fold];
+      const key = `${group}/${fold}`;
+      if (folded && addHeading({ key, kind: 'fold', fold }, folded.length)) {
+        lines.push(folded.map(task => doorLineOf(task)));
+      }
+    }
+  }
+  return lines.flat();
 }

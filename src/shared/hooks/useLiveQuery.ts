@@ -2,7 +2,7 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -33,7 +33,11 @@ export function useLiveQuery<Args extends unknown[], Data>(
   const navigation = useContext(NavigationContext);
   const [result, setResult] = useState<{ data?: Data; error?: unknown }>();
   const [round, setRound] = useState(0);
-  const ask = useEffectEvent((reader: Reader) => query(reader, ...args));
+  // Not useEffectEvent, which React 19.2 never updates in a component that is wrapped in `memo`.
+  const latest = useRef({ query, args });
+  useLayoutEffect(() => {
+    latest.current = { query, args };
+  });
   const lastAnswer = useRef<Promise<unknown>>(undefined);
   const argsKey = JSON.stringify(args);
 
@@ -55,7 +59,7 @@ export function useLiveQuery<Args extends unknown[], Data>(
         return;
       }
       isStale = false;
-      const answer = ask(reader).then(
+      const answer = latest.current.query(reader, ...latest.current.args).then(
         data => ({ data }),
         (error: unknown) => ({ error }),
       );

@@ -1,6 +1,12 @@
-import { useCallback, useMemo, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useSelector } from 'react-redux';
-import { MINUTE, toInstant } from '../../../../domain/time';
+import { MINUTE, toInstant, type CalendarDate } from '../../../../domain/time';
 import { inWalkOrder } from '../../../../domain/walkOrder';
 import {
   countDoorsVisited,
@@ -32,11 +38,28 @@ function usePresent(): Present {
   }, [minute]);
 }
 
+/** Today's doors head the list, so they are read and shown before all the others. */
+function useOwnTasks(agentId: string, today: CalendarDate) {
+  const [hasOpened, setHasOpened] = useState(false);
+  const query = useLiveQuery(
+    listOwnTasks,
+    agentId,
+    hasOpened ? undefined : today,
+  );
+  const hasAnswer = query.data !== undefined;
+  useEffect(() => {
+    if (hasAnswer) {
+      startTransition(() => setHasOpened(true));
+    }
+  }, [hasAnswer]);
+  return query;
+}
+
 export function useMyTasks() {
   const { user } = useAccount();
   const isFirstSync = useSelector(selectIsFirstSync);
   const present = usePresent();
-  const query = useLiveQuery(listOwnTasks, user.id);
+  const query = useOwnTasks(user.id, present.today);
   const visited = useLiveQuery(
     countDoorsVisited,
     user.id,
@@ -47,7 +70,7 @@ export function useMyTasks() {
   const [opened, setOpened] = useState<Record<string, boolean>>({});
   const search = typed.trim();
 
-  const { tasks, campaigns = [] } = query.data ?? {};
+  const { tasks, campaigns = [], isWhole } = query.data ?? {};
   const { status, isBySide } = storedView ?? {};
   // A remembered campaign may have left the device since.
   const campaignId = campaigns.find(
@@ -73,8 +96,8 @@ export function useMyTasks() {
     [shown, present, opened, search],
   );
   const day = useMemo(
-    () => tasks && countDay(walk, present),
-    [tasks, walk, present],
+    () => (isWhole ? countDay(walk, present) : undefined),
+    [isWhole, walk, present],
   );
 
   const setOpen = useCallback(
@@ -98,7 +121,7 @@ export function useMyTasks() {
   return {
     query,
     lines: isReady ? lines : [],
-    isLoading: !isReady || isFirstSync,
+    isLoading: !isReady || !isWhole || isFirstSync,
     shownCount: shown.length,
     hasTasks: walk.length > 0,
     isFiltered: Boolean(status ?? campaignId ?? search),

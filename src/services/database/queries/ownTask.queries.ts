@@ -5,9 +5,9 @@ import {
   type OfficeDecision,
 } from '../../../../domain/doorState';
 import type { Task } from '../../../../domain/task';
-import type { Instant } from '../../../../domain/time';
+import type { CalendarDate, Instant } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import { countOf } from '../sql.utils';
+import { allOf, countOf } from '../sql.utils';
 
 export type OwnCampaign = Pick<
   Campaign,
@@ -68,11 +68,16 @@ function toOwnTask(row: OwnTaskRow, campaign: OwnCampaign, agentId: string) {
   });
 }
 
-/** The agent's tasks, and those taken from them that still hold a draft. */
+/** The agent's tasks, of one day or of all, and those taken from them that still hold a draft. */
 export async function listOwnTasks(
   reader: Reader,
   agentId: string,
-): Promise<{ tasks: OwnTask[]; campaigns: OwnCampaign[] }> {
+  day?: CalendarDate,
+): Promise<{ tasks: OwnTask[]; campaigns: OwnCampaign[]; isWhole: boolean }> {
+  const [isWanted, values] = allOf(
+    ['t.assigneeId = ? AND r.id IS NULL', [agentId]],
+    day && ['t.dueDate = ?', [day]],
+  );
   const [campaigns, rows] = await Promise.all([
     reader.all<OwnCampaign>(
       `SELECT c.id, c.name, c.type, c.maxAttempts
@@ -84,12 +89,12 @@ export async function listOwnTasks(
          a.street, a.number, a.unit, a.postcode, a.city, a.doNotContact, u.name AS customerName,
          d.taskId IS NOT NULL AS hasDraft, r.id IS NOT NULL AS isRemoved
        FROM tasks t
-       JOIN addresses a ON a.id = t.addressId
-       LEFT JOIN customers u ON u.id = t.customerId
        LEFT JOIN drafts d ON d.taskId = t.id
        LEFT JOIN removals r ON r.collection = 'tasks' AND r.id = t.id
-       WHERE d.taskId IS NOT NULL OR (t.assigneeId = ? AND r.id IS NULL)`,
-      [agentId],
+       CROSS JOIN addresses a ON a.id = t.addressId
+       LEFT JOIN customers u ON u.id = t.customerId
+       WHERE d.taskId IS NOT NULL OR (${isWanted})`,
+      values,
     ),
   ]);
   const campaignsById = new Map(
@@ -99,7 +104,7 @@ export async function listOwnTasks(
     const campaign = campaignsById.get(row.campaignId);
     return campaign ? toOwnTask(row, campaign, agentId) : [];
   });
-  return { tasks, campaigns };
+  return { tasks, campaigns, isWhole: !day };
 }
 
 export function countDoorsVisited(

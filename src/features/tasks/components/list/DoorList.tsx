@@ -42,7 +42,7 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
         data={list.lines}
         renderItem={renderLine}
         CellRendererComponent={ListCell}
-        initialNumToRender={5}
+        initialNumToRender={6}
         maxToRenderPerBatch={2}
         windowSize={4}
         refreshControl={refreshControl}
