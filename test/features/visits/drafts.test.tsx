@@ -149,7 +149,7 @@ test('a visit that a cancel overtook is kept, even from a phone whose clock is a
   device.controls.setOnline(true);
   expect(await onServer('visits')).toMatchObject([{ late: 'Cancelled' }]);
   await screen.findByText('This device’s clock is wrong');
-  await screen.findByText(/The office cancelled the task/);
+  await screen.findByText(/Eschenstraße 4: The office cancelled the task/);
   await press('Got it');
   await waitFor(() => expect(screen.queryByText('Got it')).toBeNull());
 });

@@ -94,4 +94,6 @@ export const initial = [
   `CREATE TABLE visitFiles (mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL)`,
 
   `CREATE TABLE lastImport (addressId TEXT PRIMARY KEY) WITHOUT ROWID`,
+  // The late visits that their agent has been told of.
+  `CREATE TABLE toldLate (visitId TEXT PRIMARY KEY) WITHOUT ROWID`,
 ];

@@ -4,7 +4,6 @@ import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
 import { insertRows } from '../sql.utils';
 
-const TOLD = 'toldLate:';
 const AT_A_TIME = 3;
 
 /** The address is null once it has left the device with its task. */
@@ -25,17 +24,17 @@ export function listUntoldLateVisits(
     `SELECT v.id, v.late, v.submittedAt, a.street, a.number, a.unit
      FROM visits v
      LEFT JOIN addresses a ON a.id = v.addressId
-     LEFT JOIN meta m ON m.key = ? || v.id
-     WHERE v.agentId = ? AND v.late IS NOT NULL AND m.key IS NULL
+     LEFT JOIN toldLate told ON told.visitId = v.id
+     WHERE v.agentId = ? AND v.late IS NOT NULL AND told.visitId IS NULL
      ORDER BY v.submittedAt LIMIT ${AT_A_TIME}`,
-    [TOLD, agentId],
+    [agentId],
   );
 }
 
 export function markLateVisitsTold(visits: readonly LateVisit[]): Statement[] {
   return insertRows(
-    'INSERT OR IGNORE INTO meta',
-    ['key', 'value'],
-    visits.map(({ id }) => [TOLD + id, '']),
+    'INSERT OR IGNORE INTO toldLate',
+    ['visitId'],
+    visits.map(({ id }) => [id]),
   );
 }
