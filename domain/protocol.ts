@@ -65,6 +65,8 @@ export const pullRequestSchema = z.object({
   mark: z.string().optional(),
   /** Asks for `changes` in the form of `Packed`. */
   packed: z.literal('1').optional(),
+  /** Asks for a page four times as long. */
+  long: z.literal('1').optional(),
 });
 export type PullRequest = z.output<typeof pullRequestSchema>;
 

@@ -41,7 +41,7 @@ function fillPage(lines: Iterable<string>, userId: string, pageLength: number) {
 export function pull(
   parts: RecordParts & PullOptions,
   user: User,
-  { since, mark, packed }: PullRequest,
+  { since, mark, packed, long }: PullRequest,
 ) {
   const { store, now, pageLength = PAGE_LENGTH } = parts;
   const tenant = { store, orgId: user.orgId };
@@ -60,7 +60,7 @@ export function pull(
       ? readOrganisation(tenant, after, removalsAfter)
       : readFeed(tenant, user.id, after, removalsAfter),
     user.id,
-    pageLength,
+    long ? 4 * pageLength : pageLength,
   );
   return {
     changes: packed ? pack(changes) : changes,

@@ -35,11 +35,12 @@ export function pullPage(
   client: Client,
   cursor: string,
   mark: string | null,
+  isLong: boolean,
 ): Promise<PulledPage> {
   const seen = mark ? `&mark=${encodeURIComponent(mark)}` : '';
   return client.call({
     method: 'GET',
-    path: `/sync/pull?since=${encodeURIComponent(cursor)}${seen}&packed=1`,
+    path: `/sync/pull?since=${encodeURIComponent(cursor)}${seen}&packed=1${isLong ? '&long=1' : ''}`,
     shape: pullAnswer,
     timeLimitMs: PULL_TIME_LIMIT,
   });

@@ -1,6 +1,6 @@
 import { toRecords, type Columns } from '../../../domain/columns';
 import { put, type Collection, type Records } from '../../../domain/records';
-import { DAY } from '../../../domain/time';
+import { DAY, SECOND } from '../../../domain/time';
 import type { AccountParts } from '../accountParts';
 import type { PulledPage } from '../api/answers';
 import { pullPage } from '../api/sync.api';
@@ -38,9 +38,13 @@ const SENT_WORK_KEPT = 7 * DAY;
 /** How long resent work waits for that of other devices, which may be offline for as long. */
 const RECOVERY_TIME = 14 * DAY;
 
+/** After a page that came this fast, the link can carry long ones, which need fewer commits. */
+const QUICK_PAGE = 2 * SECOND;
+
 type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
 
 interface Page extends PulledPage {
+  wasQuick: boolean;
   receivedAt: number;
   clockOffsetMs: number;
 }
@@ -49,15 +53,17 @@ async function fetchPage(
   { client, device: { clock } }: AccountParts,
   cursor: string,
   mark: string | null,
+  isLong = false,
 ): Promise<Page> {
   const askedAt = clock.now();
-  const answer = await pullPage(client, cursor, mark);
+  const answer = await pullPage(client, cursor, mark, isLong);
   const receivedAt = clock.now();
   const serverTime = Date.parse(answer.serverTime);
   // The answer may have waited for hours while the app was suspended.
   const isPlausible = askedAt <= serverTime && serverTime <= receivedAt;
   const clockOffsetMs = isPlausible ? 0 : serverTime - receivedAt;
-  return { ...answer, receivedAt, clockOffsetMs };
+  const wasQuick = receivedAt - askedAt < QUICK_PAGE;
+  return { ...answer, wasQuick, receivedAt, clockOffsetMs };
 }
 
 /**
@@ -151,7 +157,7 @@ export async function pull(parts: AccountParts): Promise<void> {
     const { more, receivedAt, clockOffsetMs } = current;
     status.report({ phase: 'syncing', clockOffsetMs });
     const next = more
-      ? fetchPage(parts, current.cursor, current.mark)
+      ? fetchPage(parts, current.cursor, current.mark, current.wasQuick)
       : undefined;
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
