@@ -66,6 +66,16 @@ export function remove<C extends Collection>(
   return { collection, id };
 }
 
+/** To the caller it is any `not_found`. */
+export class MissingRecord extends Refusal {
+  readonly id: string;
+
+  constructor(id: string) {
+    super('not_found');
+    this.id = id;
+  }
+}
+
 export function need<C extends Collection>(
   records: RecordSource,
   collection: C,
@@ -73,7 +83,7 @@ export function need<C extends Collection>(
 ): Records[C] {
   const record = records.get(collection, id);
   if (!record) {
-    throw new Refusal('not_found');
+    throw new MissingRecord(id);
   }
   return record;
 }

@@ -125,7 +125,7 @@ function resultOf(
       id: input.id,
       status: error.status,
       error: error.toJSON(),
-      ...(namesDeleted(ledger, input) && { namesDeleted: true }),
+      ...(namesDeleted(ledger, input, error) && { namesDeleted: true }),
     };
   }
 }

@@ -1,5 +1,7 @@
+import type { Refusal } from '../../domain/errors';
+import type { Intent } from '../../domain/operations';
 import type { Operation } from '../../domain/protocol';
-import { need, put, type Change } from '../../domain/records';
+import { MissingRecord, need, put, type Change } from '../../domain/records';
 import type { TaskFields } from '../../domain/task';
 import {
   saveRemains,
@@ -44,14 +46,16 @@ export function keepRemains(ledger: Ledger, deletions: Change[]): void {
   }
 }
 
-/** The operation need not be valid. */
-export function namesDeleted(ledger: Ledger, operation: object): boolean {
-  const { id, campaignId, addressId, customerId } = Object(
-    Reflect.get(operation, 'payload'),
-  );
-  return [id, campaignId, addressId, customerId].some(
-    each => typeof each === 'string' && wasDeleted(ledger, each),
-  );
+/** Only the record for whose lack it was refused counts. For another it may still have to wait. */
+export function namesDeleted(
+  ledger: Ledger,
+  operation: object,
+  refusal: Refusal,
+): boolean {
+  return refusal instanceof MissingRecord
+    ? wasDeleted(ledger, refusal.id)
+    : refusal.code === 'record_incomplete' &&
+        wasDeleted(ledger, (operation as Intent).payload.id);
 }
 
 /** Sees to it that nothing but a missing address or campaign holds up a task that once existed. */

@@ -186,3 +186,21 @@ test('an address and a campaign that were deleted because they looked unused com
     status: 'Active',
   });
 });
+
+test('a refusal tells a deleted record from one that may yet be resent', async () => {
+  const { petra, spareTask } = office;
+  const { customerId } = spareTask.payload;
+  await petra.must([intent('customer/delete', { id: customerId })]);
+  const results = await petra.push([
+    spareTask,
+    intent('customer/save', { id: customerId, phone: '030' }),
+    newTask({ ...spareTask.payload, campaignId: randomUUID() }),
+    intent('task/save', { id: randomUUID(), customerId }),
+  ]);
+  expect(results.map(({ namesDeleted = false }) => namesDeleted)).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
