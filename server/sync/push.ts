@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '../../domain/errors';
 import { parseOrRefuse } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
@@ -29,6 +30,9 @@ import type { SyncParts } from './syncParts';
 
 /** A long push goes in turns of this many, and other people's requests run in between. */
 const OPERATIONS_PER_TURN = 250;
+
+/** Node accepts one connection in each round of its event loop, and a request takes several more. */
+const ROUNDS_BETWEEN_TURNS = 30;
 
 interface Sender extends Caller {
   clockOffsetMs: number;
@@ -145,6 +149,12 @@ function parsePush(body: unknown) {
   return parseOrRefuse(pushRequestSchema, body);
 }
 
+async function letOthersIn(): Promise<void> {
+  for (let round = 0; round < ROUNDS_BETWEEN_TURNS; round++) {
+    await setImmediate();
+  }
+}
+
 export async function push(
   { store, commit, announce }: SyncParts,
   caller: Caller,
@@ -165,6 +175,9 @@ export async function push(
           results.push(...turn.map(input => resultOf(ledger, input, sender)));
         }),
       );
+      if (operations.length > 0) {
+        await letOthersIn();
+      }
     }
   } finally {
     announce(notices.flat(), caller.sessionId);
