@@ -3,9 +3,12 @@ import { gunzipSync } from 'node:zlib';
 export const readPush = ({ headers, body }) =>
   JSON.parse(String(headers['Content-Encoding'] ? gunzipSync(body) : body));
 
-/** A packed page, read as docs/sync.md describes it. */
+/** A page, plain or packed as docs/sync.md describes it. */
 export function readPage(text: string) {
   const { changes: packed, removed } = JSON.parse(text);
+  if (!packed.lists) {
+    return { changes: packed, removed };
+  }
   const changes = {};
   for (const [collection, columns] of Object.entries<object>(packed.lists)) {
     const places = Object.keys(columns).map(() => 0);
