@@ -1,8 +1,7 @@
-import {
-  channelOf,
-  type ChangePasswordRequest,
-  type Identity,
-  type RedeemCodeRequest,
+import type {
+  ChangePasswordRequest,
+  Identity,
+  RedeemCodeRequest,
 } from '../../domain/account';
 import { Refusal } from '../../domain/errors';
 import type { LoginRequest } from '../../domain/protocol';
@@ -17,13 +16,13 @@ import {
   type MemberRow,
 } from '../queries/member.queries';
 import type { AccountParts } from './accounts.types';
-import { issueCode } from './codes';
+import { issueCode, messengerFor } from './codes';
 
 export type Auth = ReturnType<typeof createAuth>;
 
 /** What people do with their own account. */
 export function createAuth(parts: AccountParts) {
-  const { store, hasher, sessions, revocations, messengers, now } = parts;
+  const { store, hasher, sessions, revocations, now } = parts;
 
   /** Hashing takes a while, in which the member may be deactivated or get a new password. */
   function isStillValid({ orgId, id, passwordHash }: MemberRow): boolean {
@@ -73,7 +72,7 @@ export function createAuth(parts: AccountParts) {
   /** Without a channel it does nothing, so a stranger cannot void a code that a planner passed on. */
   async function sendCode(identity: Identity) {
     const member = findMemberByLogin(store, identity);
-    if (member?.active && messengers[channelOf(member.login)]) {
+    if (member?.active && messengerFor(parts, member)) {
       await issueCode(parts, member, 'forgottenPassword');
     }
   }

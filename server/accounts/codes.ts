@@ -5,6 +5,7 @@ import { codeMessage } from '../messaging/codeMessage';
 import type { Message } from '../messaging/messenger';
 import { replaceCode } from '../queries/code.queries';
 import { toMember, type MemberRow } from '../queries/member.queries';
+import { hasLostSession } from '../queries/session.queries';
 import type { AccountParts } from './accounts.types';
 
 export const CODE_TRIES = 5;
@@ -15,16 +16,30 @@ export const CODE_LIFETIMES = {
   forgottenPassword: { milliseconds: 30 * MINUTE, goodFor: '30 minutes' },
 } as const;
 
-async function deliver({ messengers, log }: AccountParts, message: Message) {
-  const channel = channelOf(message.to);
-  const messenger = messengers[channel];
+/** None for someone who has lost a phone, since its finder may be reading their mail and SMS. */
+export function messengerFor(
+  { store, messengers }: AccountParts,
+  { id, login }: MemberRow,
+) {
+  return hasLostSession(store, id) ? undefined : messengers[channelOf(login)];
+}
+
+async function deliver(
+  parts: AccountParts,
+  member: MemberRow,
+  message: Message,
+) {
+  const messenger = messengerFor(parts, member);
   try {
     await messenger?.send(message);
     return messenger !== undefined;
   } catch (error) {
     // A mail server's own words can repeat the recipient, so only the kind of fault is logged.
     const { name, code = name } = error as NodeJS.ErrnoException;
-    log.error({ channel, fault: code }, 'A code could not be sent');
+    parts.log.error(
+      { channel: channelOf(message.to), fault: code },
+      'A code could not be sent',
+    );
     return false;
   }
 }
@@ -48,6 +63,7 @@ export async function issueCode(
   });
   const wasSent = await deliver(
     parts,
+    member,
     codeMessage({ organisation, login, code, goodFor, publicUrl }),
   );
   return {

@@ -51,6 +51,12 @@ export function isSessionLost(store: Store, id: string): boolean {
   return Boolean(store.get('SELECT 1 FROM sessions WHERE id = ? AND lost', id));
 }
 
+export function hasLostSession(store: Store, userId: string): boolean {
+  return Boolean(
+    store.get('SELECT 1 FROM sessions WHERE user_id = ? AND lost', userId),
+  );
+}
+
 export function markSessionLost(store: Store, id: string, userId: string) {
   store.run(
     `INSERT INTO sessions (id, user_id, lost) VALUES (?, ?, 1)

@@ -63,7 +63,7 @@ export const agents: typeof english = {
     hint: 'Entfernt die Daten des Büros vom Handy und sperrt die App.',
     title: 'Geräte von {{name}} abmelden?',
     message:
-      'Sobald ein Gerät den Server erreicht, löscht es die Daten des Büros und sperrt die App. Nicht gesendete Arbeit bleibt dort bis zur nächsten Anmeldung. Auf einem anderen Handy ist die Anmeldung sofort möglich.',
+      'Sobald ein Gerät den Server erreicht, löscht es die Daten des Büros und sperrt die App. Nicht gesendete Arbeit bleibt dort bis zur nächsten Anmeldung. Auf einem anderen Handy ist die Anmeldung sofort möglich. Weil das verlorene Nachrichten empfangen könnte, gibt künftig das Büro jeden Code selbst weiter.',
     confirm: 'Geräte abmelden',
     done: 'Geräte abgemeldet',
   },

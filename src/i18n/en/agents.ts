@@ -59,7 +59,7 @@ export const agents = {
     hint: 'Removes the office’s data from the phone, and locks it.',
     title: 'Sign out the devices of {{name}}?',
     message:
-      'Each drops the office’s data and locks when it next reaches the server. Work that it never sent waits there for their next sign-in. They can sign in on another phone at once.',
+      'Each drops the office’s data and locks when it next reaches the server. Work that it never sent waits there for their next sign-in. They can sign in on another phone at once. Since the lost one may receive their messages, a planner passes on any code from now on.',
     confirm: 'Sign out devices',
     done: 'Devices signed out',
   },

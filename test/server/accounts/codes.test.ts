@@ -118,6 +118,17 @@ describe('a forgotten password', () => {
     expect(await team.tryRefresh(refreshToken)).toBe('unauthenticated');
   });
 
+  test('brings no code to a phone that was reported lost: the planner passes one on', async () => {
+    const [anna, ben] = team.agents;
+    await team.server.signIn(anna);
+    await team.change(anna, 'report-lost');
+    await ask(anna.login);
+    const { toPassOn } = (await team.change(anna, 'code')).body;
+    await team.change(ben, 'code');
+    expect(mailbox.unread.map(({ to }) => to)).toEqual([ben.login]);
+    expect(await team.redeem(anna.login, toPassOn.code)).toBe(200);
+  });
+
   test('must be replaced within 30 minutes', async () => {
     const [{ login }] = team.agents;
     await ask(login);
