@@ -1,5 +1,6 @@
 import type { LoginRequest, SessionResponse } from '../../../domain/protocol';
 import { SECOND } from '../../../domain/time';
+import { isRefusal } from '../failure';
 import { healthAnswer, sessionAnswer } from './answers';
 import type { Client } from './client';
 import { send, type Link } from './http';
@@ -25,6 +26,21 @@ export async function logOut(client: Client): Promise<void> {
     path: '/auth/logout',
     timeLimitMs: LOG_OUT_TIME_LIMIT,
   });
+}
+
+/** For a session whose access token has run out: it is refused either way, and the refusal says why. */
+export async function isReportedLost(client: Client): Promise<boolean> {
+  try {
+    const { accessToken } = await client.readTokens();
+    await send(
+      client.link,
+      { method: 'GET', path: '/sync/pull' },
+      { Authorization: `Bearer ${accessToken}` },
+    );
+    return false;
+  } catch (error) {
+    return isRefusal(error, 'device_lost');
+  }
 }
 
 export async function readServerTime(link: Link): Promise<number> {

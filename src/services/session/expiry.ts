@@ -1,7 +1,7 @@
 import { DAY } from '../../../domain/time';
-import { readServerTime } from '../api/auth.api';
+import { isReportedLost, readServerTime } from '../api/auth.api';
 import { backoffDelay } from '../api/backoff';
-import type { Link } from '../api/http';
+import type { Client } from '../api/client';
 import type { SyncState } from '../database/queries/syncState.queries';
 
 const OFFLINE_LIMIT = 14 * DAY;
@@ -12,13 +12,15 @@ export function hasExpired({ acceptedAt }: SyncState, now: number): boolean {
 
 /**
  * A device cannot tell 14 days from a clock that jumped. So it asks for the time until the
- * server answers, and calls back if the session has not expired by that clock.
+ * server answers, and is upheld if the session has not expired by that clock. One that has
+ * expired must still hear that it was reported lost.
  */
 export function appealExpiry(
-  link: Link,
+  client: Client,
   state: SyncState,
-  onUpheld: () => void,
+  { onUpheld, onLost }: Record<'onUpheld' | 'onLost', () => void>,
 ): void {
+  const { link } = client;
   const timer = link.lifetime.timer();
   let failures = 0;
 
@@ -28,6 +30,8 @@ export function appealExpiry(
       timer.set(backoffDelay(failures++, link.device.random), ask);
     } else if (!hasExpired(state, serverTime - state.clockOffsetMs)) {
       onUpheld();
+    } else if (await isReportedLost(client)) {
+      onLost();
     }
   });
   void ask();

@@ -51,6 +51,9 @@ export async function startSession(
     lifetime,
   });
 
+  const clientOf = (identity: Identity) =>
+    createClient(linkTo(identity.serverAddress), placesOf(identity).secretKey);
+
   async function save(next: SavedSession) {
     await saveSession(device.settings, next);
     saved = next;
@@ -105,9 +108,7 @@ export async function startSession(
     await save({ ...saved, ending });
     await close();
     if (identity && ending === 'signOut') {
-      const link = linkTo(identity.serverAddress);
-      const client = createClient(link, placesOf(identity).secretKey);
-      await logOut(client).catch(errorCodeOf);
+      await logOut(clientOf(identity)).catch(errorCodeOf);
     }
     await erase(ending);
   }
@@ -147,17 +148,14 @@ export async function startSession(
     }
     await close();
     publish('expiry');
-    appealExpiry(
-      linkTo(identity.serverAddress),
-      syncState,
-      provided(
-        () => saved.identity === identity,
-        async () => {
-          current = await open(identity);
-          publish();
-        },
-      ),
-    );
+    const isStillLocked = () => saved.identity === identity;
+    appealExpiry(clientOf(identity), syncState, {
+      onUpheld: provided(isStillLocked, async () => {
+        current = await open(identity);
+        publish();
+      }),
+      onLost: provided(isStillLocked, () => end('lostPhone')),
+    });
   }
 
   if (saved.ending) {

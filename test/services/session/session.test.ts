@@ -213,6 +213,25 @@ test('a lost phone drops the office’s data and locks, and its unsent work wait
   expect(await restarted.count('customers')).toBe(3);
 });
 
+test('a lost phone that is first switched on after its 14 days drops the office’s data too', async () => {
+  const { server, agent, agents, planners, pass } = await startFieldInTime();
+  agent.setOnline(false);
+  const switchedOff = await agent.restart({ online: false });
+  server.accounts.reportLost(
+    { user: planners[0].user, sessionId: '' },
+    agents[0].user.id,
+  );
+  pass(15 * DAY);
+  expect(diskHolds(agent, '+49 30')).toBe(true);
+
+  const { session } = await switchedOff.restart();
+  expect(session.state.get().lockedBy).toBe('expiry');
+  await eventually(() =>
+    expect(session.state.get().lockedBy).toBe('lostPhone'),
+  );
+  expect(diskHolds(agent, '+49 30')).toBe(false);
+});
+
 test('stopping waits for a save under way, but not for the network', async () => {
   const { office } = await startField();
   office.intercept(() => new Promise(() => {}));
