@@ -162,6 +162,8 @@ module.exports = [
         ].map(name => ({ name, message: 'Use the Device.' })),
       ],
       'react-native/no-color-literals': 'error',
+      // A browser draws text outside a Text, but a phone does not.
+      'react-native/no-raw-text': ['error', { skip: ['Fact'] }],
     },
   },
   {

@@ -101,7 +101,6 @@ export function AgentsScreen() {
           <>
             <Row>
               <View style={styles.search}>
-                {' '}
                 <SearchBar
                   label={t('agents.search')}
                   value={search}
