@@ -15,6 +15,7 @@ import type { Services } from '../services/services.types';
 import { CrashScreen } from './CrashScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RuntimeProviders, type Runtime } from './providers/RuntimeProviders';
+import { ToastProvider } from './providers/ToastProvider';
 import { Splash } from './Splash';
 import { createStore } from './store';
 
@@ -22,7 +23,7 @@ interface AppProps {
   device: Device;
   /** The entry point owns the services, because a phone shares them with its background sync. */
   startServices(): Promise<Services>;
-  /** Drawn over the screens, inside the providers. */
+  /** Drawn below the screens, inside the providers. */
   children?: ReactNode;
 }
 
@@ -52,7 +53,9 @@ export function App({ device, startServices, children }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <CrashScreen onRetry={() => setRuntime(runtime.catch(start))}>
           <OnceStarted runtime={runtime}>
-            <RootNavigator />
+            <ToastProvider>
+              <RootNavigator />
+            </ToastProvider>
             {children}
           </OnceStarted>
         </CrashScreen>

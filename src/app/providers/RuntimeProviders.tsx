@@ -10,7 +10,6 @@ import {
 } from '../../shared/hooks';
 import { createFormats } from '../../shared/utils/format.utils';
 import { ConfirmProvider } from './ConfirmProvider';
-import { ToastProvider } from './ToastProvider';
 
 export interface Runtime {
   services: Services;
@@ -35,9 +34,7 @@ export function RuntimeProviders({ runtime, children }: RuntimeProvidersProps) {
         <FormatsContext value={formats}>
           {/* The key drops every screen and dialog of the last user. */}
           <AccountContext key={account?.user.id} value={account}>
-            <ConfirmProvider>
-              <ToastProvider>{children}</ToastProvider>
-            </ConfirmProvider>
+            <ConfirmProvider>{children}</ConfirmProvider>
           </AccountContext>
         </FormatsContext>
       </ServicesContext>

@@ -33,8 +33,8 @@ export function ToastProvider({ children }: ToastProviderProps) {
   }
 
   return (
-    <ToastContext value={setToast}>
-      {children}
+    <View style={styles.screens}>
+      <ToastContext value={setToast}>{children}</ToastContext>
       <View role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
         {toast && (
           <View style={styles.toast}>
@@ -53,11 +53,12 @@ export function ToastProvider({ children }: ToastProviderProps) {
           </View>
         )}
       </View>
-    </ToastContext>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   stage: {
     position: 'absolute',
     left: Space.lg,
