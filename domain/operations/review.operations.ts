@@ -38,18 +38,26 @@ function decide(
   ];
 }
 
+/** Where the task named nobody, a household that the agent noted is found by name, or is new. */
+function customerIdOf(
+  { id, customerId, household, addressId }: Visit,
+  { records }: Context,
+): string | undefined {
+  if (customerId || !household) {
+    return customerId;
+  }
+  const known = records
+    .children('customers', addressId)
+    .find(({ name }) => name === household.name);
+  return known?.id ?? deriveId('customer', id);
+}
+
 /** Stores an accepted visit, and brings the name and phone noted at the door to its customer. */
 function withHousehold(visit: Visit, { records }: Context): Change[] {
-  const { household, addressId } = visit;
-  if (!household) {
+  const { household, addressId, customerId } = visit;
+  if (!household || !customerId) {
     return [put('visits', visit)];
   }
-  const customerId =
-    visit.customerId ??
-    records
-      .children('customers', addressId)
-      .find(({ name }) => name === household.name)?.id ??
-    deriveId('customer', visit.id);
   const customer = records.get('customers', customerId);
   const followUp =
     visit.followUp && records.get('followUps', visit.followUp.id);
@@ -62,7 +70,7 @@ function withHousehold(visit: Visit, { records }: Context): Change[] {
       name: household.name,
       phone: household.phone ?? customer?.phone,
     }),
-    put('visits', { ...visit, customerId }),
+    put('visits', visit),
     ...(followUp && !followUp.customerId
       ? [put('followUps', { ...followUp, customerId })]
       : []),
@@ -75,13 +83,15 @@ export const reviewOperations = {
     payload: idPayload,
     apply: ({ id }, context) =>
       decide(id, 'Accepted', context, (visit, task) => {
-        const changes = withHousehold(visit, context);
+        const customerId = customerIdOf(visit, context);
+        const changes = withHousehold({ ...visit, customerId }, context);
         if (!task) {
           return changes;
         }
         const accepted = advance(
           task,
-          { status: 'Accepted' },
+          // A task that named nobody would be erased along with any neighbour at the address.
+          { status: 'Accepted', customerId: task.customerId ?? customerId },
           [{ kind: 'Accepted', visitId: id }],
           context,
         );

@@ -178,6 +178,7 @@ describe('the household noted at the door', () => {
       ...household,
       addressId: unnamed.addressId,
     });
+    expect(unnamed.task().customerId).toBe(stored(visit).customerId);
     expect(office.get('customers', unnamed.customerId).name).toBe(
       'Household Müller',
     );
