@@ -42,7 +42,7 @@ function wordAnswer(answer: Answer, say: Voice): string {
 
 const opening: Part = ({ visit, signature, campaignName, agentName }, say) => [
   ['title', say.title],
-  ...alert(visit.withdrawals && say.someWithdrawn),
+  ...alert(Boolean(visit.withdrawals?.length) && say.someWithdrawn),
   ...fact(say.address, signature.address),
   ...fact(say.campaign, campaignName),
   ...fact(say.agent, agentName),

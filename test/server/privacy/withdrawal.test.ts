@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, toInstant } from '../../../domain/time';
+import { readPdf } from '../../support/readPdf';
 import { intent, newDoor, newVisit } from '../../support/samples';
 import { startTestServer } from '../../support/server';
 import { signIn } from '../../support/wire';
@@ -72,12 +73,17 @@ test('resubmitting a visit does not revive a withdrawn consent', async () => {
   expect((await pulled(await resubmit())).withdrawals).toHaveLength(1);
 });
 
-test('a consent that is given afresh counts again', async () => {
+test('a consent that is given afresh counts again, on its receipt too', async () => {
   await office.must([withdrawal()]);
   const second = await resubmit([
     { ...visit.consents[0], at: toInstant(Date.now() + DAY) },
   ]);
   expect((await pulled(second)).withdrawals).toEqual([]);
+  await phone.upload(second.id, second.media[0]);
+  const receipt = await office.send(`/receipts/${second.id}`);
+  const { text } = readPdf(Buffer.from(await receipt.arrayBuffer()));
+  expect(text).toContain('Agreed by');
+  expect(text).not.toMatch(/withdrawn/i);
 });
 
 test('what a planner did offline enters the trail once, with the time of the deed', async () => {
