@@ -12,7 +12,15 @@ import type { VisitStep } from './submitConditions';
 import { isOpen, type Task } from './task';
 import type { FormTemplate } from './template';
 import type { CalendarDate, Instant } from './time';
-import type { Consent, Geo, LateReason, Signature, Submission } from './visit';
+import type {
+  Consent,
+  Geo,
+  LateReason,
+  Signature,
+  Submission,
+  Visit,
+} from './visit';
+import { withdrawalOf } from './withdrawal';
 
 export interface Attachment extends DeclaredMedia {
   /** The photo question that it answers, if any. */
@@ -117,15 +125,22 @@ export function attachmentsIn(
   }));
 }
 
-/** A new draft filled from a returned or refused visit. Files and follow-up keep their ids. */
+/**
+ * A new draft filled from a returned or refused visit. Files and follow-up keep their ids.
+ * A consent that has been withdrawn is not ticked, so the household has to sign again.
+ */
 export function draftFromVisit(
-  visit: Submission,
+  visit: Submission & Pick<Visit, 'withdrawals'>,
   origin: DraftOrigin,
   form: DraftForm,
   newId: () => string,
 ): Draft {
   const blank = newDraft(origin, form, newId);
-  const { answers, consents, household, signature } = visit;
+  const { answers, household } = visit;
+  const consents = visit.consents.filter(
+    ({ consentTextId }) => !withdrawalOf(visit, consentTextId),
+  );
+  const signature = visit.withdrawals?.length ? undefined : visit.signature;
   const media = visit.media.map(item => declaredMediaSchema.parse(item));
   const drawing = media.find(({ id }) => id === signature?.mediaId);
 

@@ -208,3 +208,20 @@ test('whatever is typed, what was signed is the same at the office and in the re
   });
   fc.assert(property, { seed: 6, numRuns: 50 });
 });
+
+test('a reopened form does not tick a withdrawn consent, and asks for a new signature', () => {
+  const { office, form, origin, sent } = setUp();
+  const visit = sent({});
+  office.act(office.agent, intent('visit/submit', visit));
+  office.act(
+    office.planner,
+    intent('visit/withdrawConsent', { id: visit.id, consentTextId: 'data' }),
+  );
+  expect(
+    draftFromVisit(office.get('visits', visit.id), origin, form, randomUUID),
+  ).toMatchObject({
+    consents: [{ accepted: false }],
+    signature: undefined,
+    outcomeCode: visit.outcomeCode,
+  });
+});
