@@ -5,7 +5,10 @@ import type { Store } from './store';
  * once moved between pages can have left a copy behind.
  */
 export function compact({ connection }: Store): void {
-  connection.exec('VACUUM');
+  // The working copy is as large as the database, which need not fit into memory.
+  connection.exec(
+    'PRAGMA temp_store = FILE; VACUUM; PRAGMA temp_store = MEMORY',
+  );
   const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', {
     simple: true,
   });

@@ -3,6 +3,8 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { promisify } from 'node:util';
+import Sqlite from 'better-sqlite3';
+import { DATABASE_FILE } from '../../../server/core';
 import { eventually } from '../../services/field';
 import {
   contentOf,
@@ -108,4 +110,19 @@ test('a file that is on its way during the erasure is not kept', async () => {
 
   expect((await answer).status).toBe(410);
   expect(filesWithTraces(server.dataDir)).toEqual([]);
+});
+
+test('a visit that a long erasure keeps waiting is not refused, and goes through afterwards', async () => {
+  server.parts.log.level = 'silent';
+  server.parts.store.connection.pragma('busy_timeout = 1');
+  const rewriting = new Sqlite(join(server.dataDir, DATABASE_FILE));
+  const visit = theirVisit(door);
+
+  rewriting.exec('BEGIN EXCLUSIVE');
+  await expect(phone.push([visit])).rejects.toThrow('"status":500');
+  expect((await office.pull()).changes.visits).toBeUndefined();
+  rewriting.close();
+
+  await phone.must([visit]);
+  expect((await office.pull()).changes.visits).toHaveLength(1);
 });
