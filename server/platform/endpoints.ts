@@ -4,7 +4,12 @@ import { LIMITS } from '../../domain/limits';
 import { MEDIA_TYPES, type MediaType } from '../../domain/media';
 import { OPERATIONS } from '../../domain/operations';
 import { receiptQuerySchema } from '../consentReceipt/receipt';
-import { batchAnswerSchema, feedPageSchema, feedQuerySchema } from './schemas';
+import {
+  batchAnswerSchema,
+  erasuresSchema,
+  feedPageSchema,
+  feedQuerySchema,
+} from './schemas';
 
 export interface Endpoint {
   method: 'get' | 'post';
@@ -67,6 +72,14 @@ export const ENDPOINTS = {
     query: receiptQuerySchema,
     answer: ['application/pdf'],
     refusals: ['invalid_input', 'not_found', 'erased'],
+  },
+  listErasures: {
+    method: 'get',
+    path: '/api/v1/erasures',
+    summary:
+      'List every erased customer, with or without a visit in the feed, the oldest first.',
+    answer: erasuresSchema,
+    refusals: [],
   },
   saveAddresses: batchEndpoint('address', 'street, number, postcode and city'),
   saveCustomers: batchEndpoint('customer', 'addressId and name'),

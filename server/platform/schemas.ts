@@ -128,6 +128,10 @@ export const feedPageSchema = z.object({
   more: z.boolean(),
 });
 
+export const erasuresSchema = z.object({
+  erasures: z.array(z.object({ customerId: id, erasedAt: instant })),
+});
+
 export const batchAnswerSchema = z.object({
   results: z
     .array(

@@ -1,5 +1,5 @@
 import type { AuditEntry, AuditPage } from '../../domain/audit';
-import { toInstant } from '../../domain/time';
+import { toInstant, type Instant } from '../../domain/time';
 import type { Store } from '../database/store';
 import type { Parts } from '../parts';
 
@@ -44,13 +44,23 @@ export function readAuditPage(
     PAGE_SIZE + 1,
   );
   return {
-    entries: rows
-      .slice(0, PAGE_SIZE)
-      .map(row => ({
-        ...row,
-        actorId: row.actorId ?? undefined,
-        keyName: row.keyName ?? undefined,
-      })),
+    entries: rows.slice(0, PAGE_SIZE).map(row => ({
+      ...row,
+      actorId: row.actorId ?? undefined,
+      keyName: row.keyName ?? undefined,
+    })),
     more: rows.length > PAGE_SIZE,
   };
+}
+
+/** The oldest first. */
+export function listErasures(
+  store: Store,
+  orgId: string,
+): { customerId: string; erasedAt: Instant }[] {
+  return store.all(
+    `SELECT subject_id AS customerId, at AS erasedAt FROM audit_entries
+     WHERE org_id = ? AND action = 'customer_erased' ORDER BY id`,
+    orgId,
+  );
 }

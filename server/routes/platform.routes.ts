@@ -15,6 +15,7 @@ import { openApiDocument } from '../platform/openApi';
 import { needAcceptedVisit, readResults } from '../platform/results';
 import { saveBatch } from '../platform/saveBatch';
 import type { ApiKey } from '../queries/apiKey.queries';
+import { listErasures } from '../queries/audit.queries';
 import type { SyncHub } from '../sync/hub';
 
 export const KEY_REQUESTS_A_MINUTE = 3000;
@@ -58,6 +59,9 @@ export function platformRoutes(parts: Parts, push: SyncHub['push']): Router {
       response
         .type('pdf')
         .send(await makeReceipt(parts, key.orgId, visit, query));
+    },
+    listErasures({ orgId }, _request, response) {
+      response.json({ erasures: listErasures(store, orgId) });
     },
     saveAddresses: saving('address'),
     saveCustomers: saving('customer'),

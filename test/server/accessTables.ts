@@ -131,6 +131,7 @@ export const ROUTES = {
     forKeys('not_found', 'not_found'),
     call(),
   ],
+  'GET /api/v1/erasures': [forKeys(200, 200), call()],
   'POST /api/v1/addresses': [
     forKeys(200, 200),
     call(() => ({ addresses: [] })),

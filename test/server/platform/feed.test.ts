@@ -149,6 +149,30 @@ test('a visit comes again when its consent is withdrawn, and again when it is er
   expect(await platform.news()).toEqual([]);
 });
 
+test('an erased customer without a visit is listed, and the neighbour whom the agent noted keeps their consent', async () => {
+  const door = await office.assign(office.anna, { task: { customerId: null } });
+  const visit = await office.visit(door, { household: { name: 'Łucja Żak' } });
+  await office.anna.upload(visit.id, visit.media[0]);
+  await accept(visit);
+  const [{ signature }] = await platform.news();
+
+  const { at } = office.server.eraseCustomer(
+    office.petra.user.orgId,
+    door.customerId,
+  );
+
+  expect(await platform.news()).toEqual([]);
+  expect((await platform.send(signature.receiptUrl)).status).toBe(200);
+  expect(await platform.expectOk('GET', '/api/v1/erasures')).toEqual({
+    erasures: [{ customerId: door.customerId, erasedAt: at }],
+  });
+  const { orgId } = await office.server.addOrganisation();
+  const stranger = connectPlatform(office.server, orgId);
+  expect(await stranger.expectOk('GET', '/api/v1/erasures')).toEqual({
+    erasures: [],
+  });
+});
+
 test("another organisation's key neither reads an accepted visit nor edits its household", async () => {
   const visit = await newlyVisited();
   await office.anna.upload(visit.id, visit.media[0]);
