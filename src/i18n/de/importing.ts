@@ -47,7 +47,7 @@ export const importing: typeof english = {
     quote:
       'Ein Anführungszeichen (") in Zeile {{line}} wird nicht geschlossen, daher lassen sich die folgenden Zeilen nicht trennen. Schließen oder entfernen Sie es.',
     missingColumns:
-      'Eine Pflichtspalte fehlt: {{columns}}. Benennen Sie sie in der Kopfzeile so, oder ordnen Sie sie in der Vorschau zu.',
+      'In der Kopfzeile fehlen diese Pflichtspalten: {{columns}}. Benennen Sie sie in der Datei so, oder ordnen Sie sie in der Vorschau zu.',
     doubledColumns:
       'Die Kopfzeile nennt eine Spalte doppelt: {{columns}}. Benennen Sie eine um, oder ordnen Sie sie in der Vorschau zu.',
   },

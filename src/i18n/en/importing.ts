@@ -44,7 +44,7 @@ export const importing = {
     quote:
       'A quote (") on line {{line}} is not closed, so the rows after it cannot be told apart. Close or remove it.',
     missingColumns:
-      'A required column is missing: {{columns}}. Name it so in the header, or pick it in the preview.',
+      'The header is missing these required columns: {{columns}}. Name them so in the file, or pick them in the preview.',
     doubledColumns:
       'The header names a column twice: {{columns}}. Rename one, or pick it in the preview.',
   },

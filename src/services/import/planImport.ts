@@ -15,6 +15,11 @@ export interface ImportPlan {
   >;
 }
 
+type NewAddress = Extract<
+  Intent,
+  { entity: 'address'; action: 'save' }
+>['payload'];
+
 const plain = (text: string) =>
   text.normalize('NFC').toLowerCase().replaceAll('ß', 'ss');
 
@@ -47,7 +52,7 @@ export function planImport(
   );
   const namedAddresses = new Set<string>();
   const namedCustomers = new Set<string>();
-  const addresses: Intent[] = [];
+  const addresses = new Map<string, NewAddress>();
   const customers: Intent[] = [];
 
   for (const { customerName, phone, unit, accessNotes, ...place } of rows) {
@@ -56,13 +61,18 @@ export function planImport(
     if (!addressId) {
       addressId = newId();
       idByAddress.set(key, addressId);
-      const payload = {
+      addresses.set(addressId, {
         id: addressId,
         ...place,
         unit: unit || undefined,
-        accessNotes: accessNotes || undefined,
-      };
-      addresses.push({ entity: 'address', action: 'save', payload });
+      });
+    }
+    const address = addresses.get(addressId);
+    if (address) {
+      // Any of an address's rows may be the one that has these.
+      address.accessNotes ??= accessNotes || undefined;
+      address.lat ??= place.lat;
+      address.lng ??= place.lng;
     }
     namedAddresses.add(addressId);
 
@@ -84,11 +94,18 @@ export function planImport(
   }
 
   return {
-    intents: [...addresses, ...customers],
+    intents: [
+      ...[...addresses.values()].map((payload): Intent => ({
+        entity: 'address',
+        action: 'save',
+        payload,
+      })),
+      ...customers,
+    ],
     addressIds: [...namedAddresses],
     counts: {
-      newAddresses: addresses.length,
-      knownAddresses: namedAddresses.size - addresses.length,
+      newAddresses: addresses.size,
+      knownAddresses: namedAddresses.size - addresses.size,
       newCustomers: customers.length,
       knownCustomers: namedCustomers.size - customers.length,
     },

@@ -215,6 +215,15 @@ test('saved rows hold no formula, and read back as they were', () => {
   ]);
 });
 
+test('an address takes its notes and position from whichever of its rows has them', () => {
+  const { rows } = read(
+    'street,number,postcode,city,lat,lng,accessNotes\nWeg,1,1,C,,,\nWeg,1,1,C,52,13,Dog\nWeg,1,1,C,,,',
+  );
+  expect(
+    planImport(rows, { addresses: [], customers: [] }, randomUUID).intents,
+  ).toMatchObject([{ payload: { lat: 52, lng: 13, accessNotes: 'Dog' } }]);
+});
+
 test('rows for one address make one address with its customers, and a second import adds nothing', () => {
   const { rows } = read(
     [
