@@ -4,7 +4,7 @@ import { dateField, idField } from './fields';
 import { deriveId } from './ids';
 import type { Intent } from './operations';
 import { DAY, toInstant, type CalendarDate } from './time';
-import { buildingKey, inWalkOrder } from './walkOrder';
+import { inWalkOrder, isSameBuilding } from './walkOrder';
 
 /** How far from an even share a cut may move to keep a street whole. */
 const STREET_TOLERANCE = 0.025;
@@ -37,36 +37,37 @@ export interface AgentPlan {
 type Building = FreeDoor[];
 
 function buildingsOf(doors: FreeDoor[]): Building[] {
-  const buildings = new Map<string, Building>();
+  const buildings: Building[] = [];
   for (const door of inWalkOrder(doors)) {
-    const key = buildingKey(door);
-    const building = buildings.get(key) ?? [];
-    building.push(door);
-    buildings.set(key, building);
+    const last = buildings.at(-1);
+    if (last?.[0] && isSameBuilding(last[0], door)) {
+      last.push(door);
+    } else {
+      buildings.push([door]);
+    }
   }
-  return [...buildings.values()];
+  return buildings;
 }
 
 /** Cuts the walk into runs of about the same length: between streets if one ends near enough. */
 function share(buildings: Building[], parts: number): Building[][] {
   let total = 0;
-  const cuts = [...buildings, []].map((building, place) => {
-    const doorsBefore = total;
-    total += building.length;
-    return {
-      place,
-      doorsBefore,
-      endsStreet: building[0]?.street !== buildings[place - 1]?.[0]?.street,
-    };
-  });
+  const doorsBefore = [0, ...buildings.map(({ length }) => (total += length))];
   const evenShare = total / parts;
+  const splitsStreet = (place: number) =>
+    buildings[place]?.[0]?.street === buildings[place - 1]?.[0]?.street;
 
+  let best = 0;
   const places = Array.from({ length: parts }, (_, part) => {
-    const cost = ({ doorsBefore, endsStreet }: (typeof cuts)[number]) =>
-      Math.abs(doorsBefore - part * evenShare) +
-      (endsStreet ? 0 : evenShare * STREET_TOLERANCE);
-    return cuts.reduce((best, cut) => (cost(cut) <= cost(best) ? cut : best))
-      .place;
+    const excess = (place: number) =>
+      (doorsBefore[place] ?? Infinity) - part * evenShare;
+    const cost = (place: number) =>
+      Math.abs(excess(place)) +
+      (splitsStreet(place) ? evenShare * STREET_TOLERANCE : 0);
+    for (let place = best; excess(place) <= cost(best); place++) {
+      best = cost(place) <= cost(best) ? place : best;
+    }
+    return best;
   });
   return places.map((place, part) => buildings.slice(place, places[part + 1]));
 }

@@ -25,6 +25,9 @@ export const handOut: typeof english = {
   plan: 'Plan',
   noPlan:
     'Wählen Sie Türen, Kampagne und Team, um zu sehen, wer wann wohin geht.',
+  outsideCampaign:
+    'Dieser Plan hat Tage außerhalb der Kampagne, die vom {{start}} bis zum {{end}} läuft.',
+  moreAgents: 'Weitere Personen anzeigen',
   nothing: 'Keine Türen zu verteilen',
   save_one: '{{count}} Auftrag anlegen',
   save_other: '{{count, number}} Aufträge anlegen',

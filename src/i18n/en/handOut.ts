@@ -22,6 +22,9 @@ export const handOut = {
   plan: 'Plan',
   noPlan:
     'Choose doors, a campaign and agents to see who goes where, and when.',
+  outsideCampaign:
+    'This plan has days outside the campaign, which runs from {{start}} to {{end}}.',
+  moreAgents: 'Show more agents',
   nothing: 'No doors to hand out',
   save_one: 'Create {{count}} task',
   save_other: 'Create {{count, number}} tasks',

@@ -1,10 +1,14 @@
+import { OPEN_STATUSES } from '../../../domain/task';
 import type { AccountParts } from '../accountParts';
 
-/** A query uses a partial index only if it repeats that index's condition, as it is spelt here. */
+/** A query uses these indexes only if it repeats their conditions, as they are spelt here. */
 export const IS_LIVE = `status <> 'Cancelled'`;
 export const IS_TIMELY_OR_ACCEPTED = `(late IS NULL OR review = 'Accepted')`;
+export const OPEN_FIRST = `tasks.status NOT IN ('${OPEN_STATUSES.join("','")}'), dueDate, tasks.addressId`;
 
 const INDEXES = [
+  `tasksInOrder ON tasks (${OPEN_FIRST.replaceAll('tasks.', '')},
+    status, campaignId, assigneeId, attemptCount, declined)`,
   `liveTasks ON tasks (campaignId, status, assigneeId, dueDate, attemptCount, declined)
     WHERE ${IS_LIVE}`,
   `countedVisits ON visits (campaignId, agentId, outcomeCode, outcomeKind, serviceTier, review, late)

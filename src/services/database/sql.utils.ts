@@ -84,24 +84,25 @@ export function allOf(
   ];
 }
 
-/** Every word typed meets one of the conditions, each of which takes it as its one value. */
-export function forEveryWord(query: string, conditions: string[]) {
+/** Every word typed meets one of the conditions made for it. */
+export function forEveryWord(
+  query: string,
+  conditionsFor: (word: string) => Clause[],
+) {
   return allOf(
     ...searchWords(query)
       .slice(0, 20)
-      .map((word): Clause => [
-        conditions.join(' OR '),
-        conditions.map(() => word),
+      .map(conditionsFor)
+      .map((conditions): Clause => [
+        conditions.map(([sql]) => sql).join(' OR '),
+        conditions.flatMap(([, values = []]) => values),
       ]),
   );
 }
 
-/** Every word typed is in one of the `search` columns. */
-export function matchesSearch(query: string, ...columns: string[]): Clause {
-  return forEveryWord(
-    query,
-    columns.map(column => `instr(${column}, ?)`),
-  );
+/** Every word typed is somewhere in a `search` column. */
+export function matchesSearch(query: string, column: string) {
+  return forEveryWord(query, word => [[`instr(${column}, ?)`, [word]]]);
 }
 
 export async function countOf(
@@ -120,4 +121,10 @@ export async function countOf(
 export interface Page<Item> {
   rows: Item[];
   total: number;
+}
+
+/** Either the ticked rows, or all that match except the unticked ones, so no list is held whole. */
+export interface Picked {
+  isAll: boolean;
+  exceptions: string[];
 }

@@ -35,6 +35,7 @@ export * from './ui/Pill';
 export * from './ui/ProgressBar';
 export * from './ui/RadioField';
 export * from './ui/ReasonDialog';
+export * from './ui/SaveProgress';
 export * from './ui/ScopePickers';
 export * from './ui/SearchBar';
 export * from './ui/SelectField';

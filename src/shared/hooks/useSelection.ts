@@ -1,11 +1,6 @@
 import { useCallback, useState } from 'react';
+import type { Picked } from '../../services/database/sql.utils';
 import { toggled } from '../utils/list.utils';
-
-/** Either the ticked rows, or all that match except the unticked ones, so no list is held whole. */
-export interface Picked {
-  isAll: boolean;
-  exceptions: string[];
-}
 
 const NOTHING: Picked = { isAll: false, exceptions: [] };
 

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
 import {
   ActionBar,
   Banner,
   Button,
-  ProgressBar,
+  SaveProgress,
   ScrollScreen,
   Section,
   SelectField,
   Text,
 } from '../../../shared/components';
 import { useHandOut } from '../hooks/useHandOut';
-import { AgentPlanRow } from './AgentPlanRow';
 import { AgentsField } from './AgentsField';
 import { DoorChoiceFields } from './DoorChoiceFields';
+import { Plan } from './Plan';
 import { ScheduleFields } from './ScheduleFields';
 
 interface HandOutFormProps {
@@ -21,10 +22,11 @@ interface HandOutFormProps {
 
 export function HandOutForm({ onSaved }: HandOutFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const handOut = useHandOut(onSaved);
-  const { terms, errors, campaigns, agents, found, plans, save, changeTerms } =
-    handOut;
-  const count = found?.doors.length ?? 0;
+  const { terms, errors, campaigns, campaign, agents, counts, plans } = handOut;
+  const { isPlanning, save, changeTerms } = handOut;
+  const count = counts?.free ?? 0;
 
   return (
     <ScrollScreen
@@ -34,7 +36,7 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
         <>
           <Banner tone="danger" message={save.error} />
           {save.isBusy && (
-            <ProgressBar
+            <SaveProgress
               label={t('handOut.saving')}
               fraction={handOut.progress}
             />
@@ -46,7 +48,7 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
               label={
                 count > 0 ? t('handOut.save', { count }) : t('handOut.nothing')
               }
-              isBusy={save.isBusy || !handOut.isCurrent}
+              isBusy={save.isBusy || !counts || isPlanning}
               isDisabled={count === 0}
               onPress={save.run}
             />
@@ -58,11 +60,6 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
         <SelectField
           isRequired
           label={t('workList.campaign')}
-          hint={
-            campaigns?.length === 0
-              ? t('workList.editor.noCampaigns')
-              : undefined
-          }
           options={
             campaigns?.map(({ id, name }) => ({ value: id, label: name })) ?? []
           }
@@ -70,17 +67,26 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
           error={errors.campaignId}
           onChange={campaignId => changeTerms({ campaignId })}
         />
+        {campaigns?.length === 0 && (
+          <Button
+            kind="outline"
+            icon="plus"
+            label={t('campaigns.new')}
+            onPress={() => navigation.navigate('CampaignEditor')}
+          />
+        )}
         <DoorChoiceFields
           choice={handOut.choice}
           onChange={handOut.changeChoice}
         />
-        {found && (
+        {counts && (
           <Banner
             tone="info"
             title={t('handOut.doorCount', { count })}
             message={[
-              found.taken > 0 && t('handOut.taken', { count: found.taken }),
-              found.banned > 0 && t('handOut.banned', { count: found.banned }),
+              counts.taken > 0 && t('handOut.taken', { count: counts.taken }),
+              counts.banned > 0 &&
+                t('handOut.banned', { count: counts.banned }),
             ]
               .filter(Boolean)
               .join(' ')}
@@ -97,16 +103,12 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
         <ScheduleFields terms={terms} errors={errors} onChange={changeTerms} />
       </Section>
       <Section title={t('handOut.plan')}>
-        {plans && count > 0 ? (
-          plans.map(({ agentId, days }) => (
-            <AgentPlanRow
-              key={agentId}
-              name={agents.find(({ id }) => id === agentId)?.displayName}
-              days={days}
-            />
-          ))
+        {plans && campaign && count > 0 ? (
+          <Plan plans={plans} campaign={campaign} agents={agents} />
         ) : (
-          <Text isQuiet>{t('handOut.noPlan')}</Text>
+          <Text isQuiet>
+            {t(isPlanning ? 'common.loading' : 'handOut.noPlan')}
+          </Text>
         )}
       </Section>
     </ScrollScreen>

@@ -12,6 +12,7 @@ import {
   listCampaignChoices,
 } from '../../../services/database/queries/choice.queries';
 import {
+  countDoors,
   findFreeDoors,
   type DoorChoice,
 } from '../../../services/database/queries/handOut.queries';
@@ -60,13 +61,17 @@ export function useHandOut(onSaved: (count: number) => void) {
   );
   const agents =
     useLiveQuery(listAgents).data?.filter(({ active }) => active) ?? [];
-  const campaignId = (
-    campaigns?.find(({ id }) => id === typed.campaignId) ?? onlyOne(campaigns)
-  )?.id;
-  const found = useLiveQuery(findFreeDoors, campaignId ?? '', choice).data;
+  const campaign =
+    campaigns?.find(({ id }) => id === typed.campaignId) ?? onlyOne(campaigns);
+  const campaignId = campaign?.id;
+  const counts = useLiveQuery(countDoors, campaignId, choice).data;
+  // The doors themselves are read only once there is someone to share them among.
+  const plannedId = typed.agentIds.length > 0 ? campaignId : undefined;
+  const found = useLiveQuery(findFreeDoors, plannedId, choice).data;
   // The last answer stays on screen while the next loads, and must not be the one saved.
-  const isCurrent =
-    found?.campaignId === (campaignId ?? '') && dequal(found.choice, choice);
+  const isPlanning =
+    plannedId !== undefined &&
+    !(found?.campaignId === plannedId && dequal(found.choice, choice));
 
   const terms = useMemo(
     () => ({
@@ -98,8 +103,9 @@ export function useHandOut(onSaved: (count: number) => void) {
     refusals,
     campaigns,
     agents,
-    found,
-    isCurrent,
+    campaign,
+    counts,
+    isPlanning,
     plans,
     save,
     progress,

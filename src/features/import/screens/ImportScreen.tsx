@@ -8,7 +8,7 @@ import {
   Columns,
   EmptyState,
   Figure,
-  ProgressBar,
+  SaveProgress,
   ScrollScreen,
   Section,
   SkeletonRows,
@@ -95,7 +95,7 @@ export function ImportScreen() {
             }
           />
           {save.isBusy ? (
-            <ProgressBar label={t('importing.saving')} fraction={progress} />
+            <SaveProgress label={t('importing.saving')} fraction={progress} />
           ) : (
             actions
           )}

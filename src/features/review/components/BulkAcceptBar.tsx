@@ -3,9 +3,8 @@ import {
   Banner,
   Button,
   Card,
-  ProgressBar,
+  SaveProgress,
   SelectionBar,
-  Text,
 } from '../../../shared/components';
 import { useBulkAccept } from '../hooks/useBulkAccept';
 import type { Review } from '../hooks/useReview';
@@ -24,8 +23,7 @@ export function BulkAcceptBar({ review }: BulkAcceptBarProps) {
       <Banner tone="danger" message={accept.error} />
       {accept.isBusy && progress && (
         <Card>
-          <Text variant="label">{t(`review.bulk.${progress.stage}`)}</Text>
-          <ProgressBar
+          <SaveProgress
             label={t(`review.bulk.${progress.stage}`)}
             fraction={progress.fraction}
           />

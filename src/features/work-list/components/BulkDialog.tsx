@@ -1,24 +1,22 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  bulkIntent,
-  takesChange,
-  type BulkChange,
-} from '../../../../domain/bulkChange';
 import { PRIORITIES } from '../../../../domain/task';
+import {
+  countSelected,
+  planBulkChange,
+  type BulkChange,
+} from '../../../services/database/queries/bulkChange.queries';
 import { listAgents } from '../../../services/database/queries/choice.queries';
-import { listAllWork } from '../../../services/database/queries/workList.queries';
 import {
   Banner,
   Button,
   DateField,
   Dialog,
-  ProgressBar,
   RadioField,
+  SaveProgress,
   Text,
 } from '../../../shared/components';
 import {
-  isPicked,
   useAccount,
   useAction,
   useLiveQuery,
@@ -41,47 +39,37 @@ interface BulkDialogProps extends BulkRequest {
 
 export function BulkDialog({
   kind,
-  filter,
-  picked,
   onDone,
   onClose,
+  ...selection
 }: BulkDialogProps) {
   const { t } = useTranslation();
-  const { outbox } = useAccount();
+  const { database, outbox } = useAccount();
   const toast = useToast();
   const [change, setChange] = useState(BLANK_CHANGES[kind]);
   const [refusals, setRefusals] = useState(0);
   const [progress, setProgress] = useState(0);
   const agents =
     useLiveQuery(listAgents).data?.filter(
-      ({ id, active }) => active && id !== filter.agentId,
+      ({ id, active }) => active && id !== selection.filter.agentId,
     ) ?? [];
-  const matches = useLiveQuery(listAllWork, filter).data;
-  const chosen = useMemo(
-    () => matches?.filter(({ id }) => isPicked(picked, id)) ?? [],
-    [matches, picked],
-  );
-  const tasks = useMemo(
-    () => chosen.filter(task => takesChange(task, change)),
-    [chosen, change],
-  );
+  const selected = useLiveQuery(countSelected, selection).data;
+  const count = useLiveQuery(countSelected, selection, change).data;
+  const leftOut = selected && count !== undefined ? selected - count : 0;
 
   const values = typeof change === 'string' ? {} : change;
   const isIncomplete = Object.values(values).some(value => !value);
   const error =
     refusals > 0 && isIncomplete ? t('common.invalid.required') : undefined;
-  const count = tasks.length;
 
   const apply = useAction(async () => {
     if (isIncomplete) {
       setRefusals(refusals + 1);
       return;
     }
-    await outbox.commit(
-      tasks.map(task => bulkIntent(task, change)),
-      { onProgress: setProgress },
-    );
-    toast({ message: t('workList.bulk.changed', { count }) });
+    const intents = await planBulkChange(database, selection, change);
+    await outbox.commit(intents, { onProgress: setProgress });
+    toast({ message: t('workList.bulk.changed', { count: intents.length }) });
     onDone();
     onClose();
   });
@@ -137,27 +125,27 @@ export function BulkDialog({
           <Button
             kind={kind === 'cancel' ? 'danger' : 'primary'}
             label={
-              matches
-                ? t(`workList.bulk.confirm.${kind}`, { count })
-                : t('common.loading')
+              count === undefined
+                ? t('common.loading')
+                : t(`workList.bulk.confirm.${kind}`, { count })
             }
             isBusy={apply.isBusy}
-            isDisabled={count === 0}
+            isDisabled={!count}
             onPress={apply.run}
           />
         </>
       }
     >
       {apply.isBusy ? (
-        <ProgressBar label={t('workList.bulk.saving')} fraction={progress} />
+        <SaveProgress label={t('workList.bulk.saving')} fraction={progress} />
       ) : (
         <>
           {fields[kind]}
-          {count < chosen.length && (
+          {leftOut > 0 && (
             <Banner
               tone="info"
               message={t('workList.bulk.leftOut', {
-                count: chosen.length - count,
+                count: leftOut,
               })}
             />
           )}

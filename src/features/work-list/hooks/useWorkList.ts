@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { WorkSelection } from '../../../services/database/queries/bulkChange.queries';
 import {
   countWork,
   listWork,
@@ -12,7 +13,6 @@ import {
   useParams,
   useSelection,
   useToday,
-  type Picked,
 } from '../../../shared/hooks';
 import type { TabParams } from '../../../shared/routes';
 
@@ -34,10 +34,8 @@ const WAITING_KINDS: BulkKind[] = [
   'cancel',
 ];
 
-export interface BulkRequest {
+export interface BulkRequest extends WorkSelection {
   kind: BulkKind;
-  filter: WorkFilter;
-  picked: Picked;
 }
 
 export function useWorkList() {

@@ -1,7 +1,7 @@
 import type { Address } from '../../../../domain/address';
 import type { Customer } from '../../../../domain/customer';
 import type { Reader } from '../database.service';
-import { countOf, forEveryWord, type Page } from '../sql.utils';
+import { allOf, countOf, forEveryWord, type Page } from '../sql.utils';
 import { findChildren, findRecord } from './record.queries';
 
 export interface AddressRow extends Pick<
@@ -16,12 +16,40 @@ export interface AddressRow extends Pick<
 const BY_STREET =
   'street COLLATE NOCASE, city, CAST(number AS INTEGER), number, unit';
 
+const HOUSE_NUMBER = /^\d{1,3}[a-z]?$/;
+
+/** A shorter word is in so many names that asking at each address is quicker than listing them. */
+const TELLING_LENGTH = 3;
+
+/** A house number counts only whole: `12` finds 12 and 12a, but not 112 or the postcode 12621. */
+function holds(column: string, word: string) {
+  return allOf(
+    [`instr(${column}, ?)`, [word]],
+    HOUSE_NUMBER.test(word) && [
+      `' ' || ${column} || ' ' GLOB ?`,
+      [`*[^0-9]${word}[^0-9]*`],
+    ],
+  );
+}
+
+/** Every word typed is in one of the `search` columns of an address and those joined to it. */
+export function matchesAddress(search: string, ...columns: string[]) {
+  return forEveryWord(search, word =>
+    columns.map(column => holds(column, word)),
+  );
+}
+
 /** Every word typed is in the address, or in the name of a customer who lives there. */
 export function matchesDoor(search: string) {
-  return forEveryWord(search, [
-    'instr(addresses.search, ?)',
-    'addresses.id IN (SELECT addressId FROM customers WHERE instr(customers.search, ?))',
-  ]);
+  return forEveryWord(search, word => {
+    const [isNamed, values] = holds('customers.search', word);
+    const isHome =
+      word.length < TELLING_LENGTH
+        ? `EXISTS (SELECT 1 FROM customers WHERE addressId = addresses.id AND ${isNamed})`
+        : `addresses.rowid IN (SELECT homes.rowid FROM customers
+            CROSS JOIN addresses AS homes ON homes.id = customers.addressId WHERE ${isNamed})`;
+    return [holds('addresses.search', word), [isHome, values]];
+  });
 }
 
 export async function listAddresses(

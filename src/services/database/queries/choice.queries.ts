@@ -3,11 +3,14 @@ import type { User } from '../../../../domain/user';
 import type { Reader } from '../database.service';
 import { findRecords } from './record.queries';
 
-export type CampaignChoice = Pick<Campaign, 'id' | 'name' | 'type' | 'status'>;
+export type CampaignChoice = Pick<
+  Campaign,
+  'id' | 'name' | 'type' | 'status' | 'startDate' | 'endDate'
+>;
 
 export function listCampaignChoices(reader: Reader): Promise<CampaignChoice[]> {
   return reader.all(
-    'SELECT id, name, type, status FROM campaigns ORDER BY search',
+    'SELECT id, name, type, status, startDate, endDate FROM campaigns ORDER BY search',
   );
 }
 

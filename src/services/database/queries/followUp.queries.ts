@@ -2,7 +2,8 @@ import type { Address } from '../../../../domain/address';
 import type { FollowUp } from '../../../../domain/followUp';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import { allOf, countOf, matchesSearch, type Page } from '../sql.utils';
+import { allOf, countOf, type Page } from '../sql.utils';
+import { matchesAddress } from './address.queries';
 
 export const FOLLOW_UP_ORDERS = ['earliest', 'latest'] as const;
 export type FollowUpOrder = (typeof FOLLOW_UP_ORDERS)[number];
@@ -47,7 +48,7 @@ export async function listOpenFollowUps(
 ): Promise<Page<OpenFollowUp>> {
   const [where, values] = allOf(
     isOpenFor(assigneeId),
-    matchesSearch(search, 'a.search', 'u.search'),
+    matchesAddress(search, 'a.search', 'u.search'),
   );
   const from = `followUps f
     JOIN addresses a ON a.id = f.addressId

@@ -7,6 +7,8 @@ import {
   matchesSearch,
   type Clause,
 } from '../sql.utils';
+import { matchesAddress } from './address.queries';
+import { HAS_NOT_ENDED } from './workList.queries';
 
 export interface DoorChoice {
   isLastImport: boolean;
@@ -27,44 +29,59 @@ function among(column: PlaceColumn, values: string[]): Clause | false {
   );
 }
 
-/** The chosen addresses that can take a task, and how many cannot. */
-export async function findFreeDoors(
-  reader: Reader,
-  campaignId: string,
-  choice: DoorChoice,
-) {
-  const [where, values] = allOf(
+function isChosen(choice: DoorChoice) {
+  return allOf(
     choice.isLastImport && IN_LAST_IMPORT,
     among('postcode', choice.postcodes),
     among('street', choice.streets),
-    matchesSearch(choice.search, 'addresses.search'),
+    matchesAddress(choice.search, 'addresses.search'),
   );
-  const tasksHere =
-    'FROM tasks WHERE addressId = addresses.id AND campaignId = ?';
-  const blocking = choice.isWithoutTask
-    ? ''
-    : `AND status NOT IN ('Accepted', 'Cancelled')`;
+}
 
-  const [doors, chosen, banned] = await Promise.all([
-    reader.all<FreeDoor>(
-      `SELECT id, street, number, postcode, city,
-        (SELECT CASE count(*) WHEN 1 THEN min(id) END FROM customers
-          WHERE addressId = addresses.id) AS customerId,
-        (SELECT count(*) ${tasksHere}) AS round
-      FROM addresses
-      WHERE NOT EXISTS (SELECT 1 ${tasksHere} ${blocking}) AND doNotContact IS NOT 1 AND ${where}`,
-      [campaignId, campaignId, ...values],
-    ),
-    countOf(reader, `addresses WHERE ${where}`, values),
-    countOf(reader, `addresses WHERE doNotContact = 1 AND ${where}`, values),
-  ]);
-  return {
-    campaignId,
-    choice,
-    doors,
-    banned,
-    taken: chosen - banned - doors.length,
-  };
+const TASKS_HERE =
+  'FROM tasks WHERE addressId = addresses.id AND campaignId = ?';
+
+function isFree({ isWithoutTask }: DoorChoice): string {
+  const blocking = isWithoutTask ? '' : `AND ${HAS_NOT_ENDED}`;
+  return `doNotContact IS NOT 1 AND NOT EXISTS (SELECT 1 ${TASKS_HERE} ${blocking})`;
+}
+
+/** How many of the chosen addresses can take a task, and why the others cannot. */
+export async function countDoors(
+  reader: Reader,
+  campaignId: string | undefined,
+  choice: DoorChoice,
+) {
+  const [where, values] = isChosen(choice);
+  const [{ chosen = 0, banned = 0, free = 0 } = {}] = await reader.all<
+    Record<string, number>
+  >(
+    `SELECT count(*) AS chosen, total(doNotContact) AS banned, total(${isFree(choice)}) AS free
+    FROM addresses WHERE ${where}`,
+    [campaignId ?? null, ...values],
+  );
+  return { free, banned, taken: chosen - banned - free };
+}
+
+/** The answer names what was asked. Without a campaign it reads nothing. */
+export async function findFreeDoors(
+  reader: Reader,
+  campaignId: string | undefined,
+  choice: DoorChoice,
+) {
+  if (!campaignId) {
+    return undefined;
+  }
+  const [where, values] = isChosen(choice);
+  const doors = await reader.all<FreeDoor>(
+    `SELECT id, street, number, postcode, city,
+      (SELECT CASE count(*) WHEN 1 THEN min(id) END FROM customers
+        WHERE addressId = addresses.id) AS customerId,
+      (SELECT count(*) ${TASKS_HERE}) AS round
+    FROM addresses WHERE ${isFree(choice)} AND ${where}`,
+    [campaignId, campaignId, ...values],
+  );
+  return { campaignId, choice, doors };
 }
 
 export async function listPlaces(
@@ -73,7 +90,7 @@ export async function listPlaces(
   search: string,
   limit: number,
 ): Promise<string[]> {
-  const [where, values = []] = matchesSearch(search, 'search');
+  const [where, values] = matchesSearch(search, 'search');
   const rows = await reader.all<{ name: string }>(
     `SELECT DISTINCT ${column} AS name FROM addresses WHERE ${where}
     ORDER BY name LIMIT CAST(? AS INTEGER)`,

@@ -17,10 +17,10 @@ import {
   chunks,
   countOf,
   marks,
-  matchesSearch,
   type Clause,
   type Page,
 } from '../sql.utils';
+import { matchesAddress } from './address.queries';
 import { findByField, findRecord, findRecords } from './record.queries';
 
 /** `Counted` are a campaign's results: a late visit is one of them only once it is accepted. */
@@ -62,7 +62,7 @@ const MANY_DOORS = 900;
 
 /** A few matching addresses are named. With many, each visit looks up its own. */
 async function atDoorsMatching(reader: Reader, search = ''): Promise<Clause> {
-  const [where, values = []] = matchesSearch(search, 'addresses.search');
+  const [where, values] = matchesAddress(search, 'addresses.search');
   if (values.length === 0) {
     return [where];
   }

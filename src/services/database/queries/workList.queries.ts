@@ -1,9 +1,13 @@
-import type { BulkCandidate } from '../../../../domain/bulkChange';
 import type { CampaignType } from '../../../../domain/campaign';
-import { OPEN_STATUSES, type TaskStatus } from '../../../../domain/task';
+import {
+  OPEN_STATUSES,
+  type Task,
+  type TaskStatus,
+} from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import { allOf, countOf, type Page } from '../sql.utils';
+import { OPEN_FIRST } from '../plannerIndexes';
+import { allOf, countOf, type Clause, type Page } from '../sql.utils';
 import { matchesDoor } from './address.queries';
 
 function statusIn(...statuses: TaskStatus[]): string {
@@ -11,6 +15,7 @@ function statusIn(...statuses: TaskStatus[]): string {
 }
 
 const IS_OPEN = statusIn(...OPEN_STATUSES);
+export const HAS_NOT_ENDED = `NOT ${statusIn('Accepted', 'Cancelled')}`;
 
 /** Conditions on `tasks`. Lists and counts share them, so that a number and its list agree. */
 export const TASK_STATE_SQL = {
@@ -51,7 +56,7 @@ export interface WorkFilter {
  * Open tasks come first, by date. A search goes through the addresses in their own order instead,
  * which finds its first page without visiting every match.
  */
-function matching(filter: WorkFilter) {
+export function workMatching(filter: WorkFilter, condition?: Clause) {
   const { today, state, campaignId, agentId, attempt } = filter;
   const { search, street, city } = filter;
   const [where, values] = allOf(
@@ -65,18 +70,26 @@ function matching(filter: WorkFilter) {
       'tasks.id IN (SELECT taskId FROM attempts WHERE result = ?)',
       [attempt],
     ],
+    condition,
   );
-  const [tables, order] =
-    search.trim() || street || city
-      ? [
-          'addresses CROSS JOIN tasks ON tasks.addressId = addresses.id',
-          'addresses.rowid, tasks.id',
-        ]
-      : ['tasks', `NOT ${IS_OPEN}, dueDate, tasks.addressId`];
-  return { from: `${tables} WHERE ${where}`, values, order };
+  if (!search.trim() && !street && !city) {
+    return { from: `tasks WHERE ${where}`, values, order: OPEN_FIRST };
+  }
+  // One agent's tasks are far fewer than the addresses.
+  const tables = agentId
+    ? 'tasks CROSS JOIN addresses'
+    : 'addresses CROSS JOIN tasks';
+  return {
+    from: `${tables} ON tasks.addressId = addresses.id WHERE ${where}`,
+    values,
+    order: 'addresses.rowid, tasks.id',
+  };
 }
 
-export interface WorkRow extends BulkCandidate {
+export interface WorkRow extends Pick<
+  Task,
+  'id' | 'status' | 'dueDate' | 'priority'
+> {
   street: string;
   number: string;
   unit: string | null;
@@ -93,10 +106,10 @@ export async function listWork(
   filter: WorkFilter,
   limit: number,
 ): Promise<Page<WorkRow>> {
-  const { from, values, order } = matching(filter);
+  const { from, values, order } = workMatching(filter);
   // The page is picked first, so that only its own rows are joined.
   const rows = await reader.all<WorkRow>(
-    `SELECT tasks.id, tasks.status, assigneeId, dueDate, priority, street, number, unit,
+    `SELECT tasks.id, tasks.status, dueDate, priority, street, number, unit,
       doNotContact, ${TASK_STATE_SQL.Waiting} AS isWaiting, customers.name AS customerName,
       displayName AS agentName, campaigns.name AS campaignName, campaigns.type AS campaignType
     FROM tasks
@@ -117,12 +130,10 @@ export async function listWork(
 export function listAllWork(
   reader: Reader,
   filter: WorkFilter,
-): Promise<BulkCandidate[]> {
-  const { from, values } = matching(filter);
-  return reader.all(
-    `SELECT tasks.id, status, assigneeId, dueDate, priority, attemptCount FROM ${from}`,
-    values,
-  );
+  condition?: Clause,
+): Promise<Pick<Task, 'id'>[]> {
+  const { from, values } = workMatching(filter, condition);
+  return reader.all(`SELECT tasks.id FROM ${from}`, values);
 }
 
 export type WorkCounts = Record<'Open' | 'Overdue' | 'Done', number>;

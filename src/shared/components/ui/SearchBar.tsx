@@ -4,6 +4,8 @@ import { Palette, Size, Space, Surfaces } from '../../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+const ICON_ROOM = Size.touch - Space.xs;
+
 interface SearchBarProps {
   label: string;
   value: string;
@@ -24,7 +26,7 @@ export function SearchBar({ label, value, onChangeText }: SearchBarProps) {
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
         <Icon name="magnify" />
@@ -44,7 +46,8 @@ export function SearchBar({ label, value, onChangeText }: SearchBarProps) {
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'center' },
-  input: { ...Surfaces.input, paddingHorizontal: Size.touch - Space.xs },
+  input: { ...Surfaces.input, paddingLeft: ICON_ROOM },
+  clearable: { paddingRight: ICON_ROOM },
   lens: { position: 'absolute', left: Space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
