@@ -7,6 +7,9 @@ export function compress() {
     // Less than this arrives in the first few packets anyway.
     threshold: '4kb',
     level: constants.Z_BEST_SPEED,
-    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    brotli: {
+      chunkSize: 2 ** 17,
+      params: { [constants.BROTLI_PARAM_QUALITY]: 2 },
+    },
   });
 }

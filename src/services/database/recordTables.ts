@@ -95,11 +95,20 @@ function toBit(value: unknown) {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
+/** Neighbours share a street and a town, which are then folded once. */
 function searchColumn(records: Columns, fields: readonly string[]): string[] {
-  const parts = fields.map(field => records[field] ?? []);
-  return records.id.map((_id, row) =>
-    foldForSearch(parts.map(values => values[row]).join(' ')),
-  );
+  const texts: string[] = Array(records.id.length).fill('');
+  fields.forEach((field, place) => {
+    const values = records[field] ?? [];
+    let part = '';
+    for (let row = 0; row < texts.length; row++) {
+      if (row === 0 || values[row] !== values[row - 1]) {
+        part = (place > 0 ? ' ' : '') + foldForSearch(`${values[row] ?? ''}`);
+      }
+      texts[row] += part;
+    }
+  });
+  return texts;
 }
 
 export function fromRow<C extends Collection>(

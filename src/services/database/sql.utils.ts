@@ -32,19 +32,25 @@ export function insertColumns(into: string, columns: SqlColumns): Statement[] {
       ? columns.slice(1).filter(([, all]) => all.every(one => one === all[0]))
       : [];
   const own = columns.filter(column => !shared.includes(column));
-  const ownValues = own.map(([, values]) => values);
   const names = [...shared, ...own].map(([name]) => name);
   const head = `${into} (${names.join()}) SELECT ${'?,'.repeat(shared.length)} *`;
   const rowsAtOnce = Math.floor((MAX_VALUES - shared.length) / own.length);
 
-  return chunks([...Array(count).keys()], rowsAtOnce).map(rows => {
+  const statements: Statement[] = [];
+  for (let first = 0; first < count; first += rowsAtOnce) {
+    const rows = Math.min(rowsAtOnce, count - first);
     const values = shared.map(([, all]) => all[0] ?? null);
-    rows.forEach(row =>
-      ownValues.forEach(all => values.push(all[row] ?? null)),
-    );
-    const tuples = `,(${marks(own.length)})`.repeat(rows.length).slice(1);
-    return [`${head} FROM (VALUES ${tuples})`, values];
-  });
+    values.length += rows * own.length;
+    own.forEach(([, all], column) => {
+      let place = shared.length + column;
+      for (let row = first; row < first + rows; row++, place += own.length) {
+        values[place] = all[row] ?? null;
+      }
+    });
+    const tuples = `,(${marks(own.length)})`.repeat(rows).slice(1);
+    statements.push([`${head} FROM (VALUES ${tuples})`, values]);
+  }
+  return statements;
 }
 
 export function insertRows(
