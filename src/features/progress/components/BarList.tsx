@@ -3,7 +3,7 @@ import { Icon, Section, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks';
 import { Corner, Palette, Space } from '../../../theme';
 import { percentOf, sumOf } from '../progress.utils';
-import { Figure, type Count } from './Figure';
+import { CountLink, type Count } from './CountLink';
 
 export interface Bar extends Count {
   id: string;
@@ -38,7 +38,7 @@ export function BarList({ title, unit, empty, bars }: BarListProps) {
       <View style={styles.list}>
         {total === 0 && <Text isQuiet>{empty}</Text>}
         {shown.map(({ id, colour, ...count }) => (
-          <Figure key={id} {...count} style={styles.list}>
+          <CountLink key={id} {...count} style={styles.list}>
             <View style={styles.words}>
               <Text variant="detail" style={styles.label}>
                 {count.label}
@@ -59,7 +59,7 @@ export function BarList({ title, unit, empty, bars }: BarListProps) {
                 ]}
               />
             </View>
-          </Figure>
+          </CountLink>
         ))}
       </View>
     </Section>

@@ -4,7 +4,7 @@ import { Button, ProgressBar, Text } from '../../../shared/components';
 import { useFormat, useIsDesk } from '../../../shared/hooks';
 import type { DoorCounts } from '../../../services/database/queries/progress.queries';
 import { Palette, Size, Space } from '../../../theme';
-import { Figure, type Count } from './Figure';
+import { CountLink, type Count } from './CountLink';
 
 export const FIRST_ROWS = 10;
 const MORE_ROWS = 40;
@@ -38,7 +38,7 @@ export function CountTable({ rows, limit, onLimit }: CountTableProps) {
         </View>
         <View style={styles.cells}>
           {counts.map(({ label, value, onOpen }) => (
-            <Figure
+            <CountLink
               key={label}
               label={`${name}, ${label}`}
               value={value}
@@ -52,7 +52,7 @@ export function CountTable({ rows, limit, onLimit }: CountTableProps) {
                 {format.number(value)}
               </Text>
               {!isDesk && renderHeading(label)}
-            </Figure>
+            </CountLink>
           ))}
         </View>
       </View>

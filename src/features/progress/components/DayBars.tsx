@@ -7,7 +7,7 @@ import { startOfDate } from '../../../shared/utils/date.utils';
 import { Palette, Space } from '../../../theme';
 import { KIND_COLOURS } from '../kindColours';
 import { sumOf } from '../progress.utils';
-import { Figure } from './Figure';
+import { CountLink } from './CountLink';
 
 const TALLEST = 140;
 
@@ -23,7 +23,7 @@ export function DayBars({ days, onOpen }: DayBarsProps) {
   function renderDay({ day, kinds }: DayCount) {
     const total = sumOf(kinds, 'visits');
     return (
-      <Figure
+      <CountLink
         key={day}
         label={format.day(day)}
         value={total}
@@ -46,7 +46,7 @@ export function DayBars({ days, onOpen }: DayBarsProps) {
         <Text variant="caption" isQuiet style={styles.date}>
           {startOfDate(day).getDate()}
         </Text>
-      </Figure>
+      </CountLink>
     );
   }
 

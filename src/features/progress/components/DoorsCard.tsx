@@ -7,7 +7,7 @@ import { Palette, Space } from '../../../theme';
 import { CampaignStatusChip, DoorsDone } from '../../campaigns';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';
 import { sumOf } from '../progress.utils';
-import { Figure } from './Figure';
+import { CountLink } from './CountLink';
 
 const STATES = ['Live', 'Done', 'Open', 'Overdue', 'Waiting'] as const;
 
@@ -26,7 +26,7 @@ export function DoorsCard({ progress, links }: DoorsCardProps) {
     const label = t(`progress.doors.${status}`);
     const value = status === 'Waiting' ? waiting : sumOf(agents, status);
     return (
-      <Figure
+      <CountLink
         key={status}
         label={label}
         value={value}
@@ -39,7 +39,7 @@ export function DoorsCard({ progress, links }: DoorsCardProps) {
         <Text variant="caption" isQuiet>
           {label}
         </Text>
-      </Figure>
+      </CountLink>
     );
   }
 

@@ -14,20 +14,26 @@ export interface Count {
   onOpen(): void;
 }
 
-interface FigureProps extends Count {
+interface CountLinkProps extends Count {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A number that opens the list behind it. */
-export function Figure({ label, value, style, children, onOpen }: FigureProps) {
+export function CountLink({
+  label,
+  value,
+  style,
+  children,
+  onOpen,
+}: CountLinkProps) {
   const format = useFormat();
   return (
     <Pressable
       role="button"
       aria-label={`${label}: ${format.number(value)}`}
       onPress={() => onOpen()}
-      style={({ pressed }) => [styles.figure, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.link, style, pressed && styles.pressed]}
     >
       {children}
     </Pressable>
@@ -35,7 +41,7 @@ export function Figure({ label, value, style, children, onOpen }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: {
+  link: {
     justifyContent: 'center',
     minHeight: Size.touch,
     borderRadius: Corner.control,
