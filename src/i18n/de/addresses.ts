@@ -12,14 +12,14 @@ export const addresses: typeof english = {
   search: 'Adressen suchen',
   count_one: '{{count}} Adresse',
   count_other: '{{count, number}} Adressen',
-  narrowDown: '{{count, number}} Adressen. Tippen Sie, um sie einzugrenzen.',
+  narrowDown: '{{count, number}} Adressen. Grenzen Sie sie mit der Suche ein.',
   empty: {
     title: 'Noch keine Adressen',
     hint: 'Legen Sie eine an, oder importieren Sie ein ganzes Gebiet aus einer CSV-Datei.',
   },
   fields: {
     street: 'Straße',
-    number: 'Nummer',
+    number: 'Hausnummer',
     unit: 'Wohnung',
     postcode: 'Postleitzahl',
     city: 'Ort',
@@ -41,7 +41,7 @@ export const addresses: typeof english = {
   deletion: {
     action: 'Adresse löschen',
     title: 'Diese Adresse löschen?',
-    message: 'Die zugehörigen Kunden werden mit gelöscht.',
+    message: 'Die zugehörigen Kunden werden ebenfalls gelöscht.',
     done: 'Adresse gelöscht',
   },
 };

@@ -5,7 +5,7 @@ export const agents: typeof english = {
   open: 'Offene Aufträge',
   overdue: 'Überfällig',
   status: 'Status',
-  lastSync: 'Zuletzt synchronisiert',
+  lastSync: 'Letzter Abgleich',
   never: 'Noch nie',
   unknownOffline: 'Offline nicht bekannt',
   access: 'Zugang',
@@ -63,7 +63,7 @@ export const agents: typeof english = {
     hint: 'Entfernt die Daten des Büros vom Handy und sperrt die App.',
     title: 'Geräte von {{name}} abmelden?',
     message:
-      'Sobald ein Gerät den Server erreicht, löscht es die Daten des Büros und sperrt die App. Nicht gesendete Arbeit bleibt dort bis zur nächsten Anmeldung. Auf einem anderen Handy ist die Anmeldung sofort möglich. Weil das verlorene Nachrichten empfangen könnte, gibt künftig das Büro jeden Code selbst weiter.',
+      'Sobald ein Gerät den Server erreicht, löscht es die Daten des Büros und sperrt die App. Nicht gesendete Einträge bleiben dort bis zur nächsten Anmeldung. Auf einem anderen Handy ist die Anmeldung sofort möglich. Weil auf dem verlorenen Handy noch Nachrichten ankommen könnten, gibt künftig das Büro jeden Code selbst weiter.',
     confirm: 'Geräte abmelden',
     done: 'Geräte abgemeldet',
   },
@@ -72,7 +72,7 @@ export const agents: typeof english = {
     hint: 'Für Personen, die ausgeschieden sind. Ihre Besuche bleiben erhalten.',
     title: '{{name}} deaktivieren?',
     message:
-      'Anmeldung und Synchronisierung sind dann nicht mehr möglich. Arbeit seit der letzten Synchronisierung bleibt auf dem Handy und kommt erst nach einer Reaktivierung an.',
+      'Anmeldung und Abgleich sind dann nicht mehr möglich. Was seit dem letzten Abgleich erfasst wurde, bleibt auf dem Handy und kommt erst nach einer Reaktivierung an.',
     handOver_one: '{{count, number}} offenen Auftrag übergeben an',
     handOver_other: '{{count, number}} offene Aufträge übergeben an',
     nobody: 'Vorerst niemanden',
@@ -81,7 +81,7 @@ export const agents: typeof english = {
   },
   reactivate: {
     action: 'Reaktivieren',
-    hint: 'Nach der nächsten Anmeldung kommt auch die nicht gesendete Arbeit an.',
+    hint: 'Nach der nächsten Anmeldung kommen auch die nicht gesendeten Einträge an.',
     done: '{{name}} kann sich wieder anmelden',
   },
   audit: {

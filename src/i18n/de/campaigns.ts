@@ -37,7 +37,7 @@ export const campaigns: typeof english = {
   statusHint: {
     Draft: 'Mit dem ersten Auftrag wird sie aktiv.',
     Active: 'Begonnene Besuche behalten ihr Formular.',
-    Closed: 'Sie nimmt keine neuen Aufträge an.',
+    Closed: 'Neue Aufträge sind nicht mehr möglich.',
   },
   steps: {
     activate: { label: 'Aktivieren', done: 'Kampagne aktiviert' },
@@ -46,7 +46,7 @@ export const campaigns: typeof english = {
       label: 'Kampagne beenden',
       question: '„{{name}}“ beenden?',
       effect:
-        'Sie nimmt dann keine neuen Aufträge an. Verteilte Aufträge können noch erledigt werden.',
+        'Neue Aufträge sind dann nicht mehr möglich. Verteilte Aufträge können noch erledigt werden.',
       done: 'Kampagne beendet',
     },
     delete: {
@@ -76,14 +76,14 @@ export const campaigns: typeof english = {
       'Frage {{dependent}} hängt von Frage {{source}} ab, die davor stehen muss. Ändern Sie zuerst diese Bedingung.',
   },
   condition: {
-    when: 'Wann fragen',
+    when: 'Wann wird gefragt?',
     always: 'Immer',
     after: 'Abhängig von {{number}}. {{label}}',
     answer: 'Nur bei der Antwort',
   },
   consents: {
     title: 'Einwilligungstexte',
-    none: 'Worin soll der Haushalt einwilligen? Ohne Einwilligung braucht ein Besuch keine Unterschrift.',
+    none: 'Wozu soll der Haushalt seine Einwilligung geben? Ohne Einwilligung braucht ein Besuch keine Unterschrift.',
     add: 'Einwilligung hinzufügen',
     name: 'Einwilligung {{number}}',
     untitled: 'Neue Einwilligung',
@@ -105,7 +105,7 @@ export const campaigns: typeof english = {
     countsAs: 'Zählt als „{{kind}}“',
     code: 'Code',
     codeHint: 'Benennt das Ergebnis in Exporten.',
-    needsTier: 'Braucht einen Tarif',
+    needsTier: 'Erfordert einen Tarif',
     tierFixed: 'Bei Interesse gilt das immer.',
     delete: 'Ergebnis {{number}} löschen',
   },

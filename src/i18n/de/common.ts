@@ -41,13 +41,13 @@ export const common: typeof english = {
   greeting: 'Hallo, {{name}}',
   noMatch: {
     title: 'Keine Treffer',
-    hint: 'Versuchen Sie andere Wörter oder weniger Filter.',
+    hint: 'Versuchen Sie es mit anderen Suchbegriffen oder weniger Filtern.',
     clear: 'Filter zurücksetzen',
   },
   loadFailed: 'Laden fehlgeschlagen',
   missing: {
     title: 'Nicht auf diesem Gerät',
-    hint: 'Der Eintrag wurde entfernt oder ist noch nicht synchronisiert.',
+    hint: 'Der Eintrag wurde entfernt oder noch nicht abgeglichen.',
   },
   unsaved: {
     title: 'Änderungen verwerfen?',
@@ -56,7 +56,7 @@ export const common: typeof english = {
     keep: 'Weiter bearbeiten',
   },
   newRelease: {
-    message: 'Eine neue Version von Lintel ist bereit.',
+    message: 'Eine neue Version von Lintel ist verfügbar.',
     update: 'Aktualisieren',
   },
   invalid: {

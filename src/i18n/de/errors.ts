@@ -4,20 +4,20 @@ export const errors: typeof english = {
   invalid_input:
     'Einige Angaben sind ungültig. Prüfen Sie sie und versuchen Sie es erneut.',
   invalid_cursor:
-    'Der Server kennt den Stand dieses Geräts nicht. Synchronisieren Sie erneut.',
+    'Der Server kennt den Stand dieses Geräts nicht. Starten Sie den Abgleich erneut.',
   wrong_credentials: 'Organisation, Anmeldename oder Passwort ist falsch.',
   unauthenticated: 'Melden Sie sich erneut an, um fortzufahren.',
-  forbidden: 'Ihre Rolle darf das nicht.',
+  forbidden: 'Dafür fehlt Ihnen die Berechtigung.',
   not_found:
-    'Etwas, das dafür nötig ist, gibt es nicht mehr oder gehört nicht mehr zu Ihrer Arbeit.',
+    'Ein dafür nötiger Eintrag wurde entfernt oder ist Ihnen nicht mehr zugewiesen.',
   operation_id_reused:
     'Der Server hat bereits eine andere Fassung dieser Änderung.',
   id_taken: 'Das wurde bereits gespeichert.',
   server_restored:
-    'Der Server wurde aus einer Sicherung wiederhergestellt. Ihre letzte Arbeit wird erneut gesendet.',
+    'Der Server wurde aus einer Sicherung wiederhergestellt. Ihre letzten Einträge werden erneut gesendet.',
   campaign_not_draft: 'Nur eine Kampagne im Entwurf kann gelöscht werden.',
   campaign_closed:
-    'Diese Kampagne ist beendet und nimmt keine neuen Aufträge an.',
+    'Diese Kampagne ist beendet. Neue Aufträge sind nicht mehr möglich.',
   address_in_use:
     'Zu dieser Adresse gibt es Aufträge. Sie kann nicht gelöscht werden.',
   customer_in_use:
@@ -44,7 +44,7 @@ export const errors: typeof english = {
   customer_elsewhere: 'Dieser Kunde gehört zu einer anderen Adresse.',
   assignee_unavailable:
     'Aufträge können nur an aktive Personen im Außendienst gehen.',
-  visit_incomplete: 'Dem Besuch fehlt etwas, das sein Formular verlangt.',
+  visit_incomplete: 'In diesem Besuch fehlen Pflichtangaben.',
   rate_limited:
     'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es erneut.',
   internal: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
@@ -56,12 +56,12 @@ export const errors: typeof english = {
     'Eine neuere Version von Lintel hat die Daten auf diesem Gerät gespeichert. Aktualisieren Sie die App.',
   file_missing: 'Diese Datei ist nicht mehr auf dem Gerät.',
   file_unreadable: 'Diese Datei konnte nicht gelesen werden.',
-  not_an_image: 'Diese Frage nimmt nur Bilder an.',
+  not_an_image: 'Bei dieser Frage sind nur Bilder möglich.',
   draft_exists:
     'Zu diesem Auftrag gibt es schon einen Entwurf. Reichen Sie ihn zuerst ein oder löschen Sie ihn.',
   no_viewer:
-    'Keine App auf diesem Telefon kann diese Datei öffnen. Installieren Sie einen PDF-Betrachter und versuchen Sie es erneut.',
-  too_many_files: 'Ein Besuch fasst höchstens 20 Fotos und Dateien.',
+    'Keine App auf diesem Gerät kann diese Datei öffnen. Installieren Sie einen PDF-Betrachter und versuchen Sie es erneut.',
+  too_many_files: 'Pro Besuch sind höchstens 20 Fotos und Dateien möglich.',
   wrong_code:
     'Dieser Code ist falsch, verbraucht oder abgelaufen. Fordern Sie einen neuen an.',
   wrong_password: 'Das aktuelle Passwort ist falsch.',

@@ -25,7 +25,7 @@ export const followUps: typeof english = {
     action: 'Auftrag anlegen',
     question: 'In einen Auftrag umwandeln?',
     effect:
-      'Daraus wird ein neuer Auftrag für {{place}}, fällig am selben Tag.',
+      'Daraus wird ein neuer Auftrag für {{place}}, mit derselben Fälligkeit.',
     result: 'Auftrag angelegt',
   },
   openTask: 'Auftrag öffnen',

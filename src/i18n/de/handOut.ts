@@ -1,12 +1,12 @@
 import type { handOut as english } from '../en/handOut';
 
 export const handOut: typeof english = {
-  title: 'Arbeit verteilen',
+  title: 'Aufträge verteilen',
   doors: 'Welche Türen',
   lastImport: 'Nur der letzte Import ({{count, number}})',
   withoutTask: 'Noch ohne Auftrag in dieser Kampagne',
   places: { postcode: 'Postleitzahlen', street: 'Straßen' },
-  typeForMore: 'Tippen Sie, um weitere zu finden.',
+  typeForMore: 'Weitere finden Sie über die Suche.',
   doorCount_one: '{{count}} Tür',
   doorCount_other: '{{count, number}} Türen',
   taken_one:
@@ -17,7 +17,7 @@ export const handOut: typeof english = {
     '{{count}} Adresse wird ausgelassen: Für sie gilt „Nicht kontaktieren“.',
   banned_other:
     '{{count, number}} Adressen werden ausgelassen: Für sie gilt „Nicht kontaktieren“.',
-  allAgents: 'Ganzer Außendienst',
+  allAgents: 'Gesamter Außendienst',
   chooseOne: 'Treffen Sie mindestens eine Auswahl.',
   firstDay: 'Erster Tag',
   doorsPerDay: 'Türen pro Tag',

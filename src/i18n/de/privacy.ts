@@ -4,7 +4,7 @@ export const privacy: typeof english = {
   customer: 'Kunde',
   edit: 'Bearbeiten',
   address: 'Adresse',
-  accessNotes: 'Zugangshinweise',
+  accessNotes: 'Hinweise zum Zugang',
   consents: {
     title: 'Einwilligungen',
     none: 'Es wurde keine Einwilligung erteilt.',
@@ -18,8 +18,8 @@ export const privacy: typeof english = {
     files_other: '{{count, number}} Dateien',
     followUps_one: '{{count, number}} Wiedervorlage',
     followUps_other: '{{count, number}} Wiedervorlagen',
-    attempts_one: '{{count, number}} Türversuch',
-    attempts_other: '{{count, number}} Türversuche',
+    attempts_one: '{{count, number}} Besuchsversuch',
+    attempts_other: '{{count, number}} Besuchsversuche',
   },
   export: {
     action: 'Alle Daten exportieren',
@@ -45,7 +45,7 @@ export const privacy: typeof english = {
       'Er entfernt Namen, Telefonnummer, Notizen, Standort, Fotos, Dateien und Unterschriften endgültig und storniert offene Aufträge. Ergebnisse und Zahlen bleiben.',
   },
   erased: {
-    title: 'Personendaten gelöscht',
+    title: 'Personenbezogene Daten gelöscht',
     message:
       'Die Daten dieses Haushalts wurden am {{when}} gelöscht. Ergebnisse und Zahlen bleiben.',
     answer: 'Nicht beantwortet oder gelöscht',

@@ -57,10 +57,10 @@ export const review: typeof english = {
         'Ein anderer Besuch zu diesem Auftrag traf zuerst ein. Annehmen oder Verwerfen ändert den Auftrag nicht.',
     },
     noSignature: 'Unterschrift fehlt noch',
-    filesFollow: 'Das Fehlende folgt, sobald das Telefon online ist.',
+    filesFollow: 'Das Fehlende folgt, sobald das Handy online ist.',
     farAway: 'Weit von der Adresse',
     distance: 'Der Besuch wurde {{metres, number}} m entfernt erfasst.',
-    wrongClock: 'Telefonuhr ging falsch',
+    wrongClock: 'Handy-Uhr ging falsch',
     slow: 'Sie ging etwa {{time}} nach, die Zeiten unten sind also zu früh.',
     fast: 'Sie ging etwa {{time}} vor, die Zeiten unten sind also zu spät.',
     minutes: '{{amount}} Minuten',
@@ -95,20 +95,19 @@ export const review: typeof english = {
   },
   bulk: {
     accept: 'Auswahl annehmen',
-    checking: 'Besuche werden geprüft …',
-    accepting: 'Besuche werden angenommen …',
+    checking: 'Besuche werden geprüft…',
+    accepting: 'Besuche werden angenommen…',
     title_one: '{{count}} Besuch annehmen?',
     title_other: '{{count, number}} Besuche annehmen?',
     final: 'Das lässt sich nicht rückgängig machen.',
     leftOut_one:
-      'Das lässt sich nicht rückgängig machen. {{count}} markierter Besuch bleibt zur Prüfung übrig.',
+      'Das lässt sich nicht rückgängig machen. {{count}} auffälliger Besuch bleibt zur Einzelprüfung.',
     leftOut_other:
-      'Das lässt sich nicht rückgängig machen. {{count, number}} markierte Besuche bleiben zur Prüfung übrig.',
+      'Das lässt sich nicht rückgängig machen. {{count, number}} auffällige Besuche bleiben zur Einzelprüfung.',
     confirm_one: '{{count}} Besuch annehmen',
     confirm_other: '{{count, number}} Besuche annehmen',
     done_one: '{{count}} Besuch angenommen',
     done_other: '{{count, number}} Besuche angenommen',
-    allMarked:
-      'Markierte Besuche brauchen einen Blick. Nehmen Sie sie einzeln an.',
+    allMarked: 'Auffällige Besuche müssen Sie einzeln prüfen und annehmen.',
   },
 };

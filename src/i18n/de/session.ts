@@ -17,11 +17,11 @@ export const session: typeof english = {
     useCode: 'Neu hier oder Passwort vergessen?',
     reason: {
       pause:
-        'Ihre Sitzung ist beendet. Ihre Arbeit bleibt auf diesem Gerät und wird nach der Anmeldung gesendet.',
+        'Ihre Sitzung ist beendet. Ihre Einträge bleiben auf diesem Gerät und werden nach der Anmeldung gesendet.',
       expiry:
-        'Dieses Gerät hat den Server seit 14 Tagen nicht erreicht. Melden Sie sich an, um weiterzuarbeiten. Ihre Arbeit ist noch da.',
+        'Dieses Gerät hat den Server seit 14 Tagen nicht erreicht. Melden Sie sich an, um weiterzuarbeiten. Ihre Einträge sind noch da.',
       lostPhone:
-        'Dieses Gerät wurde als verloren gemeldet, daher wurden die Daten des Büros entfernt. Nicht gesendete Arbeit bleibt bis zur nächsten Anmeldung derselben Person erhalten.',
+        'Dieses Gerät wurde als verloren gemeldet, daher wurden die Daten des Büros entfernt. Nicht gesendete Einträge bleiben bis zur nächsten Anmeldung derselben Person erhalten.',
     },
   },
   code: {
@@ -30,7 +30,7 @@ export const session: typeof english = {
     label: 'Code',
     ask: 'Neuen Code anfordern',
     asked:
-      'Wenn es diesen Anmeldenamen gibt, ist ein Code unterwegs. Kommt keiner an, erhalten Sie ihn von Ihrer Planung.',
+      'Wenn es diesen Anmeldenamen gibt, ist ein Code unterwegs. Kommt keiner an, erhalten Sie ihn vom Büro.',
     action: 'Speichern und anmelden',
   },
   account: {
@@ -46,8 +46,8 @@ export const session: typeof english = {
   },
   signOut: {
     action: 'Abmelden',
-    hint: 'Beim Abmelden wird erst Ihre Arbeit gesendet. Danach werden alle Ihre Daten von diesem Gerät entfernt.',
-    title: 'Abmelden und nicht gesendete Arbeit verlieren?',
+    hint: 'Beim Abmelden werden zuerst Ihre Einträge gesendet. Danach werden alle Ihre Daten von diesem Gerät entfernt.',
+    title: 'Abmelden und nicht gesendete Einträge verlieren?',
     message:
       'Folgendes hat das Büro nicht erreicht und würde endgültig gelöscht:\n\n{{losses}}',
     drafts_one: '{{count, number}} Besuchsentwurf',

@@ -3,7 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Abgleich',
   account: 'Konto',
-  pending: '{{count, number}} offen',
+  pending: '{{count, number}} ausstehend',
   failed: '{{count, number}} fehlgeschlagen',
   never: {
     idle: 'Noch kein Abgleich',
@@ -19,14 +19,14 @@ export const sync: typeof english = {
   },
   announce: {
     idle: 'Alles ist abgeglichen.',
-    offline: 'Offline. Ihre Arbeit ist auf diesem Gerät gespeichert.',
+    offline: 'Offline. Ihre Einträge sind auf diesem Gerät gespeichert.',
     paused: 'Der Abgleich ist pausiert.',
-    failed: 'Ein Teil der Arbeit konnte nicht gesendet werden.',
+    failed: 'Einige Einträge konnten nicht gesendet werden.',
   },
   paused: {
     title: 'Der Abgleich ist pausiert',
     message:
-      'Sie können weiterarbeiten. Melden Sie sich erneut an, um Ihre Arbeit ans Büro zu senden.',
+      'Sie können weiterarbeiten. Melden Sie sich erneut an, um Ihre Einträge ans Büro zu senden.',
     action: 'Erneut anmelden',
   },
   failedFiles_one: '{{count}} Datei konnte nicht hochgeladen werden.',
@@ -53,11 +53,11 @@ export const sync: typeof english = {
   lastSync: 'Letzter Abgleich',
   syncNow: 'Jetzt abgleichen',
   allSent: {
-    title: 'Nichts offen',
+    title: 'Nichts ausstehend',
     hint: 'Das Büro hat alles, was Sie eingereicht haben.',
   },
   failedSection: 'Vom Server abgelehnt',
-  pendingSection: 'Wartet auf Versand',
+  pendingSection: 'Noch zu senden',
   uploadsSection: 'Dateien',
   uploadState: {
     Pending: 'Wartet',
@@ -104,7 +104,7 @@ export const sync: typeof english = {
       save: 'Auftrag {{subject}} gespeichert',
       cancel: 'Auftrag {{subject}} storniert',
       start: 'Auftrag {{subject}} begonnen',
-      sendAgain: 'Auftrag {{subject}} erneut ausgegeben',
+      sendAgain: 'Auftrag {{subject}} wieder freigegeben',
     },
     visit: {
       submit: 'Besuch {{subject}}',

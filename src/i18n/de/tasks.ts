@@ -19,7 +19,7 @@ export const tasks: typeof english = {
     title: 'Filter und Reihenfolge',
     status: 'Status',
     order: 'Laufweg',
-    bySide: 'Erst eine Straßenseite',
+    bySide: 'Straßenseiten nacheinander',
     bySideHint: 'Ungerade Nummern hin, gerade zurück.',
     show_one: '{{count, number}} Auftrag anzeigen',
     show_other: '{{count, number}} Aufträge anzeigen',
@@ -67,7 +67,7 @@ export const tasks: typeof english = {
   waiting: {
     declined: 'Der Haushalt hat einen Besuch abgelehnt.',
     outOfTries: 'An dieser Tür sind alle Versuche aufgebraucht.',
-    sendAgain: 'Erneut ausgeben',
+    sendAgain: 'Wieder freigeben',
     sent: 'Die Tür steht wieder auf der Liste',
   },
   draft: {
@@ -97,7 +97,7 @@ export const tasks: typeof english = {
   },
   address: {
     title: 'Adresse',
-    unit: 'Wohneinheit',
+    unit: 'Wohnung',
     accessNotes: 'Hinweise zum Zugang',
     directions: 'Route',
     copied: 'Adresse kopiert. Fügen Sie sie in Ihre Karten-App ein.',
@@ -130,7 +130,7 @@ export const tasks: typeof english = {
     Submitted: 'Besuch eingereicht',
     Returned: 'Besuch zurückgegeben',
     Accepted: 'Besuch angenommen',
-    SentAgain: 'Erneut ausgegeben',
+    SentAgain: 'Wieder freigegeben',
     Cancelled: 'Auftrag storniert',
     takeBack: 'Zurücknehmen',
   },

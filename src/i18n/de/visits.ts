@@ -40,7 +40,7 @@ export const visits: typeof english = {
     consent: 'Diese Einwilligung ist erforderlich.',
     givenBy: 'Geben Sie an, wer eingewilligt hat.',
     media:
-      'Ein Besuch fasst höchstens 20 Fotos und Dateien. Entfernen Sie einige.',
+      'Pro Besuch sind höchstens 20 Fotos und Dateien möglich. Entfernen Sie einige.',
     outcomeCode: 'Wählen Sie ein Ergebnis.',
     serviceTier: 'Zu diesem Ergebnis gehört ein Tarif.',
     householdName: 'Geben Sie den Namen des Haushalts ein.',
@@ -83,7 +83,7 @@ export const visits: typeof english = {
     remove: 'Standort entfernen',
     refused: 'Kein Zugriff auf den Standort',
     unavailable: 'Kein Standort gefunden',
-    optional: 'Der Besuch geht auch ohne ihn weiter.',
+    optional: 'Sie können den Besuch auch ohne Standort fortsetzen.',
   },
   permission: {
     inApp: 'Sie können den Zugriff in den Einstellungen erlauben.',
@@ -91,7 +91,7 @@ export const visits: typeof english = {
       'Sie können den Zugriff in den Website-Einstellungen neben der Adresszeile des Browsers erlauben.',
     open: 'Einstellungen öffnen',
   },
-  questions: { none: 'Diese Kampagne stellt keine Fragen.' },
+  questions: { none: 'Diese Kampagne enthält keine Fragen.' },
   consent: {
     none: 'Diese Kampagne braucht keine Einwilligung.',
     numbered: 'Einwilligung {{number}}',
@@ -179,7 +179,7 @@ export const visits: typeof english = {
     },
   },
   readOnly: {
-    title: 'Entwurf, nur lesbar',
+    title: 'Entwurf, schreibgeschützt',
     hint: 'Ihr Entwurf lässt sich nicht mehr ändern oder einreichen. Er bleibt auf diesem Gerät, bis Sie ihn löschen.',
   },
   deletion: {

@@ -45,10 +45,10 @@ export const workList: typeof english = {
     reassign: 'Neu zuweisen',
     reschedule: 'Verschieben',
     prioritise: 'Priorität setzen',
-    sendAgain: 'Erneut ausgeben',
+    sendAgain: 'Wieder freigeben',
     cancel: 'Stornieren',
     sendAgainHint:
-      'Jede Tür kommt mit allen Versuchen zurück auf die Liste im Außendienst.',
+      'Jede Tür steht dann wieder auf der Liste des Außendienstes, und die Versuche zählen von vorn.',
     newAgent: 'Zuweisen an',
     cancelWarning:
       'Das Stornieren ist endgültig. Ein bereits eingereichter Besuch kommt trotzdem in die Prüfung.',
@@ -66,8 +66,8 @@ export const workList: typeof english = {
       reschedule_other: '{{count, number}} Aufträge verschieben',
       prioritise_one: '{{count}} Auftrag ändern',
       prioritise_other: '{{count, number}} Aufträge ändern',
-      sendAgain_one: '{{count}} Auftrag ausgeben',
-      sendAgain_other: '{{count, number}} Aufträge ausgeben',
+      sendAgain_one: '{{count}} Auftrag freigeben',
+      sendAgain_other: '{{count, number}} Aufträge freigeben',
       cancel_one: '{{count}} Auftrag stornieren',
       cancel_other: '{{count, number}} Aufträge stornieren',
     },
