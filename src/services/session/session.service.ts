@@ -106,6 +106,10 @@ export async function startSession(
   async function end(ending: Ending) {
     const { identity } = saved;
     await save({ ...saved, ending });
+    if (ending === 'lostPhone') {
+      // Any screen may be open, and must be gone before its database closes.
+      state.set({ remembered: saved.remembered, lockedBy: ending });
+    }
     await close();
     if (identity && ending === 'signOut') {
       await logOut(clientOf(identity)).catch(errorCodeOf);

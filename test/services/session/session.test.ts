@@ -195,8 +195,16 @@ test('a lost phone drops the officeâ€™s data and locks, and its unsent work wait
     agentId,
   );
 
+  const { database } = agent.account;
+  const readAsItLocks = new Promise(resolve => {
+    const stop = agent.session.state.subscribe(() => {
+      stop();
+      resolve(database.all('SELECT 1 AS isOpen'));
+    });
+  });
   agent.setOnline(true);
-  await eventually(() => expect(agent.account).toBeUndefined());
+  expect(await readAsItLocks).toEqual([{ isOpen: 1 }]);
+  expect(agent.account).toBeUndefined();
   const restarted = await agent.restart();
   expect(restarted.session.state.get().lockedBy).toBe('lostPhone');
   expect(diskHolds(agent, 'Ahornweg')).toBe(false);
@@ -226,10 +234,8 @@ test('a lost phone that is first switched on after its 14 days drops the officeâ
 
   const { session } = await switchedOff.restart();
   expect(session.state.get().lockedBy).toBe('expiry');
-  await eventually(() =>
-    expect(session.state.get().lockedBy).toBe('lostPhone'),
-  );
-  expect(diskHolds(agent, '+49 30')).toBe(false);
+  await eventually(() => expect(diskHolds(agent, '+49 30')).toBe(false));
+  expect(session.state.get().lockedBy).toBe('lostPhone');
 });
 
 test('stopping waits for a save under way, but not for the network', async () => {
