@@ -46,6 +46,8 @@ export const importing: typeof english = {
       'Diese Datei ist leer: Sie braucht eine Kopfzeile und mindestens eine weitere Zeile.',
     quote:
       'Ein Anführungszeichen (") in Zeile {{line}} wird nicht geschlossen, daher lassen sich die folgenden Zeilen nicht trennen. Schließen oder entfernen Sie es.',
+    otherHeader:
+      'In Zeile {{line}} beginnt eine zweite Tabelle mit anderen Spalten. Speichern Sie jede Tabelle in einer eigenen Datei.',
     missingColumns:
       'In der Kopfzeile fehlen diese Pflichtspalten: {{columns}}. Benennen Sie sie in der Datei so, oder ordnen Sie sie in der Vorschau zu.',
     doubledColumns:
@@ -61,6 +63,8 @@ export const importing: typeof english = {
     exponent:
       '{{column}} „{{value}}“ wurde von einer Tabellenkalkulation in Exponentialschreibweise umgewandelt. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
     date: '{{column}} „{{value}}“ wurde von einer Tabellenkalkulation in ein Datum umgewandelt. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
+    noDigit:
+      '{{column}} „{{value}}“ enthält keine Ziffer. Vielleicht fehlt in der Zeile eine Zelle.',
     coordinate: '{{column}} „{{value}}“ ist keine Angabe in Grad wie 52,5097.',
   },
 };

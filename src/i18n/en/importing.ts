@@ -43,6 +43,8 @@ export const importing = {
     empty: 'This file is empty: it needs a header and at least one row.',
     quote:
       'A quote (") on line {{line}} is not closed, so the rows after it cannot be told apart. Close or remove it.',
+    otherHeader:
+      'Line {{line}} starts a second table with other columns. Give each table a file of its own.',
     missingColumns:
       'The header is missing these required columns: {{columns}}. Name them so in the file, or pick them in the preview.',
     doubledColumns:
@@ -57,6 +59,8 @@ export const importing = {
     exponent:
       '{{column}} “{{value}}” was turned into scientific notation by a spreadsheet. Format the column as text and enter it again.',
     date: '{{column}} “{{value}}” was turned into a date by a spreadsheet. Format the column as text and enter it again.',
+    noDigit:
+      '{{column}} “{{value}}” has no digit. A cell may be missing from the row.',
     coordinate:
       '{{column}} “{{value}}” is not a position in degrees, such as 52.5097.',
   },

@@ -33,6 +33,7 @@ export interface CsvRow {
 export interface CsvTable {
   delimiter: string;
   header: string[];
+  headerLine: number;
   rows: CsvRow[];
 }
 
@@ -49,6 +50,7 @@ export interface RowFault {
     | 'tooLong'
     | 'exponent'
     | 'date'
+    | 'noDigit'
     | 'coordinate';
   column?: ImportColumn;
   value?: string;
@@ -59,5 +61,5 @@ export type RowProblem = CsvRow & RowFault;
 /** Why a file cannot be read at all. */
 export type FileFault =
   | { cause: 'workbook' | 'encoding' | 'tooLarge' | 'tooManyRows' | 'empty' }
-  | { cause: 'quote'; line: number }
+  | { cause: 'quote' | 'otherHeader'; line: number }
   | { cause: 'missingColumns' | 'doubledColumns'; columns: ImportColumn[] };

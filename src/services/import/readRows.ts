@@ -15,7 +15,7 @@ import {
 type Texts = Record<ImportColumn, string>;
 type Check = (value: string) => RowFault['cause'] | false;
 
-const EXPONENT = /^[+-]?\d+([.,]\d+)?E[+-]\d+$/i;
+const EXPONENT = /^[+-]?\d+([.,]\d+E[+-]?|E[+-])\d+$/i;
 const MONTH =
   '(jan|feb|mar|mär|mrz|apr|may|mai|jun|jul|aug|sep|oct|okt|nov|dec|dez)';
 const DATE = new RegExp(
@@ -28,7 +28,8 @@ const TEXT_GUARD = /^="(.*)"$|^'([=+\-@\d].*)$/s;
 
 const CHECKS: Partial<Record<ImportColumn, Check>> = {
   number: value => DATE.test(value) && 'date',
-  postcode: value => EXPONENT.test(value) && 'exponent',
+  postcode: value =>
+    /\d/.test(value) ? EXPONENT.test(value) && 'exponent' : 'noDigit',
   phone: value => EXPONENT.test(value) && 'exponent',
   lat: value =>
     !latitudeField.safeParse(parseDecimal(value)).success && 'coordinate',
@@ -104,7 +105,11 @@ export function readRows(
     return cells.some(holdsRows) ? { cause: 'strayQuote' } : undefined;
   }
 
-  for (const row of table.rows) {
+  // In a file without a header, the first address has been taken for one.
+  const first = { line: table.headerLine, cells: table.header };
+  const hasHeader = !/^\d/.test(textsOf(first.cells, places).number);
+
+  for (const row of hasHeader ? table.rows : [first, ...table.rows]) {
     const texts = textsOf(row.cells, places);
     const fault = shapeFault(row.cells) ?? faultIn(texts);
     if (fault) {

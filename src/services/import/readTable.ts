@@ -14,6 +14,8 @@ const DELIMITERS = [',', ';', '\t'];
 const WORKBOOK_TYPES = ['xlsx', 'xls', 'ods'];
 const SEPARATOR_LINE = /^"?sep=([,;\t|])"?.*/i;
 const HEAD_LENGTH = 20_000;
+/** The byte-order marks of files that were joined, and zero-width spaces from web pages. */
+const INVISIBLE = /[\ufeff\u200b]/g;
 
 function decode(bytes: Uint8Array): string | undefined {
   try {
@@ -61,6 +63,14 @@ function headerScore({ cells }: CsvRow): number {
   return known > 1 ? REQUIRED_COLUMNS.length + known : width;
 }
 
+const REQUIRED_HEADINGS = new Set<string>(REQUIRED_COLUMNS);
+
+function looksLikeHeader({ cells }: CsvRow): boolean {
+  return (
+    cells.filter(cell => REQUIRED_HEADINGS.has(cell.toLowerCase())).length > 2
+  );
+}
+
 function findHeader(text: string, delimiters: string[]) {
   const candidates = delimiters.flatMap(delimiter =>
     parse(text.slice(0, HEAD_LENGTH), delimiter).rows.map(row => ({
@@ -84,7 +94,10 @@ export function readTable(bytes: Uint8Array): CsvTable | FileFault {
   ) {
     return { cause: 'workbook' };
   }
-  const whole = decode(bytes)?.normalize('NFC').replace(/\r\n?/g, '\n');
+  const whole = decode(bytes)
+    ?.replace(INVISIBLE, '')
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n');
   if (whole === undefined || whole.includes('\0')) {
     return { cause: 'encoding' };
   }
@@ -111,8 +124,19 @@ export function readTable(bytes: Uint8Array): CsvTable | FileFault {
   if (rows.length > IMPORT_LIMITS.rows) {
     return { cause: 'tooManyRows' };
   }
+  const other = allRows.find(
+    row => looksLikeHeader(row) && !repeatsHeader(row.cells),
+  );
+  if (other) {
+    return { cause: 'otherHeader', line: Math.max(other.line, header.line) };
+  }
   return rows.length > 0
-    ? { delimiter: header.delimiter, header: header.cells, rows }
+    ? {
+        delimiter: header.delimiter,
+        header: header.cells,
+        headerLine: header.line,
+        rows,
+      }
     : { cause: 'empty' };
 }
 

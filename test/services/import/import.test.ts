@@ -61,6 +61,12 @@ test.each([
     'other spellings of the headings',
     CLEAN.replace('customerName', 'Customer_ Name').replace('street', 'STREET'),
   ],
+  [
+    'a second file joined on, with its byte-order mark',
+    [HEADER, FIRST, `\ufeff${HEADER.replace(/\w+/g, '"$&"')}`, SECOND].join(
+      '\n',
+    ),
+  ],
   ['an extra column first', CLEAN.replace(/^/gm, 'x,')],
   [
     'a separator after every row',
@@ -109,7 +115,16 @@ test('unknown headings can be picked by hand', () => {
   ).toMatchObject([{ street: 'Weg', city: 'Berlin' }]);
 });
 
+test('a file without a header keeps its first address', () => {
+  const table = readTable(Buffer.from(`${FIRST}\n${SECOND}`));
+  expect(readRows(table, recogniseColumns(HEADER.split(',')))).toEqual(
+    read(CLEAN),
+  );
+});
+
 test.each([
+  ['Weg,1,12621,Berlin,Müller,030 1', { cause: 'noDigit', column: 'postcode' }],
+  ['Weg,1,,12621,Berlin,Müller,4.93E11', { cause: 'exponent' }],
   ['Platz,,,12621,Berlin,,', { cause: 'missing', column: 'number' }],
   ['Weg,1,,12621,Berlin,Müller, Familie,', { cause: 'extraCells' }],
   [
@@ -158,6 +173,16 @@ test.each([
     'an old workbook inside',
     Buffer.from('d0cf11e0a1b11ae10000', 'hex'),
     { cause: 'workbook' },
+  ],
+  [
+    'a second header in another order',
+    `${CLEAN}\nnumber,street,postcode,city\n1,Weg,12621,Berlin`,
+    { cause: 'otherHeader', line: 4 },
+  ],
+  [
+    'a second header with more columns',
+    `street,number,postcode,city\nWeg,1,12621,Berlin\n${CLEAN}`,
+    { cause: 'otherHeader', line: 3 },
   ],
   ['only a header', HEADER, { cause: 'empty' }],
   [
