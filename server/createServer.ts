@@ -3,7 +3,7 @@ import 'zod/compile';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { MINUTE, SECOND } from '../domain/time';
 import { openCore, type CoreOptions } from './core';
 import { createApp, type AppOptions } from './http/createApp';
@@ -37,6 +37,12 @@ export function createServer(options: ServerOptions) {
     : http.createServer(HTTP_OPTIONS, app);
   httpServer.setTimeout(SILENCE_TIMEOUT_MS);
   hub.attachSocket(httpServer);
+  // Node's `closeAllConnections` misses one that is still in its TLS handshake.
+  const connections = new Set<Socket>();
+  httpServer.on('connection', (connection: Socket) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
 
   /** Resolves with the port, which the system picks when given 0. */
   async function listen(port: number, host?: string): Promise<number> {
@@ -51,7 +57,10 @@ export function createServer(options: ServerOptions) {
       () => httpServer.closeIdleConnections(),
       IDLE_SWEEP_MS,
     );
-    const cutOff = setTimeout(() => httpServer.closeAllConnections(), graceMs);
+    const cutOff = setTimeout(
+      () => connections.forEach(connection => connection.destroy()),
+      graceMs,
+    );
     await hub.close();
     await closed;
     clearInterval(sweep);
@@ -59,6 +68,15 @@ export function createServer(options: ServerOptions) {
     core.close();
   }
 
-  const { parts, accounts, revocations } = core;
-  return { app, httpServer, parts, accounts, revocations, listen, close };
+  const { parts, accounts, sessions, revocations } = core;
+  return {
+    app,
+    httpServer,
+    parts,
+    accounts,
+    sessions,
+    revocations,
+    listen,
+    close,
+  };
 }

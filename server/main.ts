@@ -4,6 +4,7 @@ import { createServer } from './createServer';
 import { serveWebApp } from './http/webApp';
 import { runProgram } from './runProgram';
 import {
+  blame,
   loadEnvironment,
   readCoreOptions,
   readNetworkOptions,
@@ -17,7 +18,9 @@ runProgram(async () => {
   const { port, host, ...network } = readNetworkOptions(environment);
   const core = readCoreOptions(environment);
   const web = serveWebApp(join(__dirname, 'web'));
-  const server = createServer({ ...core, ...network, web });
+  const server = blame('DATA_DIR', () =>
+    createServer({ ...core, ...network, web }),
+  );
   // The listeners stay, since npm passes on a signal that the terminal has already sent.
   const stopSignal = new Promise(resolve =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),

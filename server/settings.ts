@@ -121,7 +121,8 @@ export function readCoreOptions(
   };
 }
 
-function blame<Result>(setting: string, attempt: () => Result): Result {
+/** Puts the setting's name before whatever goes wrong. */
+export function blame<Result>(setting: string, attempt: () => Result): Result {
   try {
     return attempt();
   } catch (cause) {

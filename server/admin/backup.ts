@@ -6,12 +6,12 @@ import { copyRevocations } from '../accounts/revocationLog';
 import { DATABASE_FILE, type CoreOptions } from '../core';
 import { inspectSnapshot, isInUse, takeSnapshot } from '../database/snapshot';
 import { flushToDisk } from '../flushToDisk';
+import { MEDIA_FOLDER } from '../media/folder';
 import { deleteAllCodes } from '../queries/code.queries';
 import { requireDatabase, withCore } from './withCore';
 
 /** The database takes its name last, so a folder that has one has all of its files. */
 const UNFINISHED_FILE = `${DATABASE_FILE}.unfinished`;
-const MEDIA_FOLDER = 'media';
 const COPIES_AT_ONCE = 8;
 
 async function copyPrivately(from: string, to: string) {

@@ -103,18 +103,12 @@ export function installServer(webRoot?: string) {
     home,
     dataDir,
     cert,
+    key,
     start,
     /** For a start that is expected to be refused. */
     tryToStart: (settings?: Settings) => run([program], settings),
     admin: (args: string[], settings?: Settings) =>
-      run(
-        [
-          join(ROOT, 'node_modules/.bin/tsx'),
-          join(ROOT, 'server/cli.ts'),
-          ...args,
-        ],
-        settings,
-      ),
+      run(['--import=tsx', join(ROOT, 'server/cli.ts'), ...args], settings),
     async remove() {
       await Promise.all([...running].map(stop => stop()));
       rmSync(home, { recursive: true });

@@ -7,6 +7,7 @@ import {
   statSync,
 } from 'node:fs';
 import { request } from 'node:https';
+import { createConnection } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { installServer, lastLineOf } from '../../support/builtServer';
@@ -99,6 +100,18 @@ test('on SIGTERM the server finishes what it has begun, closes its sockets and e
   expect(readdirSync(lintel.dataDir)).not.toContain('lintel.db-wal');
 });
 
+test('a phone that went silent before its TLS handshake does not hold up a stop', async () => {
+  const { cert, key } = lintel;
+  const server = await startTestServer({ tls: { cert, key } });
+  const silent = createConnection(server.port, '127.0.0.1');
+  const closed = once(silent, 'close');
+  await once(silent, 'connect');
+  // Connections are taken in order, so the server now holds the silent one.
+  await openSocket(`https://127.0.0.1:${server.port}`, { ca: cert });
+  await server.stop();
+  expect(await closed).toEqual([false]);
+}, 60_000);
+
 test('a database from a newer release is refused, untouched', async () => {
   const DATA_DIR = join(lintel.home, 'newer');
   const file = join(DATA_DIR, 'lintel.db');
@@ -109,7 +122,7 @@ test('a database from a newer release is refused, untouched', async () => {
   const before = readFileSync(file);
   expect(await lintel.tryToStart({ DATA_DIR })).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining('newer release'),
+    stderr: expect.stringMatching(/^DATA_DIR: .*newer release/),
   });
   expect(readdirSync(DATA_DIR)).toEqual(['lintel.db']);
   expect(readFileSync(file).equals(before)).toBe(true);
