@@ -11,14 +11,17 @@ async function main() {
   const askedPort = Number(process.env.PORT || 3000);
   const dataDir = resolve(process.env.DATA_DIR || '.data');
   const log = pino({ level: 'warn' });
-  const web = startWebApp();
+  // Heard from here on, so that an early Ctrl-C leaves no half-made samples.
+  const stopSignal = new Promise(stop =>
+    process.on('SIGTERM', stop).on('SIGINT', stop),
+  );
   await seedSamples({ dataDir, log });
 
   const server = createServer({
     dataDir,
     log,
     now: Date.now,
-    web,
+    web: startWebApp(),
     // An invitation opens beside the planner who sent it.
     publicUrl: `http://${HOST}:${askedPort}`,
     messengers: { mail: printingMailbox, sms: printingMailbox },
@@ -35,9 +38,9 @@ Mail and SMS are printed here. Reload the page after an edit.
 Delete ${dataDir} for fresh samples.
 `);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close().then(() => process.exit()));
-  }
+  await stopSignal;
+  await server.close();
+  process.exit();
 }
 
 main().catch(error => {

@@ -1,5 +1,6 @@
+import type { User } from '../../domain/user';
 import { createServer, type ServerOptions } from '../../server/createServer';
-import { signIn } from '../../test/support/wire';
+import { connect } from '../../test/support/wire';
 import { ACCOUNTS } from './accounts';
 import { sampleWeek } from './week';
 
@@ -11,17 +12,15 @@ const DEMO = 'demo';
  */
 export async function seedSamples(options: Omit<ServerOptions, 'now'>) {
   let now = Date.now();
-  const { accounts, listen, close } = createServer({
+  const { accounts, sessions, listen, close } = createServer({
     ...options,
     now: () => now,
   });
 
-  async function playWeek() {
+  async function playWeek(team: User[]) {
     const url = `http://127.0.0.1:${await listen(0, '127.0.0.1')}`;
-    const [planner, ...agents] = await Promise.all(
-      ACCOUNTS.filter(({ organisation }) => organisation === DEMO).map(
-        account => signIn(url, account),
-      ),
+    const [planner, ...agents] = team.map(user =>
+      connect(url, sessions.open(user)),
     );
     const week = sampleWeek(agents.map(({ user }) => user.id));
     for (const { at, by, intents, files = [] } of week) {
@@ -36,7 +35,7 @@ export async function seedSamples(options: Omit<ServerOptions, 'now'>) {
 
   try {
     if (!accounts.findOrganisation(DEMO)) {
-      await Promise.all(
+      const users = await Promise.all(
         ACCOUNTS.map(({ organisation, ...person }) =>
           accounts.addUser(
             accounts.findOrganisation(organisation) ??
@@ -45,7 +44,8 @@ export async function seedSamples(options: Omit<ServerOptions, 'now'>) {
           ),
         ),
       );
-      await playWeek();
+      const demoId = accounts.findOrganisation(DEMO);
+      await playWeek(users.filter(({ orgId }) => orgId === demoId));
     }
   } finally {
     await close();

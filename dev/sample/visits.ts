@@ -16,8 +16,13 @@ export interface VisitedDoor {
 export const dayFromToday = (days: number) =>
   addDays(Date.now(), days).toLocaleDateString('sv');
 
-function picture(kind: string, png: Uint8Array) {
-  const content = Buffer.from(png);
+/** Drawing is slow, and the first start waits for it. So visits share a few pictures of each kind. */
+const VARIANTS = 5;
+const drawn: Record<string, Buffer> = {};
+
+function picture(kind: string, draw: typeof drawHouse, seed: number) {
+  const variant = seed % VARIANTS;
+  const content = (drawn[draw.name + variant] ??= Buffer.from(draw(variant)));
   return { media: declareMedia(kind, content), content };
 }
 
@@ -26,10 +31,10 @@ export function sampleVisit(door: VisitedDoor, startedAt: number) {
   const { campaign, customerName, seed } = door;
   const submittedAt = startedAt + (4 + (seed % 5)) * MINUTE;
   const at = toInstant(submittedAt);
-  const drawing = picture('signature', drawSignature(seed));
+  const drawing = picture('signature', drawSignature, seed);
   const photos = (
     campaign === SURVEY ? [drawHouse, drawWallBox] : [drawHouse]
-  ).map(draw => picture('photo', draw(seed)));
+  ).map(draw => picture('photo', draw, seed));
   const files = [drawing, ...photos];
   const { next, ...findings } = campaign.findings(
     seed,

@@ -38,6 +38,15 @@ async function pullAs(organisation, role) {
 const valuesOf = (records, field) =>
   new Set(records.map(record => record[field]));
 
+it('lets every sample login in, in its role', async () => {
+  const clients = await Promise.all(
+    accounts.map(each => signIn(server.url, each)),
+  );
+  expect(clients.map(({ user }) => user.role)).toEqual(
+    accounts.map(({ role }) => role),
+  );
+});
+
 it('makes one week with every kind of work in it, however often it starts', async () => {
   const { campaigns, tasks, visits, attempts } = await pullAs(
     'demo',
