@@ -5,6 +5,8 @@ export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     // The app has no frames, so axe needs no second page to gather its results.
     .setLegacyMode()
+    // Describing every element that passes would double the time.
+    .options({ resultTypes: ['violations'] })
     .analyze();
   if (violations.length > 0) {
     const lines = violations.flatMap(({ id, nodes }) =>
