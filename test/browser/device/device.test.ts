@@ -17,7 +17,8 @@ beforeAll(async () => {
   const webRoot = join(folder, 'web');
   execFileSync(process.execPath, [
     require.resolve('webpack/bin/webpack'),
-    ...['--mode', 'development', '--no-cache', '--output-path', webRoot],
+    ...['--mode', 'development', '--no-cache', '--no-devtool'],
+    ...['--output-path', webRoot],
     ...['--env', `entry=${join(__dirname, 'probe.tsx')}`],
   ]);
   const web = Router()
