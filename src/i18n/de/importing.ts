@@ -24,7 +24,7 @@ export const importing: typeof english = {
   saveGood: 'Gültige importieren',
   saving: 'Import läuft',
   saved: 'Importiert',
-  handOut: 'Diese verteilen',
+  handOut: 'Adressen verteilen',
   problem: 'Problem',
   problems_one: '{{count}} Zeile hat ein Problem',
   problems_other: '{{count, number}} Zeilen haben Probleme',
