@@ -13,6 +13,14 @@ export const followUpPlanSchema = z.object({
 });
 export type FollowUpPlan = z.output<typeof followUpPlanSchema>;
 
+/** Another deed or another day. A reworded note is still the same plan. */
+export function isReplanned(
+  before: FollowUpPlan,
+  after: FollowUpPlan,
+): boolean {
+  return before.type !== after.type || before.dueDate !== after.dueDate;
+}
+
 export interface FollowUp extends FollowUpPlan {
   visitId: string;
   taskId: string;

@@ -1,5 +1,6 @@
 import { isAnswered, shownQuestions } from '../answer';
 import { Refusal } from '../errors';
+import { isReplanned } from '../followUp';
 import { deriveId } from '../ids';
 import type { Media } from '../media';
 import { need, put, type Change } from '../records';
@@ -148,7 +149,10 @@ function toVisit(
   };
 }
 
-/** A resubmitted visit names its earlier follow-up again, which updates it while it is open. */
+/**
+ * A resubmitted visit names its earlier follow-up again, which updates it while it is open.
+ * One that was marked done in the meantime opens again if the agent has planned it anew.
+ */
 function planFollowUp(visit: Visit, { records }: Context): Change[] {
   const {
     id: visitId,
@@ -169,7 +173,10 @@ function planFollowUp(visit: Visit, { records }: Context): Change[] {
   ) {
     throw new Refusal('id_taken');
   }
-  if (earlier && earlier.status !== 'Open') {
+  if (
+    earlier?.status === 'Converted' ||
+    (earlier?.status === 'Done' && !isReplanned(earlier, followUp))
+  ) {
     return [];
   }
   return [

@@ -214,6 +214,24 @@ describe('a follow-up', () => {
     ]);
   });
 
+  test.each([
+    ['stays done if its note is reworded', { note: 'Ring twice' }, 'Done'],
+    ['opens again if it is planned anew', { type: 'Install' }, 'Open'],
+  ])('that is done and resubmitted %s', (_, change, status) => {
+    const [{ id }] = office.all('visits');
+    office.act(planner, intent('visit/return', { id, comment: 'Again' }));
+    office.act(planner, intent('followUp/done', followUp));
+    office.act(
+      agent,
+      newVisit(door, {
+        afterReturnOf: id,
+        followUp: { ...followUp, ...change },
+      }),
+    );
+    expect(office.all('visits')).toHaveLength(2);
+    expect(office.all('followUps')).toMatchObject([{ status }]);
+  });
+
   test("is out of another agent's reach", () => {
     expect(office.act(office.colleague, convert)).toBe('not_found');
   });

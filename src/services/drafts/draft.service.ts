@@ -1,5 +1,6 @@
 import { draftFromVisit, newDraft, type Draft } from '../../../domain/draft';
 import { Refusal } from '../../../domain/errors';
+import { isReplanned } from '../../../domain/followUp';
 import { toInstant } from '../../../domain/time';
 import type { Submission } from '../../../domain/visit';
 import {
@@ -87,16 +88,40 @@ export function deleteDraft(
   return database.write([removeDraft(taskId)]);
 }
 
+/** Once a returned visit's follow-up is done or converted, a new plan is a follow-up of its own. */
+async function followUpToSend(
+  { database }: Account,
+  { random }: Device,
+  { followUp, afterReturnOf }: Submission,
+): Promise<Submission['followUp']> {
+  const before = (await findRecord(database, 'visits', afterReturnOf))
+    ?.followUp;
+  if (!followUp || !before || !isReplanned(before, followUp)) {
+    return followUp;
+  }
+  const stored = await findRecord(database, 'followUps', followUp.id);
+  return stored?.status === 'Open'
+    ? followUp
+    : { ...followUp, id: random.uuid() };
+}
+
 /** The draft becomes a queued visit in one transaction, so there is always exactly one of them. */
-export function submitVisit(
-  { outbox }: Account,
-  { clock }: Device,
+export async function submitVisit(
+  account: Account,
+  device: Device,
   visit: Submission,
 ): Promise<void> {
-  const payload = { ...visit, submittedAt: toInstant(clock.now()) };
-  return outbox.commit([{ entity: 'visit', action: 'submit', payload }], {
-    alongside: [removeDraft(visit.taskId)],
-  });
+  const payload = {
+    ...visit,
+    followUp: await followUpToSend(account, device, visit),
+    submittedAt: toInstant(device.clock.now()),
+  };
+  await account.outbox.commit(
+    [{ entity: 'visit', action: 'submit', payload }],
+    {
+      alongside: [removeDraft(visit.taskId)],
+    },
+  );
 }
 
 /** Turns a visit that the server refused back into a draft, and gives the id of its task. */

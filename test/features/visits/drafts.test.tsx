@@ -117,6 +117,31 @@ test('a returned visit reopens filled in and signed, and leaves the first as it 
   ]);
 });
 
+test('a new plan in a returned visit is kept, although its first follow-up became a task', async () => {
+  const { officeDoes, onServer } = await openWithDoors(stage);
+  async function planAndSubmit(deed) {
+    await press('Step 6: Follow-up');
+    await press(deed, 'radio');
+    await press('Tomorrow', 'radio');
+    await press('Step 8: Review');
+    await submit();
+  }
+  await fillInAndSign();
+  await planAndSubmit('Revisit');
+  const [{ id, followUp }] = await onServer('visits');
+  await officeDoes(intent('visit/return', { id, comment: 'Which floor?' }));
+  await press(/^Start visit at/);
+  await officeDoes(intent('followUp/convert', followUp));
+
+  await planAndSubmit('Install');
+  await screen.findByText('Submitted');
+
+  expect(await onServer('followUps')).toMatchObject([
+    { type: 'Revisit', status: 'Converted' },
+    { type: 'Install', status: 'Open' },
+  ]);
+});
+
 test('a task given to a colleague leaves a read-only draft, in view until it is deleted', async () => {
   const { taskId, officeDoes } = await openWithDoors(stage, [
     { task: { dueDate: dayFromNow(-1) } },

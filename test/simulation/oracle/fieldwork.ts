@@ -50,7 +50,10 @@ export function createFieldwork(mirror: Mirror, erasures: Erasures) {
   async function noteSubmit(phone, visit, { task, template }, submit) {
     const { versions } = drafts.get(phone.name + task.id)!;
     noteDraft(phone, task.id);
-    visits.set(visit.id, { phone, visit: asJson(visit), task, template });
+    // A follow-up that is planned anew can get another id as it is sent.
+    const followUp = visit.followUp && { ...visit.followUp, id: undefined };
+    const sent = asJson({ ...visit, followUp });
+    visits.set(visit.id, { phone, visit: sent, task, template });
     try {
       await submit();
     } catch (error) {
@@ -116,7 +119,7 @@ export function createFieldwork(mirror: Mirror, erasures: Erasures) {
       evidence,
     );
     demand(
-      !visit.followUp || mirror.get('followUps', visit.followUp.id),
+      !visit.followUp || mirror.get('followUps', after.followUp.id),
       'A visit arrived without its follow-up.',
       evidence,
     );
