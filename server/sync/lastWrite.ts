@@ -1,6 +1,7 @@
 import { OPERATIONS } from '../../domain/operations';
 import type { Operation } from '../../domain/protocol';
 import type { Change, Collection } from '../../domain/records';
+import { isClockWrong } from '../../domain/time';
 import { findStamps, saveStamps, type Stamp } from '../queries/record.queries';
 import { canonicalJson } from './canonicalJson';
 import type { Ledger } from './ledger';
@@ -35,10 +36,14 @@ function asFields(value: unknown): Fields {
   return typeof value === 'object' && value ? (value as Fields) : {};
 }
 
-/** A correction for a wrong clock includes the network's delay, so one device's edits go without. */
+/**
+ * A correction for a wrong clock includes the network's delay, so one device's edits go without,
+ * unless they run backwards by more than any delay: then its clock may have been set right.
+ */
 function isEarlier(writer: Writer, stamp: Stamp): boolean {
-  return writer.sessionId === stamp.sessionId
-    ? writer.deviceAt < stamp.deviceAt
+  const behind = Math.max(0, stamp.deviceAt - writer.deviceAt);
+  return writer.sessionId === stamp.sessionId && !isClockWrong(behind)
+    ? behind > 0
     : writer.at < stamp.at;
 }
 

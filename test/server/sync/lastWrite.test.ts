@@ -68,6 +68,12 @@ test('a phone set years ahead wins nothing', async () => {
   expect((await stored()).number).toBe('12');
 });
 
+test('a phone whose clock is set right beats what it wrote while years ahead', async () => {
+  await edit(office.paul, { number: '8' }, { sentAt: '2095-01-01T10:00:00Z' });
+  await edit(office.paul, { number: '6' }, { sentAt: ago(30) });
+  expect((await stored()).number).toBe('6');
+});
+
 test("network delay does not let a device's earlier edit beat its later one", async () => {
   await edit(office.paul, { number: '8' }, { updatedAt: ago(4) });
   await edit(office.paul, { number: '6' }, { sentAt: ago(5) });
