@@ -75,7 +75,7 @@ export const sync: typeof english = {
     message: '„{{item}}“ erreicht das Büro dann nicht.',
   },
   reopen: 'Als Entwurf öffnen',
-  reopened: 'Der Besuch ist wieder ein Entwurf, unter „Meine Aufträge“.',
+  reopenItem: 'Als Entwurf öffnen: {{item}}',
   notice: {
     assigned_one: 'Neuer Auftrag',
     assigned_other: '{{count, number}} neue Aufträge',

@@ -68,7 +68,7 @@ export const sync = {
     message: '“{{item}}” will not reach the office.',
   },
   reopen: 'Reopen as draft',
-  reopened: 'The visit is a draft again, in My Tasks.',
+  reopenItem: 'Reopen as draft: {{item}}',
   notice: {
     assigned_one: 'New task',
     assigned_other: '{{count, number}} new tasks',

@@ -11,10 +11,7 @@ import { press, setUpScreens } from '../../support/screens';
 
 const stage = setUpScreens();
 
-test("work made offline is listed in a person's words, until it has been sent", async () => {
-  const door = newDoor(stage.agents[0].user.id);
-  await stage.office.must(door.intents);
-  const { device, account } = await stage.open(stage.agents[0]);
+async function submitOffline(door, { device, account }) {
   device.controls.setOnline(false);
   const visit = newVisit(door);
   await device.files.keep(
@@ -22,6 +19,13 @@ test("work made offline is listed in a person's words, until it has been sent", 
     account.media.pathOf(visit.payload.signature.mediaId),
   );
   await act(() => account.outbox.commit([visit]));
+}
+
+test("work made offline is listed in a person's words, until it has been sent", async () => {
+  const door = newDoor(stage.agents[0].user.id);
+  await stage.office.must(door.intents);
+  const { device, account } = await stage.open(stage.agents[0]);
+  await submitOffline(door, { device, account });
 
   await press(/^Sync status: 2 pending/);
   expect(await screen.findByText('Visit at Eschenstraße 4')).toBeVisible();
@@ -52,6 +56,36 @@ test('a refused edit shows why, and can be discarded', async () => {
   await screen.findByText('Discard this change?');
   await press('Discard change');
   expect(await screen.findByText('Nothing waiting')).toBeVisible();
+});
+
+test('a refused visit cannot be discarded, but reopens as a draft that can be sent again', async () => {
+  const door = newDoor(stage.agents[0].user.id);
+  await stage.office.must(door.intents);
+  const { device, account, sync } = await stage.open(stage.agents[0]);
+  await submitOffline(door, { device, account });
+  const [{ id, mark }] = await account.database.all(
+    'SELECT outbox.id, mark FROM outbox, syncState',
+  );
+  const error = { code: 'visit_incomplete', message: 'No.' };
+  const text = JSON.stringify({ mark, results: [{ id, status: 422, error }] });
+  device.controls.intercept(({ route }, passOn) =>
+    route === 'POST /sync/push' ? { status: 200, text } : passOn(),
+  );
+  device.controls.setOnline(true);
+
+  await press(/^Sync status: 1 pending, 1 failed/);
+  await screen.findByLabelText('Retry: Visit at Eschenstraße 4');
+  expect(screen.queryByText('Discard')).toBeNull();
+  device.controls.intercept();
+  await press('Reopen as draft: Visit at Eschenstraße 4');
+  await press('Submit');
+  await screen.findByText('Submitted');
+  await sync();
+  await screen.findByText('0 pending');
+
+  expect((await stage.office.pull()).changes.visits).toMatchObject([
+    { answers: { distance: 12.5 }, media: [{ uploadState: 'Done' }] },
+  ]);
 });
 
 test('many assignments make one notification, and a single one opens its task', async () => {

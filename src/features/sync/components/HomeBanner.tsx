@@ -92,9 +92,9 @@ const styles = StyleSheet.create({
   count: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: 64,
+    minWidth: 56,
     maxWidth: '100%',
-    paddingHorizontal: Space.sm,
+    paddingHorizontal: Space.xs,
     paddingVertical: 6,
     borderRadius: Corner.card,
     backgroundColor: Palette.bannerTile,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { WaitingOperation } from '../../../services/database/queries/backlog.queries';
 import { reopenRefusedVisit } from '../../../services/drafts/draft.service';
@@ -7,7 +8,6 @@ import {
   useAction,
   useConfirm,
   useDevice,
-  useToast,
 } from '../../../shared/hooks';
 import { BacklogItem } from './BacklogItem';
 
@@ -24,7 +24,7 @@ export function OperationItem({
   const account = useAccount();
   const device = useDevice();
   const confirm = useConfirm();
-  const toast = useToast();
+  const navigation = useNavigation();
   const action = useAction((work: () => Promise<unknown>) => work());
   const item = t(`sync.operations.${name}`, {
     subject: subject ?? t('sync.unknownSubject'),
@@ -47,8 +47,8 @@ export function OperationItem({
   }
 
   async function reopen() {
-    await reopenRefusedVisit(account, device, id);
-    toast({ message: t('sync.reopened') });
+    const taskId = await reopenRefusedVisit(account, device, id);
+    navigation.navigate('VisitWizard', { taskId });
   }
 
   return (
@@ -67,6 +67,7 @@ export function OperationItem({
           <Button
             kind="outline"
             label={t('sync.reopen')}
+            spokenLabel={t('sync.reopenItem', { item })}
             onPress={() => action.run(reopen)}
           />
         ) : (

@@ -6,12 +6,19 @@ import { useFormat, useToday } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
 import { selectSyncStatus } from '../sync.slice';
 
-const ICONS: Record<SyncStatus['phase'], IconName> = {
-  idle: 'cloud-check-outline',
+const ICONS: Record<Exclude<SyncStatus['phase'], 'idle'>, IconName> = {
   syncing: 'cloud-sync-outline',
   offline: 'cloud-off-outline',
   paused: 'pause-circle-outline',
 };
+
+/** The tick is only for when the office has everything. */
+function idleIcon(pending: number, hasTrouble: boolean): IconName {
+  if (hasTrouble) {
+    return 'cloud-alert-outline';
+  }
+  return pending > 0 ? 'cloud-upload-outline' : 'cloud-check-outline';
+}
 
 /** The state of sync in the few words that the badge shows. */
 export function useSyncSummary() {
@@ -27,11 +34,10 @@ export function useSyncSummary() {
     toCalendarDate(moment) === today
       ? format.time(moment)
       : format.day(toCalendarDate(moment));
-  const isBehind =
-    phase === 'idle' && (failed > 0 || status.error !== undefined);
+  const hasTrouble = failed > 0 || status.error !== undefined;
 
   return {
-    icon: isBehind ? ('cloud-alert-outline' as const) : ICONS[phase],
+    icon: phase === 'idle' ? idleIcon(pending, hasTrouble) : ICONS[phase],
     pending: t('sync.pending', { count: pending }),
     failed: failed > 0 ? t('sync.failed', { count: failed }) : undefined,
     state:
