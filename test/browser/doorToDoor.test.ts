@@ -1,4 +1,4 @@
-import { expectAccessible, startStage } from '../support/browser';
+import { expectAccessible, SIZES, startStage } from '../support/browser';
 import { countTaps } from '../support/browser/taps';
 import {
   button,
@@ -117,6 +117,18 @@ test('the 12,5 that was typed there arrives as 12.5', async () => {
     distance: 12.5,
     provider: 'Kabel Nord',
   });
+});
+
+test('on a desk each door is one dense row', async () => {
+  await page.setViewportSize(SIZES.desk);
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('button')].some(
+      door =>
+        door.textContent.includes('Spring fibre') && door.clientHeight === 48,
+    ),
+  );
+  await expectAccessible(page);
+  await page.setViewportSize(SIZES.phone);
 });
 
 test('quick typing in the search loses no letter', async () => {

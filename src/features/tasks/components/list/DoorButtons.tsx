@@ -45,8 +45,8 @@ function Cell({
 
 interface DoorButtonsProps {
   task: OwnTask;
-  /** At the card's right end, not along its bottom. */
-  isBeside: boolean;
+  /** At a row's right end, not along a card's bottom. */
+  isBeside?: boolean;
   actions: DoorActions;
 }
 
@@ -84,9 +84,15 @@ export function DoorButtons({ task, isBeside, actions }: DoorButtonsProps) {
 
 const styles = StyleSheet.create({
   // The ground shows through the gaps as dividing lines, however the cells wrap.
-  cells: { flexDirection: 'row', gap: 1, backgroundColor: Palette.line },
-  below: { flexWrap: 'wrap', paddingTop: 1 },
-  beside: { minWidth: 360, paddingLeft: 1 },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: 1,
+    backgroundColor: Palette.line,
+  },
+  below: { paddingTop: 1 },
+  beside: { flexGrow: 1, paddingLeft: 1 },
   cell: {
     flexDirection: 'row',
     alignItems: 'center',

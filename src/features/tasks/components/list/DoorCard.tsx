@@ -3,18 +3,12 @@ import { doorLine } from '../../../../../domain/address';
 import { canKnock } from '../../../../../domain/doorState';
 import type { CalendarDate } from '../../../../../domain/time';
 import type { OwnTask } from '../../../../services/database/queries/ownTask.queries';
-import {
-  CAMPAIGN_ICONS,
-  Icon,
-  Row,
-  TaskStatusChip,
-  Text,
-} from '../../../../shared/components';
-import { useIsDesk } from '../../../../shared/hooks';
+import { Text } from '../../../../shared/components';
 import { Palette, Space, Surfaces, type Tone } from '../../../../theme';
 import type { DoorActions } from '../../hooks/useDoorActions';
 import { DoorButtons } from './DoorButtons';
 import { DoorMarks } from './DoorMarks';
+import { DoorStanding } from './DoorStanding';
 import { HousePlate } from './HousePlate';
 
 function toneOf(task: OwnTask): Tone {
@@ -24,25 +18,20 @@ function toneOf(task: OwnTask): Tone {
   return canKnock(task) ? 'brand' : 'neutral';
 }
 
-interface DoorCardProps {
+export interface DoorProps {
   task: OwnTask;
   today: CalendarDate;
   actions: DoorActions;
 }
 
-export function DoorCard({ task, today, actions }: DoorCardProps) {
-  const isDesk = useIsDesk();
-  const isAhead = canKnock(task);
+/** A door on a phone. */
+export function DoorCard({ task, today, actions }: DoorProps) {
   return (
-    <View style={[styles.card, isDesk && styles.wide]}>
+    <View style={styles.card}>
       <Pressable
         role="button"
         onPress={() => actions.onOpen(task)}
-        style={({ pressed }) => [
-          styles.main,
-          isDesk && styles.fill,
-          pressed && styles.pressed,
-        ]}
+        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
         <HousePlate number={task.number} tone={toneOf(task)} />
         <View style={styles.fill}>
@@ -52,31 +41,17 @@ export function DoorCard({ task, today, actions }: DoorCardProps) {
               {task.customerName}
             </Text>
           ) : null}
-          <Row style={styles.standing}>
-            <Icon name={CAMPAIGN_ICONS[task.campaign.type]} size={18} />
-            <Text
-              variant="detail"
-              isQuiet
-              numberOfLines={1}
-              style={styles.campaign}
-            >
-              {task.campaign.name}
-            </Text>
-            <TaskStatusChip status={task.status} />
-          </Row>
+          <DoorStanding task={task} />
           <DoorMarks task={task} today={today} />
         </View>
       </Pressable>
-      {isAhead && (
-        <DoorButtons task={task} isBeside={isDesk} actions={actions} />
-      )}
+      {canKnock(task) && <DoorButtons task={task} actions={actions} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { ...Surfaces.card, marginBottom: Space.sm, overflow: 'hidden' },
-  wide: { flexDirection: 'row' },
   fill: { flex: 1 },
   main: {
     flexDirection: 'row',
@@ -85,6 +60,4 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   pressed: { backgroundColor: Palette.pressed },
-  standing: { columnGap: Space.xs, rowGap: 0 },
-  campaign: { flexGrow: 1, flexBasis: 80 },
 });

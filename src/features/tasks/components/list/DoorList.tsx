@@ -2,7 +2,7 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ListCell } from '../../../../shared/components';
-import { usePullToSync } from '../../../../shared/hooks';
+import { useIsDesk, usePullToSync } from '../../../../shared/hooks';
 import { Space } from '../../../../theme';
 import { HomeBanner } from '../../../sync';
 import { useDoorActions, type DoorActions } from '../../hooks/useDoorActions';
@@ -18,6 +18,7 @@ const COUNTS = ['toDo', 'tried', 'visited', 'overdue'] as const;
 
 function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
   const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const refreshControl = usePullToSync();
   const list = useMyTasks();
   const { listProps, onEnter } = useNextDoor(list.lines);
@@ -30,9 +31,15 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
 
   const renderLine = useCallback(
     ({ item }: { item: WalkLine }) => (
-      <WalkRow line={item} today={today} actions={actions} onToggle={setOpen} />
+      <WalkRow
+        line={item}
+        today={today}
+        isDesk={isDesk}
+        actions={actions}
+        onToggle={setOpen}
+      />
     ),
-    [today, actions, setOpen],
+    [today, isDesk, actions, setOpen],
   );
 
   return (
@@ -42,7 +49,7 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
         data={list.lines}
         renderItem={renderLine}
         CellRendererComponent={ListCell}
-        initialNumToRender={6}
+        initialNumToRender={isDesk ? 15 : 6}
         maxToRenderPerBatch={2}
         windowSize={4}
         refreshControl={refreshControl}

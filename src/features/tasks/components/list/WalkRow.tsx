@@ -7,17 +7,20 @@ import type { DoorActions } from '../../hooks/useDoorActions';
 import type { WalkLine } from '../../walk.utils';
 import { BuildingHeading } from './BuildingHeading';
 import { DoorCard } from './DoorCard';
+import { DoorRow } from './DoorRow';
 import { FoldHeading } from './FoldHeading';
 import { GroupHeading } from './GroupHeading';
 
 interface WalkRowProps {
   line: WalkLine;
   today: CalendarDate;
+  isDesk: boolean;
   actions: DoorActions;
   onToggle(key: string, isOpen: boolean): void;
 }
 
-function contentOf({ line, today, actions, onToggle }: WalkRowProps) {
+function contentOf({ line, today, isDesk, actions, onToggle }: WalkRowProps) {
+  const Door = isDesk ? DoorRow : DoorCard;
   switch (line.kind) {
     case 'group':
       return (
@@ -35,31 +38,39 @@ function contentOf({ line, today, actions, onToggle }: WalkRowProps) {
       );
     case 'building':
       return (
-        <View style={styles.building}>
-          <BuildingHeading
-            name={line.name}
-            count={line.taskIds.length}
-            onNoAccess={() =>
-              actions.onRecord({
-                result: 'NoAccess',
-                taskIds: line.taskIds,
-                place: line.name,
-              })
-            }
-          />
-        </View>
+        <BuildingHeading
+          name={line.name}
+          count={line.taskIds.length}
+          onNoAccess={() =>
+            actions.onRecord({
+              result: 'NoAccess',
+              taskIds: line.taskIds,
+              place: line.name,
+            })
+          }
+        />
       );
     case 'door':
-      return (
-        <View style={line.isUnit && styles.building}>
-          <DoorCard task={line.task} today={today} actions={actions} />
-        </View>
-      );
+      return <Door task={line.task} today={today} actions={actions} />;
   }
 }
 
 function WalkRowView(props: WalkRowProps) {
-  return <View style={styles.column}>{contentOf(props)}</View>;
+  const { line, isDesk } = props;
+  const isDoor = line.kind === 'door';
+  const isInBuilding = isDoor ? line.isUnit : line.kind === 'building';
+  return (
+    <View style={styles.column}>
+      <View
+        style={[
+          isInBuilding && styles.building,
+          isDesk && !isDoor && styles.apart,
+        ]}
+      >
+        {contentOf(props)}
+      </View>
+    </View>
+  );
 }
 
 /** Each query makes its lines anew, so they are compared by what they hold. */
@@ -74,6 +85,7 @@ export const COLUMN = {
 
 const styles = StyleSheet.create({
   column: COLUMN,
+  apart: { marginTop: Space.sm },
   building: {
     paddingLeft: Space.sm,
     borderLeftColor: Palette.outline,
