@@ -46,10 +46,6 @@ export function countDay(tasks: readonly OwnTask[], present: Present) {
   return counts;
 }
 
-function doorLineOf(task: OwnTask, isUnit = false): WalkLine {
-  return { key: task.id, kind: 'door', task, isUnit };
-}
-
 /** Cuts a walk into the runs of units that share a front door. Any other door is a run of one. */
 function byBuilding(tasks: readonly OwnTask[]): OwnTask[][] {
   const runs: OwnTask[][] = [];
@@ -64,18 +60,8 @@ function byBuilding(tasks: readonly OwnTask[]): OwnTask[][] {
   return runs;
 }
 
-function buildingLines(units: OwnTask[]): WalkLine[] {
-  const taskIds = units.filter(canKnock).map(({ id }) => id);
-  const last = units.at(-1);
-  if (!last || taskIds.length < 2) {
-    return units.map(task => doorLineOf(task));
-  }
-  const name = `${last.street} ${last.number}`;
-  return [
-    { key: `building/${last.id}`, kind: 'building', name, taskIds },
-    ...units.map(task => doorLineOf(task, true)),
-  ];
-}
+const isUrgent = (task: OwnTask) => task.priority === 'High';
+const canWait = (task: OwnTask) => !isUrgent(task);
 
 function pileUp<Pile extends string>(
   tasks: readonly OwnTask[],
@@ -97,13 +83,39 @@ export function layOutWalk(
   present: Present,
   isOpen: (key: string, byDefault: boolean) => boolean,
 ): WalkLine[] {
-  const lines: WalkLine[][] = [];
+  const lines: WalkLine[] = [];
   const groups = pileUp(tasks, task => groupOf(task, present.today));
 
   function addHeading(place: Place, count: number): boolean {
     const isShown = isOpen(place.key, place.kind === 'group');
-    lines.push([{ ...place, count, isOpen: isShown }]);
+    lines.push({ ...place, count, isOpen: isShown });
     return isShown;
+  }
+
+  function addDoors(doors: OwnTask[], isUnit = false) {
+    for (const task of doors) {
+      lines.push({ key: task.id, kind: 'door', task, isUnit });
+    }
+  }
+
+  /** The heading covers all the units, also where urgent ones are shown apart from the rest. */
+  function addBuilding(units: OwnTask[], shown: OwnTask[]) {
+    const last = shown.at(-1);
+    if (!last) {
+      return;
+    }
+    const taskIds = units.filter(canKnock).map(({ id }) => id);
+    const hasHeading = taskIds.length > 1;
+    if (hasHeading) {
+      const name = `${last.street} ${last.number}`;
+      lines.push({
+        key: `building/${last.id}`,
+        kind: 'building',
+        name,
+        taskIds,
+      });
+    }
+    addDoors(shown, hasHeading);
   }
 
   for (const group of GROUPS) {
@@ -114,24 +126,21 @@ export function layOutWalk(
     ) {
       continue;
     }
-    const {
-      urgent = [],
-      other = [],
-      ...folds
-    } = pileUp(
+    const { ahead = [], ...folds } = pileUp(
       members,
-      task =>
-        foldOf(task, present) ??
-        (task.priority === 'High' ? 'urgent' : 'other'),
+      task => foldOf(task, present) ?? 'ahead',
     );
-    lines.push(byBuilding(urgent.concat(other)).flatMap(buildingLines));
+    const buildings = byBuilding(ahead);
+    for (const isShown of [isUrgent, canWait]) {
+      buildings.forEach(units => addBuilding(units, units.filter(isShown)));
+    }
     for (const fold of FOLDS) {
       const folded = folds[fold];
       const key = `${group}/${fold}`;
       if (folded && addHeading({ key, kind: 'fold', fold }, folded.length)) {
-        lines.push(folded.map(task => doorLineOf(task)));
+        addDoors(folded);
       }
     }
   }
-  return lines.flat();
+  return lines;
 }

@@ -178,6 +178,22 @@ test('one tap records "No access" for all of a building’s units', async () => 
   ]);
 });
 
+test('an urgent unit goes first, and "No access" there still covers its whole building', async () => {
+  const { onServer } = await openWithDoors(stage, [
+    at('1'),
+    { address: { number: '2', unit: 'A' } },
+    { address: { number: '2', unit: 'B' }, task: { priority: 'High' } },
+  ]);
+  await expectList('Today', '2', '2, B', '1', '2', '2, A');
+
+  await fireEventAsync.press(
+    screen.getAllByLabelText('No access to all of Eschenstraße 2')[0],
+  );
+
+  await expectList('Today', '1', 'Tried today');
+  expect(await onServer('attempts')).toHaveLength(2);
+});
+
 test('a door marked "Do not contact" can be neither started nor called', async () => {
   const { onServer } = await openWithDoors(stage);
 
