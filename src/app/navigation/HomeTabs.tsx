@@ -14,6 +14,11 @@ import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator();
 
+/** On its own, so that opening a screen over the tabs does not draw them again. */
+function BannerStatusBar() {
+  return useIsFocused() && <StatusBar barStyle="light-content" />;
+}
+
 interface HomeTabsProps {
   tabs: TabRoute[];
 }
@@ -22,7 +27,6 @@ export function HomeTabs({ tabs }: HomeTabsProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const isDesk = useIsDesk();
-  const isFocused = useIsFocused();
   const renderTabBar = (props: BottomTabBarProps) => (
     <TabBar {...props} tabs={tabs} />
   );
@@ -31,7 +35,7 @@ export function HomeTabs({ tabs }: HomeTabsProps) {
     <View
       style={[styles.home, !isDesk && styles.underBanner, { paddingTop: top }]}
     >
-      {isFocused && !isDesk && <StatusBar barStyle="light-content" />}
+      {!isDesk && <BannerStatusBar />}
       <Tabs.Navigator
         backBehavior="history"
         tabBar={renderTabBar}

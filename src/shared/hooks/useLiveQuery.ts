@@ -48,8 +48,10 @@ export function useLiveQuery<Args extends unknown[], Data>(
     let isRunning = false;
     let isStale = true;
 
+    const isOutOfSight = () => navigation?.isFocused() === false;
+
     async function refresh() {
-      if (isRunning || !isStale || navigation?.isFocused() === false) {
+      if (isRunning || !isStale || isOutOfSight()) {
         return;
       }
       isRunning = true;
@@ -66,7 +68,10 @@ export function useLiveQuery<Args extends unknown[], Data>(
       lastAnswer.current = answer;
       const next = await answer;
       isRunning = false;
-      if (isWanted) {
+      if (isOutOfSight()) {
+        // Drawing it now would hold up the screen that has just opened.
+        isStale = true;
+      } else if (isWanted) {
         setResult(next);
         void refresh();
       }
