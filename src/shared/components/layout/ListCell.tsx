@@ -27,10 +27,14 @@ export function ListCell<Item>({
   const reportMove = useEffectEvent(report);
   useEffect(() => {
     if (measuredAt.current !== index) {
-      measuredAt.current = index;
-      cell.current?.measure((x, y, width, height) =>
-        reportMove({ x, y, width, height }),
-      );
+      // Measuring every cell at once would hold up the paint of the move.
+      const frame = requestAnimationFrame(() => {
+        measuredAt.current = index;
+        cell.current?.measure((x, y, width, height) =>
+          reportMove({ x, y, width, height }),
+        );
+      });
+      return () => cancelAnimationFrame(frame);
     }
   }, [index]);
 
