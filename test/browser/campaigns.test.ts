@@ -28,10 +28,7 @@ beforeAll(async () => {
 });
 afterAll(() => stage.stop());
 
-const openCampaign = async name => {
-  await page.goto('/campaigns');
-  await page.getByRole('button', { name }).click();
-};
+const openCampaign = name => page.getByRole('button', { name }).click();
 
 async function countBehind(name) {
   await press(page, name);
@@ -58,16 +55,17 @@ test('each number in progress opens a list of that length', async () => {
   ]) {
     expect([name, await countBehind(name)]).toEqual([name, line]);
   }
+  await press(page, 'Back');
 });
 
 test('visits count on the planner’s own days, also when the clocks change', async () => {
   await openCampaign('Autumn');
   expect(await countBehind(/^Sat,? 4 Apr: 1$/)).toBe('1 visit');
   expect(await countBehind(/^Sun,? 5 Apr: 2$/)).toBe('2 visits');
+  await press(page, 'Back');
 });
 
 test('an unnamed campaign can be previewed, and its refused save takes the planner to the first error', async () => {
-  await page.goto('/campaigns');
   await page.getByText('2 campaigns').waitFor();
   await expectAccessible(page);
   await press(page, 'New campaign');

@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { expectAccessible, startStage } from '../support/browser';
+import { expectAccessible, pickFile, startStage } from '../support/browser';
 import {
   districtFile,
   planHandOut,
@@ -56,11 +56,11 @@ test('a district goes from its file to twenty agents in nine clicks', async () =
 
 test('a sick agent’s day goes to a colleague in six clicks', async () => {
   const [anna, ben] = agents;
-  const [later, ...due] = await tasksOf(anna);
+  const [earlier, ...due] = await tasksOf(anna);
   await office.must([
     intent('task/save', {
-      id: later.id,
-      dueDate: '2099-01-01',
+      id: earlier.id,
+      dueDate: '2020-01-01',
       priority: 'Low',
     }),
     ...due.map(({ id }) => intent('task/save', { id, dueDate: today() })),
@@ -72,7 +72,7 @@ test('a sick agent’s day goes to a colleague in six clicks', async () => {
   await page
     .getByRole('combobox', { name: 'Agent' })
     .selectOption({ label: 'Anna Agent' });
-  await page.getByText('1 Jan 2099').waitFor();
+  await page.getByText('1 Jan 2020').waitFor();
   await press(page, 'Hand over today’s tasks');
   await page.getByRole('radio', { name: 'Ben Agent' }).click();
   await expectAccessible(page);
@@ -81,11 +81,11 @@ test('a sick agent’s day goes to a colleague in six clicks', async () => {
   expect(await clicks()).toBe(6);
   await page.getByText('29 tasks changed').waitFor();
   await page.getByRole('button', { name: /: 0 pending/ }).waitFor();
-  expect(await tasksOf(anna)).toMatchObject([{ id: later.id }]);
+  expect(await tasksOf(anna)).toMatchObject([{ id: earlier.id }]);
   expect(await tasksOf(ben)).toHaveLength(59);
 });
 
-test('a bulk change survives a reload while it is on its way', async () => {
+test('a bulk change asks before a reload while it is saved, and survives one on its way', async () => {
   await page
     .getByRole('combobox', { name: 'Agent' })
     .selectOption({ label: 'All' });
@@ -96,8 +96,15 @@ test('a bulk change survives a reload while it is on its way', async () => {
   const isUnderWay = new Promise(resolve =>
     page.context().route('**/sync/push', resolve, { times: 1 }),
   );
+  await page.evaluate(`new MutationObserver(() => {
+    if (document.querySelector('[role=dialog] [role=progressbar]')) {
+      window.wouldAsk ||= !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    }
+  }).observe(document, { subtree: true, childList: true, attributes: true })`);
   await press(page, `Change ${DOORS} tasks`);
   await isUnderWay;
+  await page.getByText(`${DOORS} tasks changed`).waitFor();
+  expect(await page.evaluate('window.wouldAsk')).toBe(true);
 
   await page.reload();
   await page.getByRole('button', { name: /: 0 pending/ }).waitFor();
@@ -123,5 +130,25 @@ test('a second import adds nothing, and its bad rows come back as a file to mend
   ]);
   expect(await text(await download.createReadStream())).toContain(
     `Number is missing.,"'=1+1",,,12623,Berlin`,
+  );
+});
+
+test('a planner picks the columns whose headings Lintel does not know', async () => {
+  await pickFile(page, 'Other file', {
+    name: 'gebiet.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Straße;number;PLZ;city\nÖlweg;3;01067;Dresden'),
+  });
+  for (const [name, label] of [
+    ['Street', 'Straße · Ölweg'],
+    ['Postcode', 'PLZ · 01067'],
+  ]) {
+    await page.getByRole('combobox', { name }).selectOption({ label });
+  }
+  await saveImport(page);
+
+  await office.pull();
+  expect([...office.view.addresses.values()]).toContainEqual(
+    expect.objectContaining({ street: 'Ölweg', postcode: '01067' }),
   );
 });

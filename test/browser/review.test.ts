@@ -89,7 +89,7 @@ test('after a link drops Review says 4 of 20, and shows the other 16 as they arr
     unsent: 16,
   });
   await page.setViewportSize(SIZES.phone);
-  await page.goto('/review');
+  await choose(page, 'To review');
   await page.getByText('4 of 20 files received').waitFor();
   await expectAccessible(page);
   await press(page, /^Ölweg 4/);

@@ -3,7 +3,8 @@ import type { Reader } from '../../services/database/database.service';
 import type { Page } from '../../services/database/sql.utils';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
-const FIRST_ROWS = 40;
+/** A little more than a desk shows, since all of them are drawn before a new filter appears. */
+const FIRST_ROWS = 20;
 
 export interface PagedQuery<Item> extends LiveQuery<Page<Item>> {
   loadMore(): void;

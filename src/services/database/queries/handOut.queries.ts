@@ -38,12 +38,13 @@ function isChosen(choice: DoorChoice) {
   );
 }
 
+const MAY_CONTACT = 'doNotContact IS NOT 1';
 const TASKS_HERE =
   'FROM tasks WHERE addressId = addresses.id AND campaignId = ?';
 
 function isFree({ isWithoutTask }: DoorChoice): string {
   const blocking = isWithoutTask ? '' : `AND ${HAS_NOT_ENDED}`;
-  return `doNotContact IS NOT 1 AND NOT EXISTS (SELECT 1 ${TASKS_HERE} ${blocking})`;
+  return `${MAY_CONTACT} AND NOT EXISTS (SELECT 1 ${TASKS_HERE} ${blocking})`;
 }
 
 /** How many of the chosen addresses can take a task, and why the others cannot. */
@@ -53,12 +54,15 @@ export async function countDoors(
   choice: DoorChoice,
 ) {
   const [where, values] = isChosen(choice);
+  const [takesTask, campaignValues] = campaignId
+    ? [isFree(choice), [campaignId]]
+    : [MAY_CONTACT, []];
   const [{ chosen = 0, banned = 0, free = 0 } = {}] = await reader.all<
     Record<string, number>
   >(
-    `SELECT count(*) AS chosen, total(doNotContact) AS banned, total(${isFree(choice)}) AS free
+    `SELECT count(*) AS chosen, total(doNotContact) AS banned, total(${takesTask}) AS free
     FROM addresses WHERE ${where}`,
-    [campaignId ?? null, ...values],
+    [...campaignValues, ...values],
   );
   return { free, banned, taken: chosen - banned - free };
 }
