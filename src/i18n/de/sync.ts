@@ -3,7 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Abgleich',
   account: 'Konto',
-  pending: '{{count, number}} ausstehend',
+  pending: '{{count, number}} zu senden',
   failed: '{{count, number}} fehlgeschlagen',
   never: {
     idle: 'Noch kein Abgleich',
@@ -53,7 +53,7 @@ export const sync: typeof english = {
   lastSync: 'Letzter Abgleich',
   syncNow: 'Jetzt abgleichen',
   allSent: {
-    title: 'Nichts ausstehend',
+    title: 'Nichts zu senden',
     hint: 'Das Büro hat alles, was Sie eingereicht haben.',
   },
   failedSection: 'Vom Server abgelehnt',
