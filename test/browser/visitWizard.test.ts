@@ -14,6 +14,9 @@ import {
   press,
   untilStep,
 } from '../support/browser/visit';
+import { newCampaign } from '../support/samples';
+
+const LONG_WORD = 'Telekommunikationsdienstleistungsvertrag';
 
 // One visit, step by step: each test goes on from where the last one stopped.
 let stage, office, page;
@@ -22,6 +25,7 @@ beforeAll(async () => {
   stage = await startStage();
   const [anna] = stage.organisation.agents;
   ({ office } = await assignDoor(stage, anna, {
+    campaign: newCampaign({ serviceTiers: [LONG_WORD] }),
     task: { dueDate: '2099-03-29' },
   }));
   page = await stage.open(anna, { timezone: 'Pacific/Honolulu' });
@@ -119,8 +123,16 @@ test('a photo stored sideways is kept upright, at 1067×1600', async () => {
   expect((await darkArea('Photo 1')).top).toBeCloseTo(0.5);
 });
 
-test('the signature stays whole when the keyboard opens and the window narrows', async () => {
+test('a word too long for a phone wraps inside its option', async () => {
   await nextTo(page, 'Outcome');
+  await choose(page, 'Interested');
+  const overflow = await page
+    .getByRole('radio', { name: LONG_WORD })
+    .evaluate(option => option.scrollWidth - option.clientWidth);
+  expect(overflow).toBe(0);
+});
+
+test('the signature stays whole when the keyboard opens and the window narrows', async () => {
   await choose(page, 'Not interested');
   await nextTo(page, 'Follow-up');
   await choose(page, 'Call');

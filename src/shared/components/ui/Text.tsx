@@ -45,6 +45,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...Lettering,
-  plain: { color: Palette.ink, flexShrink: 1 },
+  // Without a least width, a browser lets a long word push its text out of a row.
+  plain: { color: Palette.ink, flexShrink: 1, minWidth: 0 },
   quiet: { color: Palette.quietInk },
 });
