@@ -49,10 +49,11 @@ export function listOperations(
   states: OutboxState[],
   { after = 0, limit = -1 } = {},
 ): Promise<QueuedOperation[]> {
+  // With a bound limit, SQLite compiles the statement again at each call.
   return reader.all(
     `SELECT position, isRetried, isRedacted, proof, ${COLUMNS.join()} FROM outbox
-     WHERE state IN ('${states.join("','")}') AND position > ? ORDER BY position LIMIT ?`,
-    [after, limit],
+     WHERE state IN ('${states.join("','")}') AND position > ? ORDER BY position LIMIT ${limit}`,
+    [after],
   );
 }
 

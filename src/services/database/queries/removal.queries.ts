@@ -65,11 +65,15 @@ export const SWEEP_REMOVALS = COLLECTIONS.flatMap((collection): Statement[] => {
   ];
 });
 
+const SWEEPABLE = COLLECTIONS.map(
+  collection => `SELECT 1 FROM ${sweepable(collection)}`,
+).join(' UNION ALL ');
+
+/** Nearly every write asks this, and mostly nothing waits, so the cheap question comes first. */
 export async function canSweep(reader: Reader): Promise<boolean> {
-  const found = await reader.all(
-    `${COLLECTIONS.map(collection => `SELECT 1 FROM ${sweepable(collection)}`).join(' UNION ALL ')} LIMIT 1`,
-  );
-  return found.length > 0;
+  const finds = async (sql: string) =>
+    (await reader.all(`${sql} LIMIT 1`)).length > 0;
+  return (await finds('SELECT 1 FROM removals')) && finds(SWEEPABLE);
 }
 
 /** Lists every row that came from the server, for a pull from the start to confirm. */
