@@ -8,7 +8,11 @@ export function redactVisit<Content extends Submission>(
   records: RecordSource,
 ): Content {
   const { questions = [] } = records.get('templates', visit.templateId) ?? {};
+  // An agent who has lost the task has no form either, and goes by what the server kept.
+  const stored = records.get('visits', visit.id);
+  const kept = Object.keys(stored?.erasedAt ? stored.answers : {});
   const isCounted = (questionId: string) =>
+    kept.includes(questionId) ||
     questions.some(
       ({ id, type }) =>
         id === questionId && type !== 'text' && type !== 'photo',
