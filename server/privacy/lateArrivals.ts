@@ -1,9 +1,10 @@
-import { applyErasure } from '../../domain/erasure';
+import { applyErasure, type Erasure } from '../../domain/erasure';
 import { Refusal } from '../../domain/errors';
 import { applyOperation, type Context } from '../../domain/operations';
 import type { Operation } from '../../domain/protocol';
-import type { Change } from '../../domain/records';
+import { put, type Change, type RecordSource } from '../../domain/records';
 import { redactPayload } from '../../domain/redaction';
+import { isOpen } from '../../domain/task';
 
 type Deed = Pick<Operation, 'entity' | 'action' | 'payload'>;
 
@@ -22,6 +23,32 @@ function admit(deed: Deed, { records, actor, at }: Context): Deed {
     : deed;
 }
 
+/** After a restore, an erased task is open only until its last visit is back, even as a late one. */
+function eraseFrom(
+  changes: Change[],
+  erasure: Erasure,
+  records: RecordSource,
+): Change[] {
+  const lastVisitIds = { ...erasure.lastVisitIds };
+  const caughtUp: Change[] = [];
+  for (const [taskId, visitId = ''] of Object.entries(lastVisitIds)) {
+    const task = records.get('tasks', taskId);
+    const isBack =
+      changes.some(({ id }) => id === visitId) ||
+      records.get('visits', visitId);
+    if (task && isBack) {
+      delete lastVisitIds[taskId];
+      caughtUp.push(...(isOpen(task.status) ? [put('tasks', task)] : []));
+    }
+  }
+  // They go first, so that what the operation itself makes of a task stands.
+  return applyErasure(
+    { ...erasure, lastVisitIds },
+    [...caughtUp, ...changes],
+    records,
+  );
+}
+
 /** `applyOperation`, such that nothing resent or late brings an erased household back. */
 export function applyAfterErasures(deed: Deed, context: Context): Change[] {
   const { records } = context;
@@ -35,5 +62,5 @@ export function applyAfterErasures(deed: Deed, context: Context): Change[] {
   );
   return [...doors]
     .flatMap(addressId => records.children('erasures', addressId))
-    .reduce((rest, erasure) => applyErasure(erasure, rest, records), changes);
+    .reduce((rest, erasure) => eraseFrom(rest, erasure, records), changes);
 }

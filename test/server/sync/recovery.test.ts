@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { intent, newDoor, newTask, newVisit } from '../../support/samples';
 import { makeTempDir, startTestServer } from '../../support/server';
 import { codesOf, openOffice } from './office';
@@ -107,6 +108,20 @@ test('an agent’s visit is taken although the cancel came back before the reass
   expect(await find('visits', visit.payload.id)).toMatchObject({
     late: 'Cancelled',
   });
+});
+
+test('an erased task does not stay open when its last visit comes back late', async () => {
+  const { petra, anna, ben } = office;
+  const id = door.taskId;
+  const visit = await send(anna, newVisit(door));
+  server.eraseCustomer(petra.user.orgId, door.customerId);
+  const log = 'revocations.jsonl';
+  cpSync(join(folders.live, log), join(folders.backup, log));
+  await restore();
+
+  await petra.must([intent('task/save', { id, assigneeId: ben.user.id })]);
+  await anna.must([visit]);
+  expect((await find('tasks', id)).status).toBe('Cancelled');
 });
 
 test('a version of a form comes back as it was, whichever planner reconnects first', async () => {
