@@ -31,6 +31,7 @@ import type { Statement } from '../device/sql.types';
 import { findNews } from '../notices/findNews';
 import { openCursor } from './cursor';
 import { planRebase } from './rebase';
+import { takeAnswer } from './takeAnswer';
 
 /** For a server restored from a backup. It counts by the server's clock, which does not jump. */
 const SENT_WORK_KEPT = 7 * DAY;
@@ -44,6 +45,7 @@ const QUICK_PAGE = 2 * SECOND;
 type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
 
 interface Page extends PulledPage {
+  sentMark: string | null;
   wasQuick: boolean;
   receivedAt: number;
   clockOffsetMs: number;
@@ -63,7 +65,7 @@ async function fetchPage(
   const isPlausible = askedAt <= serverTime && serverTime <= receivedAt;
   const clockOffsetMs = isPlausible ? 0 : serverTime - receivedAt;
   const wasQuick = receivedAt - askedAt < QUICK_PAGE;
-  return { ...answer, wasQuick, receivedAt, clockOffsetMs };
+  return { ...answer, sentMark: mark, wasQuick, receivedAt, clockOffsetMs };
 }
 
 /**
@@ -147,7 +149,7 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
 
 /** Brings the record tables up to date, fetching each page while the one before it is stored. */
 export async function pull(parts: AccountParts): Promise<void> {
-  const { database, exclusively, status, notices } = parts;
+  const { database, status, notices } = parts;
   const { mark, databaseId } = await readSyncState(database);
   const cursor = await openCursor(parts, databaseId);
   let page: Page | undefined = await fetchPage(parts, cursor.since, mark);
@@ -162,7 +164,7 @@ export async function pull(parts: AccountParts): Promise<void> {
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
     const news = await findNews(parts, current);
-    await exclusively(() => storePage(parts, current));
+    await takeAnswer(parts, current, () => storePage(parts, current));
     notices.notePulled(news);
     await cursor.moveTo(current.cursor);
     if (!more) {

@@ -12,9 +12,14 @@ import {
   requeueFailed,
   type QueuedOperation,
 } from '../database/queries/outbox.queries';
-import { noteMark, readSyncState } from '../database/queries/syncState.queries';
+import {
+  noteMark,
+  readSyncState,
+  type SyncState,
+} from '../database/queries/syncState.queries';
 import type { Statement } from '../device/sql.types';
 import { Failure, isRefusal } from '../failure';
+import { takeAnswer } from './takeAnswer';
 
 /** Well under the server's limit, so that little is sent twice when a weak link drops. */
 const BATCH_CHARACTERS = 2 ** 19;
@@ -85,16 +90,17 @@ function noteResult(
 
 /** Stores the results, and gives the position after which the next batch begins. */
 async function storeResults(
-  { database, exclusively }: AccountParts,
+  parts: AccountParts,
   batch: QueuedOperation[],
   { results, mark }: PushResponse,
-  isRecovering: boolean,
+  { mark: sentMark, restoredAt }: SyncState,
 ): Promise<number | undefined> {
+  const isRecovering = restoredAt !== null;
   const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
   const accepted = batch.filter(each => isAccepted(each, byId.get(each.id)));
   const retried = accepted.find(({ isRetried }) => isRetried);
-  await exclusively(() =>
-    database.write([
+  await takeAnswer(parts, { sentMark, mark }, () =>
+    parts.database.write([
       noteMark(mark),
       // What failed after it may have failed only for the lack of it.
       ...(retried ? requeueFailed({ after: retried.position }) : []),
@@ -124,11 +130,15 @@ export async function push(parts: AccountParts): Promise<void> {
     if (batch.length === 0) {
       return;
     }
-    const { mark, restoredAt } = await readSyncState(database);
+    const state = await readSyncState(database);
     try {
-      const answer = await pushOperations(client, batch.map(toJson), mark);
+      const answer = await pushOperations(
+        client,
+        batch.map(toJson),
+        state.mark,
+      );
       status.report({ phase: 'syncing' });
-      after = await storeResults(parts, batch, answer, restoredAt !== null);
+      after = await storeResults(parts, batch, answer, state);
     } catch (error) {
       if (!isRefusal(error, 'too_large') || batch.length === 1) {
         throw error;

@@ -1,7 +1,7 @@
 import type { AccountParts } from '../accountParts';
 import { uploadFile } from '../api/media.api';
 import {
-  epochOf,
+  isInDoubt,
   noteMark,
   readSyncState,
 } from '../database/queries/syncState.queries';
@@ -44,8 +44,7 @@ export function createUploads(
     });
     await exclusively(async () => {
       // A slow answer may come from a server that has since been restored. Then the file goes again.
-      const { mark: latest } = await readSyncState(database);
-      if (latest === mark || epochOf(latest) === epochOf(answer.mark)) {
+      if (!(await isInDoubt(database, mark, answer.mark))) {
         await database.write([markUploaded(mediaId), noteMark(answer.mark)]);
       }
     });

@@ -5,13 +5,17 @@ import { makeTempDir, startTestServer } from '../../support/server';
 import { afterTest, dropped, eventually, startField } from '../field';
 
 /** A field whose server has just been backed up. `restore` leaves both apps offline. */
-async function startBackedUpField(now = Date.now) {
+async function startBackedUpField(
+  now = Date.now,
+  beforeBackup = async _field => {},
+) {
   const [dataDir, backup] = [makeTempDir(), makeTempDir()];
   afterTest(() =>
     [dataDir, backup].forEach(path => rmSync(path, { recursive: true })),
   );
   const field = await startField({ dataDir });
   const { port } = field.server;
+  await beforeBackup(field);
   await field.server.stop();
   cpSync(dataDir, backup, { recursive: true });
   const today = await startTestServer({ dataDir, port });
@@ -104,6 +108,35 @@ test('a file whose answer was on its way during the restore is sent again', asyn
     ]);
   });
   expect(agent.sent('POST /media').length).toBeGreaterThan(1);
+});
+
+test('a pull that was on its way during an upload and the restore hides neither', async () => {
+  let visit;
+  const { office, agent, restore } = await startBackedUpField(
+    Date.now,
+    async field => {
+      field.agent.on('POST /media', dropped);
+      visit = await field.agent.submit(field.door);
+      await field.agent.sync();
+    },
+  );
+  await office.sync();
+  agent.on('GET /sync/pull', async (_request, passOn) => {
+    agent.intercept();
+    await agent.account.uploads.run();
+    await restore();
+    agent.setOnline(true);
+    return passOn();
+  });
+  await agent.account.uploads.retry();
+  await agent.sync();
+  await agent.sync();
+
+  office.setOnline(true);
+  await office.sync();
+  expect((await office.find('visits', visit.id)).media).toMatchObject([
+    { uploadState: 'Done' },
+  ]);
 });
 
 test('sent work is kept for seven days of the server’s clock, whatever the phone’s does', async () => {

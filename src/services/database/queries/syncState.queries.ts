@@ -33,8 +33,21 @@ export function updateSyncState(fields: Partial<SyncState>): Statement {
 }
 
 /** Names one run of the server. Only the marks of one epoch are sure to share their history. */
-export function epochOf(mark: string | null): string {
+function epochOf(mark: string | null): string {
   return mark?.split('.')[0] ?? '';
+}
+
+/**
+ * The server vouches only for the mark that it was sent. An answer is in doubt if another has
+ * meanwhile brought a mark of a different epoch, since a restore may lie between the two.
+ */
+export async function isInDoubt(
+  reader: Reader,
+  sentMark: string | null,
+  answeredMark: string,
+): Promise<boolean> {
+  const { mark } = await readSyncState(reader);
+  return mark !== sentMark && epochOf(mark) !== epochOf(answeredMark);
 }
 
 /** Answers can overtake one another, so within an epoch the mark with the highest number stays. */
