@@ -49,7 +49,7 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
                 count > 0 ? t('handOut.save', { count }) : t('handOut.nothing')
               }
               isBusy={save.isBusy || !counts || isPlanning}
-              isDisabled={count === 0}
+              isDisabled={count === 0 || isPlanning}
               onPress={save.run}
             />
           </ActionBar>
