@@ -17,7 +17,7 @@ export function normaliseOrganisation(typed: string): string {
 }
 
 /** One spelling for each login, however it was typed or pasted from a list of contacts. */
-export function normaliseLogin(typed: string): string {
+function normaliseLogin(typed: string): string {
   const login = typed.replace(/[\s\u200b-\u200f\u202a-\u202e]/g, '');
   return channelOf(login) === 'mail'
     ? login.toLowerCase()

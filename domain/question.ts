@@ -62,7 +62,7 @@ const CAN_EQUAL: Record<
 };
 
 /** The places of the questions whose condition no earlier answer could meet. */
-export function brokenConditions(
+function brokenConditions(
   questions: Pick<Question, 'id' | 'type' | 'options' | 'showIf'>[],
 ): number[] {
   return questions.flatMap(({ showIf }, index) => {

@@ -28,8 +28,6 @@ import { listSessionIds } from '../queries/session.queries';
 import type { AccountParts } from './accounts.types';
 import { issueCode } from './codes';
 
-export type Accounts = ReturnType<typeof createAccounts>;
-
 /** What planners and the operator do with other people's accounts. */
 export function createAccounts(parts: AccountParts) {
   const { store, hasher, revocations, lastSyncs, publishUser } = parts;

@@ -18,8 +18,6 @@ import {
 import type { AccountParts } from './accounts.types';
 import { issueCode, messengerFor } from './codes';
 
-export type Auth = ReturnType<typeof createAuth>;
-
 /** What people do with their own account. */
 export function createAuth(parts: AccountParts) {
   const { store, hasher, sessions, revocations, now } = parts;

@@ -8,9 +8,9 @@ import { toMember, type MemberRow } from '../queries/member.queries';
 import { hasLostSession } from '../queries/session.queries';
 import type { AccountParts } from './accounts.types';
 
-export const CODE_TRIES = 5;
+const CODE_TRIES = 5;
 
-export const CODE_LIFETIMES = {
+const CODE_LIFETIMES = {
   /** Issued by a planner or the operator, perhaps before the person's first day. */
   invitation: { milliseconds: 7 * DAY, goodFor: '7 days' },
   forgottenPassword: { milliseconds: 30 * MINUTE, goodFor: '30 minutes' },

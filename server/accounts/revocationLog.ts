@@ -5,7 +5,7 @@ import { compact } from '../database/compact';
 import type { Parts } from '../parts';
 import { markRevocationApplied } from '../queries/revocation.queries';
 
-export const REVOCATION_LOG_FILE = 'revocations.jsonl';
+const REVOCATION_LOG_FILE = 'revocations.jsonl';
 
 /** What each kind of revocation does to the database, given its ids. */
 export type Effects<Ids> = { [Kind in keyof Ids]: (ids: Ids[Kind]) => void };

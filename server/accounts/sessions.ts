@@ -17,7 +17,7 @@ import {
 } from '../queries/session.queries';
 import type { LastSyncs } from './lastSync';
 
-export const TOKEN_LIFETIMES: Record<TokenKind, number> = {
+const TOKEN_LIFETIMES: Record<TokenKind, number> = {
   access: 60 * MINUTE,
   refresh: 30 * DAY,
 };

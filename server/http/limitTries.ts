@@ -4,11 +4,11 @@ import { ipKeyGenerator, rateLimit, type Options } from 'express-rate-limit';
 import { Refusal } from '../../domain/errors';
 import { MINUTE } from '../../domain/time';
 
-export const WRONG_TRIES = {
+const WRONG_TRIES = {
   perAccountAndSource: 10,
   perSource: 1000,
 } as const;
-export const CODE_REQUESTS_AN_HOUR = 3;
+const CODE_REQUESTS_AN_HOUR = 3;
 
 type KeyOf = (request: Request) => string;
 

@@ -8,7 +8,7 @@ import { limitAMinute } from '../http/limitTries';
 import { mayReadVisit } from '../media/download';
 import { findRecord } from '../queries/record.queries';
 
-export const RECEIPTS_A_MINUTE = 60;
+const RECEIPTS_A_MINUTE = 60;
 
 export function consentReceiptRoutes({ parts, sessions }: Core): Router {
   const userOf = (request: Request) => callerOf(request, sessions).user;

@@ -18,7 +18,7 @@ import type { ApiKey } from '../queries/apiKey.queries';
 import { listErasures } from '../queries/audit.queries';
 import type { SyncHub } from '../sync/hub';
 
-export const KEY_REQUESTS_A_MINUTE = 3000;
+const KEY_REQUESTS_A_MINUTE = 3000;
 
 type EndpointName = keyof typeof ENDPOINTS;
 type Handler = (key: ApiKey, request: Request, response: Response) => unknown;

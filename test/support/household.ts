@@ -5,7 +5,7 @@ import { declareMedia, intent, newDoor, newVisit, PDF, PNG } from './samples';
 
 /** A household whose every detail can be found by a search of raw bytes. */
 
-export const TRACES = /quenstedt|2312599|48\.13579/i;
+const TRACES = /quenstedt|2312599|48\.13579/i;
 const NAME = 'Ottilie Quenstedt';
 const PHONE = '+49 30 2312599';
 export const NOTE = 'Ask for Mrs Quenstedt';

@@ -18,8 +18,6 @@ export interface TestServerOptions extends Partial<ServerOptions> {
   webRoot?: string;
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 export const QUICK_HASH = { N: 16, r: 1, p: 1 };
 
 const NAMES: Record<Role, string[]> = {

@@ -3,7 +3,7 @@ import type { SqlValue, Statement } from '../device/sql.types';
 import type { Reader } from './database.service';
 
 /** The most that the SQLite of Android 8 binds to one statement. */
-export const MAX_VALUES = 999;
+const MAX_VALUES = 999;
 
 export function chunks<Item>(
   items: readonly Item[],

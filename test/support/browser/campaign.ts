@@ -17,7 +17,7 @@ const press = (scope, name) =>
 const fill = (scope, name, text) =>
   scope.getByRole('textbox', { name, exact: true }).fill(text);
 
-export async function addQuestion(page, { label, type, isRequired = false }) {
+async function addQuestion(page, { label, type, isRequired = false }) {
   await press(page, 'Add question');
   await fill(page, 'Question', label);
   await page.getByLabel('Answer type').selectOption({ label: type });

@@ -14,7 +14,7 @@ export function districtFile(doors) {
   return Buffer.from([header, ...rows].join('\n'));
 }
 
-export const untilOnServer = page =>
+const untilOnServer = page =>
   page.getByText('The server has it all.').waitFor();
 
 export async function previewFile(page, buffer) {

@@ -8,8 +8,6 @@ import {
 import { contextOptions, launchOptions, type PageOptions } from './chromium';
 import { expectNoFaults, watchForFaults } from './faults';
 
-export type Stage = Awaited<ReturnType<typeof startStage>>;
-
 interface DeviceOptions extends PageOptions {
   /** A folder that keeps the browser's storage, so that it can be quit and started again. */
   profile?: string;

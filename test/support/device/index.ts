@@ -20,8 +20,6 @@ export interface TestDeviceOptions extends Partial<Device> {
   clock?: TestClock;
 }
 
-export type TestDevice = ReturnType<typeof createTestDevice>;
-
 const Nothing = () => null;
 
 /** A Device for Node, on real SQLite, files and sockets. A test works it through `controls`. */
