@@ -27,6 +27,7 @@ export * from './ui/FilterPills';
 export * from './ui/Icon';
 export * from './ui/IconButton';
 export * from './ui/IconTile';
+export * from './ui/Layer';
 export * from './ui/ListCard';
 export * from './ui/LoadFailed';
 export * from './ui/Logo';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PRIORITIES } from '../../../../domain/task';
 import {
   countSelected,
   planBulkChange,
@@ -23,6 +22,7 @@ import {
   useToast,
 } from '../../../shared/hooks';
 import type { BulkKind, BulkRequest } from '../hooks/useWorkList';
+import { PriorityField } from './PriorityField';
 
 const BLANK_CHANGES: Record<BulkKind, BulkChange> = {
   reassign: { assigneeId: undefined },
@@ -96,13 +96,7 @@ export function BulkDialog({
       />
     ),
     prioritise: (
-      <RadioField
-        isInline
-        label={t('workList.priority')}
-        options={PRIORITIES.map(value => ({
-          value,
-          label: t(`terms.priority.${value}`),
-        }))}
+      <PriorityField
         value={values.priority}
         error={error}
         onChange={priority => setChange({ priority })}

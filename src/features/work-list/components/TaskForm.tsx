@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { PRIORITIES, type Task } from '../../../../domain/task';
+import type { Task } from '../../../../domain/task';
 import {
   ActionBar,
   Banner,
   Button,
   Columns,
   DateField,
-  RadioField,
   ScrollScreen,
   Section,
   SelectField,
 } from '../../../shared/components';
 import { AddressPicker } from '../../addresses';
 import { useTaskEditor } from '../hooks/useTaskEditor';
+import { PriorityField } from './PriorityField';
 
 const NO_CUSTOMER = 'none';
 
@@ -123,13 +123,7 @@ export function TaskForm({ task }: TaskFormProps) {
             onChange={dueDate => change({ dueDate })}
           />
         </Columns>
-        <RadioField
-          isInline
-          label={t('workList.priority')}
-          options={PRIORITIES.map(value => ({
-            value,
-            label: t(`terms.priority.${value}`),
-          }))}
+        <PriorityField
           value={form.priority}
           onChange={priority => change({ priority })}
         />

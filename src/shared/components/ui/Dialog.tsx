@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
@@ -9,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Palette, Size, Space, Surfaces } from '../../../theme';
 import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -32,14 +32,7 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const { targets, scroller, content } = useErrorFocus(refusals);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={[
@@ -60,7 +53,7 @@ export function Dialog({
           <View style={styles.actions}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   View,
@@ -15,6 +14,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Corner, Palette, Space } from '../../../theme';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 const SLIDE = { duration: 150 };
@@ -38,16 +38,8 @@ export default function PhoneSheet({ title, children, onClose }: SheetProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
 
-  // The modal holds the focus, and closes on Android's Back button and on Escape.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView style={styles.fill}>
           <Pressable
@@ -87,7 +79,7 @@ export default function PhoneSheet({ title, children, onClose }: SheetProps) {
           </BottomSheet>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,26 +1,14 @@
-import type { ReactNode } from 'react';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { Layer, type LayerProps } from '../../../../shared/components';
 import { Palette } from '../../../../theme';
 
-interface FullScreenProps {
-  label: string;
-  children: ReactNode;
-  onClose(): void;
-}
-
-/** A dark layer over the whole app. Android's Back button and Escape close it. */
-export function FullScreen({ label, children, onClose }: FullScreenProps) {
+/** The dark ground of the camera and of a photo at full size. */
+export function FullScreen({ children, ...layer }: LayerProps) {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer {...layer}>
       <StatusBar barStyle="light-content" />
       <View style={styles.layer}>{children}</View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { PRIORITIES, type Task } from '../../../../domain/task';
+import { RadioField } from '../../../shared/components';
+
+interface PriorityFieldProps {
+  value: Task['priority'] | undefined;
+  error?: string;
+  onChange(priority: Task['priority']): void;
+}
+
+export function PriorityField(props: PriorityFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <RadioField
+      {...props}
+      isInline
+      label={t('workList.priority')}
+      options={PRIORITIES.map(value => ({
+        value,
+        label: t(`terms.priority.${value}`),
+      }))}
+    />
+  );
+}
