@@ -155,14 +155,12 @@ test('no copy is left where rows have moved between pages', async () => {
   for (let round = 0; round < 12; round++) {
     await agent.send(...Array.from({ length: 10 }, () => theirKnock(door)));
     await office.send(
-      ...others
-        .slice(0, 20)
-        .map(({ payload: { id } }, index) =>
-          intent('address/save', {
-            id,
-            accessNotes: 'x'.repeat(((round + index) % 5) * 200),
-          }),
-        ),
+      ...others.slice(0, 20).map(({ payload: { id } }, index) =>
+        intent('address/save', {
+          id,
+          accessNotes: 'x'.repeat(((round + index) % 5) * 200),
+        }),
+      ),
       intent('task/sendAgain', { id: door.taskId }),
     );
   }
