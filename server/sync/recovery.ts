@@ -46,16 +46,19 @@ export function keepRemains(ledger: Ledger, deletions: Change[]): void {
   }
 }
 
-/** Only the record for whose lack it was refused counts. For another it may still have to wait. */
+/**
+ * Only the record for whose lack it was refused counts. For another it may still have to wait.
+ * A customer waits for a deleted address too, since a resent task brings that back without them.
+ */
 export function namesDeleted(
   ledger: Ledger,
   operation: object,
   refusal: Refusal,
 ): boolean {
+  const { entity, payload } = operation as Intent;
   return refusal instanceof MissingRecord
-    ? wasDeleted(ledger, refusal.id)
-    : refusal.code === 'record_incomplete' &&
-        wasDeleted(ledger, (operation as Intent).payload.id);
+    ? entity !== 'customer' && wasDeleted(ledger, refusal.id)
+    : refusal.code === 'record_incomplete' && wasDeleted(ledger, payload.id);
 }
 
 /** Sees to it that nothing but a missing address or campaign holds up a task that once existed. */

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { intent, newDoor, newTask, newVisit } from '../../support/samples';
+import {
+  intent,
+  newCustomer,
+  newDoor,
+  newTask,
+  newVisit,
+} from '../../support/samples';
 import { makeTempDir, startTestServer } from '../../support/server';
 import { codesOf, openOffice } from './office';
 
@@ -200,6 +206,22 @@ test('an address and a campaign that were deleted because they looked unused com
   expect(await find('campaigns', campaignId)).toMatchObject({
     status: 'Active',
   });
+});
+
+test('a resent customer waits for a deleted address, which their task brings back', async () => {
+  const { petra, paul, spareTask } = office;
+  const { addressId } = spareTask.payload;
+  const customer = await send(petra, newCustomer(addressId));
+  const customerId = customer.payload.id;
+  const task = await send(petra, newTask({ ...spareTask.payload, customerId }));
+  await restore();
+  await paul.must([intent('address/delete', { id: addressId })]);
+
+  const results = await petra.push([customer, task]);
+  expect(codesOf(results)).toEqual(['not_found', 'not_found']);
+  expect(results.filter(({ namesDeleted }) => namesDeleted)).toEqual([]);
+  await petra.must([customer, task]);
+  expect(await find('tasks', task.payload.id)).toMatchObject({ customerId });
 });
 
 test('a refusal tells a deleted record from one that may yet be resent', async () => {
