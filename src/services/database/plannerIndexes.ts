@@ -5,6 +5,8 @@ import type { AccountParts } from '../accountParts';
 export const IS_LIVE = `status <> 'Cancelled'`;
 export const IS_TIMELY_OR_ACCEPTED = `(late IS NULL OR review = 'Accepted')`;
 export const OPEN_FIRST = `tasks.status NOT IN ('${OPEN_STATUSES.join("','")}'), dueDate, tasks.addressId`;
+export const BY_STREET =
+  'street COLLATE NOCASE, city, CAST(number AS INTEGER), number, unit';
 
 const INDEXES = [
   `tasksInOrder ON tasks (${OPEN_FIRST.replaceAll('tasks.', '')},
@@ -15,6 +17,8 @@ const INDEXES = [
     WHERE ${IS_TIMELY_OR_ACCEPTED}`,
   `attemptsByCampaign ON attempts (campaignId, result, taskId)`,
   `addressesByStreet ON addresses (street)`,
+  `addressesInOrder ON addresses (${BY_STREET}, search, id)`,
+  `customersByName ON customers (search, addressId)`,
 ];
 
 /**

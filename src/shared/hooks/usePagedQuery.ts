@@ -4,7 +4,7 @@ import type { Page } from '../../services/database/sql.utils';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
 /** A little more than a desk shows, since all of them are drawn before a new filter appears. */
-const FIRST_ROWS = 20;
+const FIRST_ROWS = 12;
 
 export interface PagedQuery<Item> extends LiveQuery<Page<Item>> {
   loadMore(): void;

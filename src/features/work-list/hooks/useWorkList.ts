@@ -53,7 +53,11 @@ export function useWorkList() {
     search,
   };
   const list = usePagedQuery(listWork, filter);
-  const counts = useLiveQuery(countWork, today).data;
+  // The banner's counts read every task, so they wait for the first rows.
+  const counts = useLiveQuery(
+    async (reader, day) => (day ? countWork(reader, day) : undefined),
+    !list.isLoading && today,
+  ).data;
   const total = list.data?.total ?? 0;
   const selection = useSelection(filter, total);
 

@@ -1,6 +1,7 @@
 import type { Address } from '../../../../domain/address';
 import type { Customer } from '../../../../domain/customer';
 import type { Reader } from '../database.service';
+import { BY_STREET } from '../plannerIndexes';
 import { allOf, countOf, forEveryWord, type Page } from '../sql.utils';
 import { findChildren, findRecord } from './record.queries';
 
@@ -12,9 +13,6 @@ export interface AddressRow extends Pick<
   doNotContact: number | null;
   customerNames: string | null;
 }
-
-const BY_STREET =
-  'street COLLATE NOCASE, city, CAST(number AS INTEGER), number, unit';
 
 const HOUSE_NUMBER = /^\d{1,3}[a-z]?$/;
 
@@ -41,6 +39,10 @@ export function matchesAddress(search: string, ...columns: string[]) {
 
 /** Every word typed is in the address, or in the name of a customer who lives there. */
 export function matchesDoor(search: string) {
+  // The first letter typed says nothing about a name, and would have every customer read.
+  if (search.trim().length === 1) {
+    return matchesAddress(search, 'addresses.search');
+  }
   return forEveryWord(search, word => {
     const [isNamed, values] = holds('customers.search', word);
     const isHome =
