@@ -244,3 +244,14 @@ test('any payload gets a result or a clear refusal', async () => {
     ).toEqual([]);
   }
 });
+
+test('a colleague’s sync is answered in the middle of a bulk change', async () => {
+  const { petra, paul } = office;
+  const length = LIMITS.operationsPerPush;
+  const bulk = petra.must(Array.from({ length }, () => newAddress()));
+  while (paul.view.addresses.size === 0) {
+    await paul.pull();
+  }
+  expect(paul.view.addresses.size).toBeLessThan(length);
+  await bulk;
+});
