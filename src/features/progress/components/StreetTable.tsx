@@ -1,31 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  countDoorsPerStreet,
-  type StreetDoors,
-} from '../../../services/database/queries/progress.queries';
+import type { StreetDoors } from '../../../services/database/queries/progress.queries';
 import { Loaded, SearchBar, Section, Text } from '../../../shared/components';
-import { useLiveQuery } from '../../../shared/hooks';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';
-import { CountTable, FIRST_ROWS } from './CountTable';
+import type { Streets } from '../hooks/useStreets';
+import { CountTable } from './CountTable';
 
 const STATES = ['Live', 'Done', 'Open'] as const;
 
-interface StreetTableProps {
-  campaignId: string;
+interface StreetTableProps extends Streets {
   links: ProgressLinks;
 }
 
-export function StreetTable({ campaignId, links }: StreetTableProps) {
+export function StreetTable({
+  search,
+  limit,
+  query,
+  setSearch,
+  setLimit,
+  links,
+}: StreetTableProps) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const [limit, setLimit] = useState(FIRST_ROWS);
-  const query = useLiveQuery(
-    countDoorsPerStreet,
-    campaignId,
-    search,
-    limit + 1,
-  );
 
   const toRow = ({ street, city, ...doors }: StreetDoors) => ({
     ...doors,

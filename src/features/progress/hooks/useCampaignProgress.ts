@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { findProgress } from '../../../services/database/queries/progress.queries';
 import { useLiveQuery, useParams, useToday } from '../../../shared/hooks';
 import type { TabParams } from '../../../shared/routes';
+import { useStreets } from './useStreets';
 
 export interface ProgressLinks {
   openTasks(filter: TabParams['Tasks']): void;
@@ -13,6 +14,7 @@ export function useCampaignProgress() {
   const navigation = useNavigation();
   const { campaignId } = useParams<'CampaignProgress'>();
   const query = useLiveQuery(findProgress, campaignId, useToday());
+  const streets = useStreets(campaignId);
 
   // Fresh tabs hold no earlier search that would change the count, and Back returns here.
   const openList = (screen: keyof TabParams, filter: object | undefined) =>
@@ -25,5 +27,5 @@ export function useCampaignProgress() {
     openVisits: filter => openList('Review', { list: 'Counted', ...filter }),
     open: screen => navigation.navigate(screen, { campaignId }),
   };
-  return { query, links };
+  return { query, streets, links };
 }

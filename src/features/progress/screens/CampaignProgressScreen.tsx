@@ -12,7 +12,7 @@ import { sumOf } from '../progress.utils';
 
 export function CampaignProgressScreen() {
   const { t } = useTranslation();
-  const { query, links } = useCampaignProgress();
+  const { query, streets, links } = useCampaignProgress();
 
   function renderProgress(progress: Progress) {
     const { campaign, agents, results, attempts } = progress;
@@ -45,7 +45,7 @@ export function CampaignProgressScreen() {
           <Breakdowns progress={progress} links={links} />
         )}
         {hasWork && <AgentTable progress={progress} links={links} />}
-        {hasDoors && <StreetTable campaignId={campaign.id} links={links} />}
+        {hasDoors && <StreetTable {...streets} links={links} />}
       </ScrollScreen>
     );
   }
