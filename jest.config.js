@@ -1,4 +1,8 @@
+const { availableParallelism } = require('node:os');
+
 module.exports = {
+  // By itself, Jest would use only one of two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [
     {
