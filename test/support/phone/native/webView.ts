@@ -7,14 +7,16 @@ export async function startWebView(viewport) {
   const page = await browser.newPage({ viewport });
 
   // The only command that the pad sends is injectJavaScript.
+  const scriptsSent = [];
   jest.doMock('react-native/Libraries/ReactNative/RendererProxy', () => ({
     ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
-    dispatchCommand: (_view, _name, [script]) => page.evaluate(script),
+    dispatchCommand: (_view, _name, [script]) =>
+      scriptsSent.push(page.evaluate(script)),
   }));
 
   return {
     page,
-    stop: () => browser.close(),
+    stop: () => Promise.all(scriptsSent).finally(() => browser.close()),
 
     /** Takes the props of a rendered RNCWebView. */
     async load({ newSource, onMessage }) {
