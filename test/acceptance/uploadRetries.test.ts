@@ -32,8 +32,13 @@ test('an upload that fails three times shows Failed, and Retry sends it once onl
   await completeVisit(agent);
   await agent.getByRole('button', { name: /^Sync status/ }).click();
   const item = agent.getByRole('group', { name: FILE });
+  let lastPlan;
   for (const wait of ['00:30', '02:00']) {
-    await item.getByText(/^Next try at/).waitFor();
+    // The clock moves on only once the last failure has set a new time.
+    lastPlan = await item
+      .getByText(/^Next try at/)
+      .filter({ hasNotText: lastPlan })
+      .innerText();
     await item.getByText('Pending').waitFor();
     await Promise.all([nextFailure(), agent.clock.fastForward(wait)]);
   }
