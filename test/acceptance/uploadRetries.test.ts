@@ -19,15 +19,8 @@ test('an upload that fails three times shows Failed, and Retry sends it once onl
   await agent.clock.install();
   await signInOn(agent, anna);
   // The visit goes through, and the network drops under its file.
-  await agent
-    .context()
-    .route('**/media', route => route.abort('internetdisconnected'));
-  const nextFailure = () =>
-    agent
-      .context()
-      .waitForEvent('requestfailed', request =>
-        request.url().endsWith('/media'),
-      );
+  const drop = ({ url, socket }) => url === '/media' && socket.destroy();
+  stage.server.httpServer.prependListener('request', drop);
 
   await completeVisit(agent);
   await agent.getByRole('button', { name: /^Sync status/ }).click();
@@ -40,12 +33,12 @@ test('an upload that fails three times shows Failed, and Retry sends it once onl
       .filter({ hasNotText: lastPlan })
       .innerText();
     await item.getByText('Pending').waitFor();
-    await Promise.all([nextFailure(), agent.clock.fastForward(wait)]);
+    await agent.clock.fastForward(wait);
   }
   await item.getByText('Failed', { exact: true }).waitFor();
   await expectAccessible(agent);
 
-  await agent.context().unrouteAll();
+  stage.server.httpServer.off('request', drop);
   await press(agent, `Retry: ${FILE}`);
   await agent.getByText('Nothing waiting').waitFor();
 

@@ -113,6 +113,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     port,
     dataDir,
     app,
+    httpServer: server.httpServer,
     parts,
     accounts,
     addOrganisation,
