@@ -24,11 +24,7 @@ export function DevDialog({
   onClose,
 }: DevDialogProps) {
   return (
-    <Dialog
-      title="Dev tools"
-      onClose={onClose}
-      actions={<Button kind="outline" label="Close" onPress={onClose} />}
-    >
+    <Dialog title="Dev tools" onClose={onClose} closeLabel="Close">
       {onSignIn && (
         <>
           <Text variant="label" level={3}>

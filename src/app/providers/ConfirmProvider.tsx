@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Dialog, Text } from '../../shared/components';
 import { ConfirmContext, type Confirmation } from '../../shared/hooks';
 
@@ -12,7 +11,6 @@ interface ConfirmProviderProps {
 }
 
 export function ConfirmProvider({ children }: ConfirmProviderProps) {
-  const { t } = useTranslation();
   const [[open], setQueue] = useState<OpenConfirmation[]>([]);
 
   const confirm = useCallback(
@@ -35,19 +33,13 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
         <Dialog
           title={open.title}
           onClose={() => handleAnswer(false)}
-          actions={
-            <>
-              <Button
-                kind="outline"
-                label={open.cancelLabel ?? t('common.cancel')}
-                onPress={() => handleAnswer(false)}
-              />
-              <Button
-                kind={open.kind}
-                label={open.confirmLabel}
-                onPress={() => handleAnswer(true)}
-              />
-            </>
+          closeLabel={open.cancelLabel}
+          action={
+            <Button
+              kind={open.kind}
+              label={open.confirmLabel}
+              onPress={() => handleAnswer(true)}
+            />
           }
         >
           <Text>{open.message}</Text>

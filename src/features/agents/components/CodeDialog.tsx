@@ -22,7 +22,8 @@ export function CodeDialog({ issued, onClose }: CodeDialogProps) {
   return (
     <Dialog
       title={t(`agents.code.${outcome}.title`)}
-      actions={<Button label={t('common.done')} onPress={onClose} />}
+      closeLabel={null}
+      action={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <Text>

@@ -68,16 +68,13 @@ export function DeactivateDialog({
     <Dialog
       title={t('agents.deactivate.title', { name })}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            kind="danger"
-            label={t('agents.deactivate.confirm')}
-            isBusy={deactivate.isBusy}
-            onPress={deactivate.run}
-          />
-        </>
+      action={
+        <Button
+          kind="danger"
+          label={t('agents.deactivate.confirm')}
+          isBusy={deactivate.isBusy}
+          onPress={deactivate.run}
+        />
       }
     >
       <Text>{t('agents.deactivate.message')}</Text>

@@ -49,15 +49,12 @@ export function InviteDialog({
       title={t('agents.invite.title')}
       refusals={form.refusals}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('agents.invite.send')}
-            isBusy={send.isBusy}
-            onPress={send.run}
-          />
-        </>
+      action={
+        <Button
+          label={t('agents.invite.send')}
+          isBusy={send.isBusy}
+          onPress={send.run}
+        />
       }
     >
       <TextField

@@ -29,15 +29,12 @@ export function ExportDialog({ filter, count, onClose }: ExportDialogProps) {
     <Dialog
       title={t('exporting.title', { count })}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('exporting.save')}
-            isBusy={save.isBusy}
-            onPress={save.run}
-          />
-        </>
+      action={
+        <Button
+          label={t('exporting.save')}
+          isBusy={save.isBusy}
+          onPress={save.run}
+        />
       }
     >
       {save.isBusy && (

@@ -30,15 +30,12 @@ export function ChangePasswordDialog({ onClose }: ChangePasswordDialogProps) {
       title={t('session.account.changePassword')}
       refusals={form.refusals}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('common.save')}
-            isBusy={save.isBusy}
-            onPress={save.run}
-          />
-        </>
+      action={
+        <Button
+          label={t('common.save')}
+          isBusy={save.isBusy}
+          onPress={save.run}
+        />
       }
     >
       <Text isQuiet>{t('session.account.otherDevices')}</Text>

@@ -16,19 +16,13 @@ export function SignatureWarning() {
       <Dialog
         title={t('visits.signature.warning.title')}
         onClose={handleKeep}
-        actions={
-          <>
-            <Button
-              kind="outline"
-              label={t('visits.signature.warning.keep')}
-              onPress={handleKeep}
-            />
-            <Button
-              kind="danger"
-              label={t('visits.signature.warning.change')}
-              onPress={() => dispatch(settleHeldEdit(true))}
-            />
-          </>
+        closeLabel={t('visits.signature.warning.keep')}
+        action={
+          <Button
+            kind="danger"
+            label={t('visits.signature.warning.change')}
+            onPress={() => dispatch(settleHeldEdit(true))}
+          />
         }
       >
         <Text>{t('visits.signature.warning.message')}</Text>

@@ -111,23 +111,19 @@ export function BulkDialog({
       title={t(`workList.bulk.${kind}`)}
       refusals={refusals}
       onClose={onClose}
-      actions={
-        <>
-          {!apply.isBusy && (
-            <Button kind="outline" label={t('common.back')} onPress={onClose} />
-          )}
-          <Button
-            kind={kind === 'cancel' ? 'danger' : 'primary'}
-            label={
-              count === undefined
-                ? t('common.loading')
-                : t(`workList.bulk.confirm.${kind}`, { count })
-            }
-            isBusy={apply.isBusy}
-            isDisabled={!count}
-            onPress={apply.run}
-          />
-        </>
+      closeLabel={apply.isBusy ? null : t('common.back')}
+      action={
+        <Button
+          kind={kind === 'cancel' ? 'danger' : 'primary'}
+          label={
+            count === undefined
+              ? t('common.loading')
+              : t(`workList.bulk.confirm.${kind}`, { count })
+          }
+          isBusy={apply.isBusy}
+          isDisabled={!count}
+          onPress={apply.run}
+        />
       }
     >
       {apply.isBusy ? (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,13 +9,16 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Palette, Size, Space, Surfaces } from '../../../theme';
 import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
+import { Button } from './Button';
 import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface DialogProps {
   title: string;
-  /** Buttons, the main one last. */
-  actions: ReactNode;
+  /** The main button. */
+  action?: ReactNode;
+  /** Of the button before it, if not "Cancel". With `null` there is none. */
+  closeLabel?: string | null;
   /** How often the form has been refused. Each rise moves the focus to its first error. */
   refusals?: number;
   children: ReactNode;
@@ -24,11 +28,13 @@ interface DialogProps {
 /** Open for as long as it is rendered. */
 export function Dialog({
   title,
-  actions,
+  action,
+  closeLabel,
   refusals = 0,
   children,
   onClose,
 }: DialogProps) {
+  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { targets, scroller, content } = useErrorFocus(refusals);
   return (
@@ -50,7 +56,16 @@ export function Dialog({
               </ErrorTargetsContext>
             </View>
           </ScrollView>
-          <View style={styles.actions}>{actions}</View>
+          <View style={styles.actions}>
+            {closeLabel !== null && (
+              <Button
+                kind="outline"
+                label={closeLabel ?? t('common.cancel')}
+                onPress={onClose}
+              />
+            )}
+            {action}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Layer>

@@ -46,16 +46,13 @@ export function ReasonDialog({
       title={title}
       refusals={refusals}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            kind={kind}
-            label={confirmLabel}
-            isBusy={decide.isBusy}
-            onPress={decide.run}
-          />
-        </>
+      action={
+        <Button
+          kind={kind}
+          label={confirmLabel}
+          isBusy={decide.isBusy}
+          onPress={decide.run}
+        />
       }
     >
       <TextField

@@ -1,7 +1,6 @@
 import { lazy, Suspense, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsDesk } from '../../hooks/useIsDesk';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 import type { SheetProps } from './PhoneSheet';
 
@@ -14,16 +13,7 @@ export function Sheet(props: SheetProps) {
   // A deferred render waits for the code without a fallback, which React would hold for 300 ms.
   const isDue = useDeferredValue(true, false);
   return useIsDesk() ? (
-    <Dialog
-      {...props}
-      actions={
-        <Button
-          kind="outline"
-          label={t('common.close')}
-          onPress={props.onClose}
-        />
-      }
-    />
+    <Dialog {...props} closeLabel={t('common.close')} />
   ) : (
     <Suspense>{isDue && <PhoneSheet {...props} />}</Suspense>
   );

@@ -47,15 +47,12 @@ export function ReassignDialog({ task, onClose }: ReassignDialogProps) {
       title={t('tasks.reassign.title')}
       refusals={refusals}
       onClose={onClose}
-      actions={
-        <>
-          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('tasks.reassign.action')}
-            isBusy={reassign.isBusy}
-            onPress={reassign.run}
-          />
-        </>
+      action={
+        <Button
+          label={t('tasks.reassign.action')}
+          isBusy={reassign.isBusy}
+          onPress={reassign.run}
+        />
       }
     >
       <SelectField

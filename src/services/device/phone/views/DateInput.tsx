@@ -85,18 +85,11 @@ export function DateInput({
         <Dialog
           title={label}
           onClose={closeWheel}
-          actions={
-            <>
-              <Button
-                kind="outline"
-                label={t('common.cancel')}
-                onPress={closeWheel}
-              />
-              <Button
-                label={t('common.done')}
-                onPress={() => handlePicked(wheelDate)}
-              />
-            </>
+          action={
+            <Button
+              label={t('common.done')}
+              onPress={() => handlePicked(wheelDate)}
+            />
           }
         >
           <DateTimePicker
