@@ -1,60 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { pino } from 'pino';
 import { deriveId } from '../../../domain/ids';
-import { backUp, restore } from '../../../server/admin/backup';
 import { Failure } from '../../../src/services/failure';
-import { afterTest, startField } from '../field';
+import {
+  contentOf,
+  filesWithTraces,
+  NOTE,
+  theirKnock,
+} from '../../support/household';
 import {
   intent,
   newAddress,
   newCustomer,
   newTask,
 } from '../../support/samples';
-import { makeTempDir, startTestServer } from '../../support/server';
-import {
-  contentOf,
-  filesWithTraces,
-  NOTE,
-  theirDoor,
-  theirKnock,
-  theirVisit,
-} from '../../support/household';
+import { startHousehold, syncAll } from './household';
 
-const ALL_SENT = {
-  pendingOperations: 0,
-  failedOperations: 0,
-  pendingFiles: 0,
-  failedFiles: 0,
-  error: undefined,
-};
-
-let field, server, office, agent, door, dataDir, backup;
+let field, office, agent, door, dataDir;
+let erase, assign, submit, visitTwice, expectNoTrace;
 
 beforeEach(async () => {
-  const home = makeTempDir();
-  afterTest(() => rmSync(home, { recursive: true }));
-  [dataDir, backup] = [join(home, 'data'), join(home, 'backup')];
-  field = await startField({ dataDir });
-  ({ server, office, agent } = field);
-  door = theirDoor(agent.account.user.id);
+  ({ field, door, dataDir, erase, assign, submit, visitTwice, expectNoTrace } =
+    await startHousehold());
+  ({ office, agent } = field);
 });
-
-const erase = () =>
-  server.eraseCustomer(office.account.user.orgId, door.customerId);
-
-async function syncAll(...apps) {
-  for (const app of [...apps, ...apps]) {
-    app.setOnline(true);
-    await app.sync();
-  }
-}
-
-async function assign(...intents) {
-  await office.send(...intents);
-  await agent.sync();
-}
 
 async function addTask(fields = {}) {
   const { campaignId, addressId } = door;
@@ -66,45 +34,6 @@ async function addTask(fields = {}) {
   });
   await assign(task);
   return { ...door, taskId: task.payload.id };
-}
-
-async function submit(at = door, fields?) {
-  const visit = theirVisit(at, fields);
-  for (const file of visit.payload.media) {
-    await agent.keep(file.id, contentOf(file));
-  }
-  await agent.send(visit);
-  await office.sync();
-  return visit.payload;
-}
-
-/** A knock, a visit that is returned, and a second one. */
-async function visitTwice() {
-  await agent.send(theirKnock(door));
-  const first = await submit();
-  await assign(intent('visit/return', { id: first.id, comment: NOTE }));
-  return [first, await submit(door, { afterReturnOf: first.id })];
-}
-
-async function restoreBackup() {
-  [office, agent].forEach(app => app.setOnline(false));
-  await server.stop();
-  await restore(backup, {
-    dataDir,
-    log: pino({ level: 'silent' }),
-    now: Date.now,
-  });
-  expect(filesWithTraces(dataDir)).toEqual([]);
-  server = await startTestServer({ dataDir, port: server.port });
-  afterTest(server.stop);
-}
-
-function expectNoTrace(...apps) {
-  expect(filesWithTraces(dataDir)).toEqual([]);
-  for (const app of apps) {
-    expect(filesWithTraces(app.directory)).toEqual([]);
-    expect(app.status).toMatchObject(ALL_SENT);
-  }
 }
 
 test('no byte of the household is left on the server or a synced device, and the outcome stays', async () => {
@@ -280,42 +209,3 @@ test('returning an erased visit sends nobody to the door again', async () => {
   expect((await agent.find('tasks', door.taskId)).status).toBe('Cancelled');
   expectNoTrace(office, agent);
 });
-
-describe.each(['the customer', 'the visits', 'the erasure'])(
-  'a backup from before %s',
-  moment => {
-    test.each(['have', 'have not'])(
-      'brings back outcomes only, when devices %s heard of the erasure',
-      async have => {
-        const backUpBefore = now => now === moment && backUp(dataDir, backup);
-        await backUpBefore('the customer');
-        await assign(...door.intents);
-        await backUpBefore('the visits');
-        const [first, second] = await visitTwice();
-        await backUpBefore('the erasure');
-        await assign(newAddress());
-        [office, agent].forEach(app => app.setOnline(false));
-        [office, agent].forEach(({ clock }) => clock.advance(60_000));
-        erase();
-        await syncAll(...(have === 'have' ? [office, agent] : []));
-
-        await restoreBackup();
-        await syncAll(agent, office);
-        await syncAll(agent, office);
-
-        expectNoTrace(office, agent);
-        expect((await office.find('tasks', door.taskId)).status).toBe(
-          'Submitted',
-        );
-        expect(await office.rows('visits ORDER BY review')).toMatchObject([
-          { id: second.id, review: 'Pending', outcomeCode: 'yes', late: null },
-          { id: first.id, review: 'Returned', outcomeCode: 'yes', late: null },
-        ]);
-        const { entries } = await office.account.api.get('/audit');
-        expect(
-          entries.filter(({ action }) => action === 'customer_erased'),
-        ).toHaveLength(1);
-      },
-    );
-  },
-);
