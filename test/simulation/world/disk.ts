@@ -3,8 +3,6 @@ import Sqlite from 'better-sqlite3';
 
 type Gate = <Result>(isWrite: boolean, work: () => Result) => Promise<Result>;
 
-export type Disk = ReturnType<typeof createDisk>;
-
 export const toDataUri = (content: Buffer) =>
   `data:;base64,${content.toString('base64')}`;
 

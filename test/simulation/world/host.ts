@@ -18,8 +18,6 @@ export interface RawRequest {
   body: Buffer;
 }
 
-export type Host = ReturnType<typeof createHost>;
-
 /** The real server on a real data folder. Its connections are pipes in memory. */
 export function createHost(
   now: () => number,

@@ -4,8 +4,6 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const DAY = 24 * 60 * MINUTE;
 
-export type Timeline = ReturnType<typeof createTimeline>;
-
 /** The true time. One event runs at a time, with all that follows from it, so nothing races. */
 export function createTimeline() {
   const events: { dueAt: number; run(): unknown }[] = [];
