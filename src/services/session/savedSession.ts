@@ -11,13 +11,15 @@ export interface SavedSession {
   /** With an `ending`, whose data has yet to be erased. Otherwise, who is signed in. */
   identity?: Identity;
   ending?: Ending;
+  /** Whose data is still here, because someone else signed in before they had signed out. */
+  absent: Identity[];
 }
 
 export async function loadSession(
   settings: KeyValueStore,
 ): Promise<SavedSession> {
   const text = await settings.getItem(SESSION_SETTING);
-  return text ? JSON.parse(text) : { remembered: {} };
+  return { remembered: {}, absent: [], ...JSON.parse(text || '{}') };
 }
 
 export function saveSession(

@@ -1,5 +1,6 @@
-import { logIn, logOut } from '../api/auth.api';
-import { createClient } from '../api/client';
+import { MINUTE } from '../../../domain/time';
+import { isReportedLost, logIn, logOut } from '../api/auth.api';
+import { createClient, type Client } from '../api/client';
 import { send, toApi, type Link } from '../api/http';
 import { toServerAddress } from '../api/serverAddress';
 import { readSyncState } from '../database/queries/syncState.queries';
@@ -26,11 +27,17 @@ import {
 
 const ERASE = { signOut: eraseAccount, lostPhone: eraseOfficeData };
 const LOCKED_BY = { signOut: undefined, lostPhone: 'lostPhone' } as const;
+const LOST_CHECK_INTERVAL = 15 * MINUTE;
 
 function isSamePerson(one: Identity, other: Identity): boolean {
   return (
     one.serverAddress === other.serverAddress && one.user.id === other.user.id
   );
+}
+
+/** The access token runs out within the hour, and then only serves to ask about a report. */
+async function dropRefreshToken({ readTokens, replaceTokens }: Client) {
+  await replaceTokens({ ...(await readTokens()), refreshToken: '' });
 }
 
 /** Opens the saved session, if there is one, without waiting for the network. */
@@ -90,12 +97,35 @@ export async function startSession(
     await closing?.close();
   }
 
+  async function eraseAbsent(identity: Identity) {
+    await eraseOfficeData(device, identity);
+    await save({
+      ...saved,
+      absent: saved.absent.filter(one => one !== identity),
+    });
+  }
+
+  /** An absent user's account does not sync, so nothing else would hear of a report. */
+  const nextLostCheck = lifetime.timer();
+  const checkAbsent = lifetime.job(async () => {
+    for (const identity of saved.absent) {
+      nextLostCheck.set(LOST_CHECK_INTERVAL, checkAbsent);
+      if (await isReportedLost(clientOf(identity))) {
+        const isStillAbsent = () => saved.absent.includes(identity);
+        await provided(isStillAbsent, () => eraseAbsent(identity))();
+      }
+    }
+  });
+
   async function erase(ending: Ending) {
-    const { identity, remembered } = saved;
+    const { identity, absent } = saved;
     try {
       if (identity) {
         await ERASE[ending](device, identity);
-        await save({ remembered, ending });
+        for (const other of ending === 'lostPhone' ? absent : []) {
+          await eraseAbsent(other);
+        }
+        await save({ ...saved, identity: undefined });
       }
     } finally {
       publish(LOCKED_BY[ending]);
@@ -122,6 +152,9 @@ export async function startSession(
     const { user, ...tokens } = await logIn(link, request);
     const identity = { serverAddress: link.serverAddress, user };
     const former = saved.identity;
+    const absent = [...saved.absent, former ?? identity].filter(
+      one => !isSamePerson(one, identity),
+    );
     const next =
       current && isSamePerson(current.identity, identity)
         ? current
@@ -132,6 +165,7 @@ export async function startSession(
       const { organisation, login } = request;
       await save({
         identity,
+        absent,
         remembered: { serverAddress: link.serverAddress, organisation, login },
       });
       current = next;
@@ -139,8 +173,9 @@ export async function startSession(
     } finally {
       await [previous, next].find(one => one && one !== current)?.close();
     }
-    if (former && !isSamePerson(former, identity)) {
-      await device.secrets.removeItem(placesOf(former).secretKey);
+    if (former && absent.includes(former)) {
+      await dropRefreshToken(clientOf(former)).catch(errorCodeOf);
+      void checkAbsent();
     }
   }
 
@@ -167,6 +202,7 @@ export async function startSession(
   } else if (saved.identity) {
     await reopen(saved.identity);
   }
+  void checkAbsent();
 
   return {
     session: {

@@ -1,29 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
 import { DAY, MINUTE } from '../../../domain/time';
 import { toServerAddress } from '../../../src/services/api/serverAddress';
-import { newAddress, newDoor } from '../../support/samples';
-import { dropped, eventually, startApp, startField, type App } from '../field';
-
-const filesOn = ({ directory }: App) =>
-  readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter(entry => entry.isFile())
-    .map(entry => relative(directory, join(entry.parentPath, entry.name)));
-
-const diskHolds = (app: App, text: string) =>
-  filesOn(app).some(file =>
-    readFileSync(join(app.directory, file)).includes(text),
-  );
-
-async function startFieldInTime() {
-  let skipped = 0;
-  const field = await startField({ now: () => Date.now() + skipped });
-  function pass(milliseconds: number) {
-    skipped += milliseconds;
-    field.agent.clock.jump(milliseconds);
-  }
-  return { ...field, pass };
-}
+import { newAddress } from '../../support/samples';
+import { dropped, eventually, startApp, startField } from '../field';
+import { filesOn, startFieldInTime } from './phone';
 
 test.each([
   [' Lintel.example.com/ ', 'https://lintel.example.com'],
@@ -175,67 +154,6 @@ test('a sign-out that is cut short ends at the next start', async () => {
   const restarted = await agent.restart();
   expect(restarted.account).toBeUndefined();
   expect(filesOn(restarted)).toEqual(['settings/session']);
-});
-
-test('a lost phone drops the office’s data and locks, and its unsent work waits for a sign-in', async () => {
-  const { server, office, agent, agents, planners, door } = await startField();
-  const { id: agentId } = agents[0].user;
-  const [sent, drafted] = ['Ahornweg', 'Birkenweg'].map(street =>
-    newDoor(agentId, { address: { street } }),
-  );
-  await office.send(...sent.intents, ...drafted.intents);
-  await agent.sync();
-  const [sentFile] = (await agent.submit(sent)).media;
-  await agent.sync();
-  agent.setOnline(false);
-  await agent.submit(door);
-  await agent.saveDraft(drafted);
-  await server.accounts.reportLost(
-    { user: planners[0].user, sessionId: '' },
-    agentId,
-  );
-
-  const { database } = agent.account;
-  const readAsItLocks = new Promise(resolve => {
-    const stop = agent.session.state.subscribe(() => {
-      stop();
-      resolve(database.all('SELECT 1 AS isOpen'));
-    });
-  });
-  agent.setOnline(true);
-  expect(await readAsItLocks).toEqual([{ isOpen: 1 }]);
-  expect(agent.account).toBeUndefined();
-  const restarted = await agent.restart();
-  expect(restarted.session.state.get().lockedBy).toBe('lostPhone');
-  expect(diskHolds(agent, 'Ahornweg')).toBe(false);
-  expect(diskHolds(agent, '+49 30')).toBe(false);
-  expect(filesOn(agent).join()).not.toMatch(
-    new RegExp(`${sentFile.id}|secrets`),
-  );
-
-  await restarted.signIn(agents[0]);
-  await office.sync();
-  expect(await office.count('visits')).toBe(2);
-  expect(restarted.status).toMatchObject({ pendingFiles: 0, failedFiles: 0 });
-  expect(await restarted.count('drafts')).toBe(1);
-  expect(await restarted.count('customers')).toBe(3);
-});
-
-test('a lost phone that is first switched on after its 14 days drops the office’s data too', async () => {
-  const { server, agent, agents, planners, pass } = await startFieldInTime();
-  agent.setOnline(false);
-  const switchedOff = await agent.restart({ online: false });
-  server.accounts.reportLost(
-    { user: planners[0].user, sessionId: '' },
-    agents[0].user.id,
-  );
-  pass(15 * DAY);
-  expect(diskHolds(agent, '+49 30')).toBe(true);
-
-  const { session } = await switchedOff.restart();
-  expect(session.state.get().lockedBy).toBe('expiry');
-  await eventually(() => expect(diskHolds(agent, '+49 30')).toBe(false));
-  expect(session.state.get().lockedBy).toBe('lostPhone');
 });
 
 test('stopping waits for a save under way, but not for the network', async () => {
