@@ -4,7 +4,6 @@ import { dateField, idField } from './fields';
 import { deriveId } from './ids';
 import type { Intent } from './operations';
 import { DAY, toInstant, type CalendarDate } from './time';
-import { inWalkOrder, isSameBuilding } from './walkOrder';
 
 /** How far from an even share a cut may move to keep a street whole. */
 const STREET_TOLERANCE = 0.025;
@@ -29,28 +28,20 @@ export interface FreeDoor extends Pick<
   round: number;
 }
 
-export interface AgentPlan {
+type OnStreet = Pick<Address, 'street'>;
+
+export interface AgentPlan<Door = OnStreet> {
   agentId: string;
-  days: { date: CalendarDate; doors: FreeDoor[] }[];
+  days: { date: CalendarDate; doors: Door[] }[];
 }
 
-type Building = FreeDoor[];
-
-function buildingsOf(doors: FreeDoor[]): Building[] {
-  const buildings: Building[] = [];
-  for (const door of inWalkOrder(doors)) {
-    const last = buildings.at(-1);
-    if (last?.[0] && isSameBuilding(last[0], door)) {
-      last.push(door);
-    } else {
-      buildings.push([door]);
-    }
-  }
-  return buildings;
-}
+type Building<Door> = Door[];
 
 /** Cuts the walk into runs of about the same length: between streets if one ends near enough. */
-function share(buildings: Building[], parts: number): Building[][] {
+function share<Door extends OnStreet>(
+  buildings: Building<Door>[],
+  parts: number,
+): Building<Door>[][] {
   let total = 0;
   const doorsBefore = [0, ...buildings.map(({ length }) => (total += length))];
   const evenShare = total / parts;
@@ -73,11 +64,11 @@ function share(buildings: Building[], parts: number): Building[][] {
 }
 
 /** A building with more doors than a day holds gets a day to itself. */
-function schedule(
-  buildings: Building[],
+function schedule<Door>(
+  buildings: Building<Door>[],
   { firstDay, weekdays, doorsPerDay }: HandOutTerms,
-): AgentPlan['days'] {
-  const days: AgentPlan['days'] = [];
+) {
+  const days: AgentPlan<Door>['days'] = [];
   let moment = Date.parse(firstDay) - DAY;
   for (const building of buildings) {
     const day = days.at(-1);
@@ -93,11 +84,11 @@ function schedule(
   return days;
 }
 
-export function planHandOut(
-  doors: FreeDoor[],
+export function planHandOut<Door extends OnStreet>(
+  buildings: Building<Door>[],
   terms: HandOutTerms,
-): AgentPlan[] {
-  const shares = share(buildingsOf(doors), terms.agentIds.length);
+): AgentPlan<Door>[] {
+  const shares = share(buildings, terms.agentIds.length);
   return terms.agentIds.map((agentId, index) => ({
     agentId,
     days: schedule(shares[index] ?? [], terms),
@@ -105,7 +96,10 @@ export function planHandOut(
 }
 
 /** The ids are derived, so two planners who hand out the same door make one task. */
-export function tasksOfPlan(plans: AgentPlan[], campaignId: string): Intent[] {
+export function tasksOfPlan(
+  plans: AgentPlan<FreeDoor>[],
+  campaignId: string,
+): Intent[] {
   return plans.flatMap(({ agentId, days }) =>
     days.flatMap(({ date, doors }) =>
       doors.map(({ id: addressId, customerId, round }): Intent => ({

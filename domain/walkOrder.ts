@@ -36,6 +36,42 @@ export function isSameBuilding(a: Building, b: Building): boolean {
   return isAlike || buildingKey(a) === buildingKey(b);
 }
 
+/** Thousands of doors share a few streets and numbers. */
+function rememberingKeys(): typeof naturalKey {
+  const keys = new Map<string, string>();
+  return text => {
+    let key = keys.get(text);
+    if (key === undefined) {
+      keys.set(text, (key = naturalKey(text)));
+    }
+    return key;
+  };
+}
+
+function sortedGroups<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Item[][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) {
+      groups.set(key, [item]);
+    }
+  }
+  return [...groups.keys()].sort().map(key => groups.get(key) ?? []);
+}
+
+/** The doors behind each front door, street by street and house by house. */
+export function inBuildings<Item extends Building>(
+  doors: readonly Item[],
+): Item[][] {
+  const keyOf = rememberingKeys();
+  return sortedGroups(doors, door => keyOf(streetOf(door))).flatMap(street =>
+    sortedGroups(street, ({ number }) => keyOf(number)),
+  );
+}
+
 /**
  * Street by street, house by house, unit by unit. `isBySide` goes up a street's odd numbers and
  * comes back down its even ones.
@@ -44,14 +80,7 @@ export function inWalkOrder<Item extends Door>(
   doors: readonly Item[],
   { isBySide = false } = {},
 ): Item[] {
-  // Thousands of doors share a few streets and numbers.
-  const keys = new Map<string, string>();
-  function keyOf(text: string): string {
-    const key = keys.get(text) ?? naturalKey(text);
-    keys.set(text, key);
-    return key;
-  }
-
+  const keyOf = rememberingKeys();
   return doors
     .map(door => ({
       door,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { planHandOut, tasksOfPlan } from '../../domain/handOut';
+import { inBuildings } from '../../domain/walkOrder';
 
 /** Streets as lists of buildings, each given by its number of doors. */
 const district = streets =>
@@ -24,6 +25,8 @@ const terms = (agents, doorsPerDay = 60) => ({
   weekdays: [1, 2, 3, 4, 5],
   doorsPerDay,
 });
+const plan = (doors, chosenTerms) =>
+  planHandOut(inBuildings(doors), chosenTerms);
 const sizes = plans =>
   plans.map(({ days }) => days.flatMap(({ doors }) => doors).length);
 
@@ -39,8 +42,8 @@ test('every door goes out once, in even shares, and no building is split', () =>
       fc.integer({ min: 1, max: 20 }),
       (layout, agents, perDay) => {
         const doors = district(layout);
-        const plans = planHandOut(doors, terms(agents, perDay));
-        const days = plans.flatMap(plan => plan.days.map(day => day.doors));
+        const plans = plan(doors, terms(agents, perDay));
+        const days = plans.flatMap(own => own.days.map(day => day.doors));
         const buildingsIn = day =>
           new Set(day.map(door => `${door.street} ${door.number}`)).size;
 
@@ -67,16 +70,16 @@ test('every door goes out once, in even shares, and no building is split', () =>
 });
 
 test('a street stays whole when that is nearly even, and is shared when it is not', () => {
-  expect(
-    sizes(planHandOut(district([houses(102), houses(98)]), terms(2))),
-  ).toEqual([102, 98]);
-  expect(
-    sizes(planHandOut(district([houses(150), houses(50)]), terms(2))),
-  ).toEqual([100, 100]);
+  expect(sizes(plan(district([houses(102), houses(98)]), terms(2)))).toEqual([
+    102, 98,
+  ]);
+  expect(sizes(plan(district([houses(150), houses(50)]), terms(2)))).toEqual([
+    100, 100,
+  ]);
 });
 
 test('work falls on working days only, also over the night the clocks change', () => {
-  const [{ days }] = planHandOut(district([houses(130)]), terms(1));
+  const [{ days }] = plan(district([houses(130)]), terms(1));
   expect(days.map(({ date, doors }) => [date, doors.length])).toEqual([
     ['2027-03-26', 60],
     ['2027-03-29', 60],
@@ -86,10 +89,9 @@ test('work falls on working days only, also over the night the clocks change', (
 
 test('two planners who hand out the same doors name the same tasks', () => {
   const ids = agents =>
-    tasksOfPlan(
-      planHandOut(district([houses(5)]), terms(agents)),
-      'campaign',
-    ).map(({ payload }) => payload.id);
+    tasksOfPlan(plan(district([houses(5)]), terms(agents)), 'campaign').map(
+      ({ payload }) => payload.id,
+    );
   expect(ids(2)).toEqual(ids(1));
   expect(new Set(ids(1)).size).toBe(5);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { doorLine } from '../../domain/address';
-import { buildingKey, inWalkOrder } from '../../domain/walkOrder';
+import { buildingKey, inBuildings, inWalkOrder } from '../../domain/walkOrder';
 
 const door = (number, fields = {}) => ({
   street: 'Eschenstraße',
@@ -84,6 +84,11 @@ test('a walk passes every door, and enters no building twice', () => {
           .filter((key, index, keys) => key !== keys[index - 1]);
         expect(new Set(ordered).size).toBe(doors.length);
         expect(new Set(entered).size).toBe(entered.length);
+        const buildings = inBuildings(doors);
+        expect(buildings).toHaveLength(entered.length);
+        expect(buildings.flat().map(buildingKey)).toEqual(
+          inWalkOrder(doors).map(buildingKey),
+        );
       },
     ),
     { seed: 1 },

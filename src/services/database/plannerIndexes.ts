@@ -4,6 +4,7 @@ import type { AccountParts } from '../accountParts';
 /** A query uses these indexes only if it repeats their conditions, as they are spelt here. */
 export const IS_LIVE = `status <> 'Cancelled'`;
 export const IS_TIMELY_OR_ACCEPTED = `(late IS NULL OR review = 'Accepted')`;
+export const IS_BARRED = 'doNotContact = 1';
 export const OPEN_FIRST = `tasks.status NOT IN ('${OPEN_STATUSES.join("','")}'), dueDate, tasks.addressId`;
 export const BY_STREET =
   'street COLLATE NOCASE, city, CAST(number AS INTEGER), number, unit';
@@ -13,10 +14,12 @@ const INDEXES = [
     status, campaignId, assigneeId, attemptCount, declined)`,
   `liveTasks ON tasks (campaignId, status, assigneeId, dueDate, attemptCount, declined)
     WHERE ${IS_LIVE}`,
+  `tasksByCampaign ON tasks (campaignId, addressId, status)`,
   `countedVisits ON visits (campaignId, agentId, outcomeCode, outcomeKind, serviceTier, review, late)
     WHERE ${IS_TIMELY_OR_ACCEPTED}`,
   `attemptsByCampaign ON attempts (campaignId, result, taskId)`,
-  `addressesByStreet ON addresses (street)`,
+  `addressesByStreet ON addresses (street, city, postcode, number, doNotContact, search, id)`,
+  `barredAddresses ON addresses (id) WHERE ${IS_BARRED}`,
   `addressesInOrder ON addresses (${BY_STREET}, search, id)`,
   `customersByName ON customers (search, addressId)`,
 ];

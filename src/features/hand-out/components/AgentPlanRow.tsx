@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AgentPlan } from '../../../../domain/handOut';
@@ -12,7 +12,7 @@ interface AgentPlanRowProps extends Pick<AgentPlan, 'days'> {
   name: string | undefined;
 }
 
-export function AgentPlanRow({ name, days }: AgentPlanRowProps) {
+function PlanRow({ name, days }: AgentPlanRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_DAYS_SHOWN);
@@ -49,6 +49,8 @@ export function AgentPlanRow({ name, days }: AgentPlanRowProps) {
     </View>
   );
 }
+
+export const AgentPlanRow = memo(PlanRow);
 
 const styles = StyleSheet.create({
   plan: { gap: Space.xs },

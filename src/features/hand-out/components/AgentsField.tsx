@@ -1,7 +1,25 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { User } from '../../../../domain/user';
 import { Field, Row, Toggle } from '../../../shared/components';
 import { toggled } from '../../../shared/utils/list.utils';
+
+interface AgentToggleProps extends Pick<User, 'id' | 'displayName'> {
+  isChecked: boolean;
+  onToggle(id: string): void;
+}
+
+/** There may be hundreds, which a change elsewhere in the form leaves alone. */
+const AgentToggle = memo(
+  ({ id, displayName, isChecked, onToggle }: AgentToggleProps) => (
+    <Toggle
+      label={displayName}
+      isChecked={isChecked}
+      onChange={() => onToggle(id)}
+    />
+  ),
+);
 
 interface AgentsFieldProps {
   agents: User[];
@@ -17,6 +35,9 @@ export function AgentsField({
   onChange,
 }: AgentsFieldProps) {
   const { t } = useTranslation();
+  const handleToggle = useLatestCallback((id: string) =>
+    onChange(toggled(value, id)),
+  );
   return (
     <Field
       isRequired
@@ -35,11 +56,12 @@ export function AgentsField({
           />
         )}
         {agents.map(({ id, displayName }) => (
-          <Toggle
+          <AgentToggle
             key={id}
-            label={displayName}
+            id={id}
+            displayName={displayName}
             isChecked={value.includes(id)}
-            onChange={() => onChange(toggled(value, id))}
+            onToggle={handleToggle}
           />
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { dequal } from 'dequal/lite';
 import { parseDecimal } from '../../../../domain/answer';
 import {
@@ -7,13 +7,15 @@ import {
   tasksOfPlan,
   type HandOutTerms,
 } from '../../../../domain/handOut';
+import { inBuildings } from '../../../../domain/walkOrder';
 import {
   listAgents,
   listCampaignChoices,
 } from '../../../services/database/queries/choice.queries';
 import {
   countDoors,
-  findFreeDoors,
+  findFreeBuildings,
+  listFreeDoors,
   type DoorChoice,
 } from '../../../services/database/queries/handOut.queries';
 import {
@@ -36,7 +38,7 @@ export interface TypedTerms extends Pick<
 }
 
 export function useHandOut(onSaved: (count: number) => void) {
-  const { outbox } = useAccount();
+  const { database, outbox } = useAccount();
   const params = useParams<'HandOut'>();
   const findErrors = useFieldErrors();
   const [choice, setChoice] = useState<DoorChoice>({
@@ -67,8 +69,8 @@ export function useHandOut(onSaved: (count: number) => void) {
   const counts = useLiveQuery(countDoors, campaignId, choice).data;
   // The doors themselves are read only once there is someone to share them among.
   const plannedId = typed.agentIds.length > 0 ? campaignId : undefined;
-  const found = useLiveQuery(findFreeDoors, plannedId, choice).data;
-  // The last answer stays on screen while the next loads, and must not be the one saved.
+  const found = useLiveQuery(findFreeBuildings, plannedId, choice).data;
+  // The last answer stays on screen while the next loads, and is not what a save would make.
   const isPlanning =
     plannedId !== undefined &&
     !(found?.campaignId === plannedId && dequal(found.choice, choice));
@@ -81,14 +83,21 @@ export function useHandOut(onSaved: (count: number) => void) {
     }),
     [typed, campaignId],
   );
+  // A tap or a key is painted first, and its plan afterwards.
+  const plannedTerms = useDeferredValue(terms);
   const plans = useMemo(() => {
-    const { data } = handOutSchema.safeParse(terms);
-    return data && found && planHandOut(found.doors, data);
-  }, [terms, found]);
+    const { data } = handOutSchema.safeParse(plannedTerms);
+    return data && found && planHandOut(found.buildings, data);
+  }, [plannedTerms, found]);
 
   const save = useAction(async () => {
-    if (plans && campaignId) {
-      const intents = tasksOfPlan(plans, campaignId);
+    const { data } = handOutSchema.safeParse(terms);
+    if (data) {
+      const doors = await listFreeDoors(database, data.campaignId, choice);
+      const intents = tasksOfPlan(
+        planHandOut(inBuildings(doors), data),
+        data.campaignId,
+      );
       await outbox.commit(intents, { onProgress: setProgress });
       onSaved(intents.length);
     } else {

@@ -1,5 +1,7 @@
 import type { FreeDoor } from '../../../../domain/handOut';
+import { inBuildings } from '../../../../domain/walkOrder';
 import type { Reader } from '../database.service';
+import { IS_BARRED } from '../plannerIndexes';
 import {
   allOf,
   countOf,
@@ -39,12 +41,22 @@ function isChosen(choice: DoorChoice) {
 }
 
 const MAY_CONTACT = 'doNotContact IS NOT 1';
-const TASKS_HERE =
-  'FROM tasks WHERE addressId = addresses.id AND campaignId = ?';
 
-function isFree({ isWithoutTask }: DoorChoice): string {
-  const blocking = isWithoutTask ? '' : `AND ${HAS_NOT_ENDED}`;
-  return `${MAY_CONTACT} AND NOT EXISTS (SELECT 1 ${TASKS_HERE} ${blocking})`;
+function blockingTasks({ isWithoutTask }: DoorChoice): string {
+  return `tasks WHERE campaignId = ? ${isWithoutTask ? '' : `AND ${HAS_NOT_ENDED}`}`;
+}
+
+/** What follows FROM. */
+function freeAddresses(campaignId: string, choice: DoorChoice) {
+  const [where, values] = allOf(
+    isChosen(choice),
+    [MAY_CONTACT],
+    [
+      `NOT EXISTS (SELECT 1 FROM ${blockingTasks(choice)} AND addressId = addresses.id)`,
+      [campaignId],
+    ],
+  );
+  return { from: `addresses WHERE ${where}`, values };
 }
 
 /** How many of the chosen addresses can take a task, and why the others cannot. */
@@ -54,21 +66,26 @@ export async function countDoors(
   choice: DoorChoice,
 ) {
   const [where, values] = isChosen(choice);
-  const [takesTask, campaignValues] = campaignId
-    ? [isFree(choice), [campaignId]]
-    : [MAY_CONTACT, []];
-  const [{ chosen = 0, banned = 0, free = 0 } = {}] = await reader.all<
-    Record<string, number>
-  >(
-    `SELECT count(*) AS chosen, total(doNotContact) AS banned, total(${takesTask}) AS free
-    FROM addresses WHERE ${where}`,
-    [...campaignValues, ...values],
-  );
+  const from = `addresses WHERE ${where}`;
+  // With ORDER BY and LIMIT, SQLite walks both lists side by side instead of looking up each door.
+  const untaken = `(SELECT id FROM ${from} AND ${MAY_CONTACT}
+    EXCEPT SELECT addressId FROM ${blockingTasks(choice)} ORDER BY 1 LIMIT -1)`;
+  const [chosen, banned, free] = await Promise.all([
+    countOf(reader, from, values),
+    countOf(reader, `${from} AND ${IS_BARRED}`, values),
+    countOf(reader, untaken, [...values, campaignId ?? '']),
+  ]);
   return { free, banned, taken: chosen - banned - free };
 }
 
-/** The answer names what was asked. Without a campaign it reads nothing. */
-export async function findFreeDoors(
+/** The unit separator, which nobody types into a house number. */
+const BETWEEN_NUMBERS = '\x1f';
+
+/**
+ * Enough of the free doors to show their plan, read as one row for each street. The answer names
+ * what was asked. Without a campaign it reads nothing.
+ */
+export async function findFreeBuildings(
   reader: Reader,
   campaignId: string | undefined,
   choice: DoorChoice,
@@ -76,16 +93,36 @@ export async function findFreeDoors(
   if (!campaignId) {
     return undefined;
   }
-  const [where, values] = isChosen(choice);
-  const doors = await reader.all<FreeDoor>(
+  const { from, values } = freeAddresses(campaignId, choice);
+  const rows = await reader.all<
+    Record<'street' | 'city' | 'postcode' | 'numbers', string>
+  >(
+    `SELECT street, city, postcode, group_concat(number, ?) AS numbers
+    FROM ${from} GROUP BY street, city, postcode`,
+    [BETWEEN_NUMBERS, ...values],
+  );
+  const doors = rows.flatMap(({ street, city, postcode, numbers }) =>
+    numbers
+      .split(BETWEEN_NUMBERS)
+      .map(number => ({ street, city, postcode, number })),
+  );
+  return { campaignId, choice, buildings: inBuildings(doors) };
+}
+
+export function listFreeDoors(
+  reader: Reader,
+  campaignId: string,
+  choice: DoorChoice,
+): Promise<FreeDoor[]> {
+  const { from, values } = freeAddresses(campaignId, choice);
+  return reader.all(
     `SELECT id, street, number, postcode, city,
       (SELECT CASE count(*) WHEN 1 THEN min(id) END FROM customers
         WHERE addressId = addresses.id) AS customerId,
-      (SELECT count(*) ${TASKS_HERE}) AS round
-    FROM addresses WHERE ${isFree(choice)} AND ${where}`,
-    [campaignId, campaignId, ...values],
+      (SELECT count(*) FROM tasks WHERE campaignId = ? AND addressId = addresses.id) AS round
+    FROM ${from}`,
+    [campaignId, ...values],
   );
-  return { campaignId, choice, doors };
 }
 
 export async function listPlaces(
