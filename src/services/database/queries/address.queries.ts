@@ -16,7 +16,7 @@ export interface AddressRow extends Pick<
 
 const HOUSE_NUMBER = /^\d{1,3}[a-z]?$/;
 
-/** A shorter word is in so many names that asking at each address is quicker than listing them. */
+/** A shorter word is somewhere in most names, so it counts only at the start of one. */
 const TELLING_LENGTH = 3;
 
 /** A house number counts only whole: `12` finds 12 and 12a, but not 112 or the postcode 12621. */
@@ -44,12 +44,15 @@ export function matchesDoor(search: string) {
     return matchesAddress(search, 'addresses.search');
   }
   return forEveryWord(search, word => {
-    const [isNamed, values] = holds('customers.search', word);
-    const isHome =
-      word.length < TELLING_LENGTH
-        ? `EXISTS (SELECT 1 FROM customers WHERE addressId = addresses.id AND ${isNamed})`
-        : `addresses.rowid IN (SELECT homes.rowid FROM customers
-            CROSS JOIN addresses AS homes ON homes.id = customers.addressId WHERE ${isNamed})`;
+    const [isNamed, values] = allOf(
+      holds('customers.search', word),
+      word.length < TELLING_LENGTH && [
+        `instr(' ' || customers.search, ?)`,
+        [` ${word}`],
+      ],
+    );
+    const isHome = `addresses.rowid IN (SELECT homes.rowid FROM customers
+      CROSS JOIN addresses AS homes ON homes.id = customers.addressId WHERE ${isNamed})`;
     return [holds('addresses.search', word), [isHome, values]];
   });
 }
