@@ -4,6 +4,7 @@ import type { Reader } from '../database.service';
 import { allOf, countOf, forIds, type Clause, type Picked } from '../sql.utils';
 import {
   HAS_NOT_ENDED,
+  IS_AT_BARRED_DOOR,
   listAllWork,
   TASK_STATE_SQL,
   workMatching,
@@ -28,7 +29,7 @@ function takes(change: BulkChange): Clause {
     return [HAS_NOT_ENDED];
   }
   if (change === 'sendAgain') {
-    return [`${Open} AND attemptCount > 0`];
+    return [`${Open} AND attemptCount > 0 AND NOT ${IS_AT_BARRED_DOOR}`];
   }
   return allOf(
     ['assigneeId' in change ? Open : HAS_NOT_ENDED],

@@ -6,7 +6,7 @@ import {
 } from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
-import { OPEN_FIRST } from '../plannerIndexes';
+import { IS_BARRED, OPEN_FIRST } from '../plannerIndexes';
 import { allOf, countOf, type Clause, type Page } from '../sql.utils';
 import { matchesDoor } from './address.queries';
 
@@ -16,12 +16,16 @@ function statusIn(...statuses: TaskStatus[]): string {
 
 const IS_OPEN = statusIn(...OPEN_STATUSES);
 export const HAS_NOT_ENDED = `NOT ${statusIn('Accepted', 'Cancelled')}`;
+const HAS_NO_TRIES_LEFT = `tasks.attemptCount > 0 AND (tasks.declined = 1 OR
+  tasks.attemptCount >= (SELECT maxAttempts FROM campaigns WHERE id = tasks.campaignId))`;
+/** By `rowid`, which every index holds. */
+export const IS_AT_BARRED_DOOR = `tasks.rowid IN (SELECT barred.rowid FROM addresses
+  CROSS JOIN tasks AS barred ON barred.addressId = addresses.id WHERE ${IS_BARRED})`;
 
 /** Conditions on `tasks`. Lists and counts share them, so that a number and its list agree. */
 export const TASK_STATE_SQL = {
   Open: IS_OPEN,
-  Waiting: `${IS_OPEN} AND tasks.attemptCount > 0 AND (tasks.declined = 1 OR
-    tasks.attemptCount >= (SELECT maxAttempts FROM campaigns WHERE id = tasks.campaignId))`,
+  Waiting: `${IS_OPEN} AND (${HAS_NO_TRIES_LEFT} OR ${IS_AT_BARRED_DOOR})`,
   Assigned: statusIn('Assigned'),
   InProgress: statusIn('InProgress'),
   Submitted: statusIn('Submitted'),
@@ -64,7 +68,8 @@ export function workMatching(filter: WorkFilter, condition?: Clause) {
     city && ['city = ?', [city]],
     matchesDoor(search),
     state && [STATE_SQL[state], state in DATED_STATE_SQL ? [today] : []],
-    campaignId && ['tasks.campaignId = ?', [campaignId]],
+    // The plus keeps SQLite on the index that gives the order and holds the other filters.
+    campaignId && ['+tasks.campaignId = ?', [campaignId]],
     agentId && ['tasks.assigneeId = ?', [agentId]],
     attempt && [
       'tasks.id IN (SELECT taskId FROM attempts WHERE result = ?)',
