@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Address } from './address';
 import { dateField, idField } from './fields';
-import { deriveId } from './ids';
+import { taskIdAt } from './ids';
 import type { Intent } from './operations';
 import { DAY, toInstant, type CalendarDate } from './time';
 
@@ -95,7 +95,6 @@ export function planHandOut<Door extends OnStreet>(
   }));
 }
 
-/** The ids are derived, so two planners who hand out the same door make one task. */
 export function tasksOfPlan(
   plans: AgentPlan<FreeDoor>[],
   campaignId: string,
@@ -106,7 +105,7 @@ export function tasksOfPlan(
         entity: 'task',
         action: 'save',
         payload: {
-          id: deriveId('task', campaignId, addressId, String(round)),
+          id: taskIdAt(addressId, campaignId, round),
           campaignId,
           addressId,
           customerId: customerId ?? undefined,

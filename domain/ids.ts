@@ -10,8 +10,32 @@ export function deriveId(
   return v5([kind, ...origins].join(':'), LINTEL_NAMESPACE);
 }
 
-/** Ids that sort as they were made, so a file's rows stay together in lists and indexes. */
-export function risingIds(msecs: number, randomId: () => string): () => string {
+/** They differ only in a counter, so a file's rows stay together in lists and indexes, and compress well. */
+export function risingIds(msecs: number, randomId: string): () => string {
+  const random = parse(randomId);
   let seq = 0;
-  return () => v7({ msecs, seq: seq++, random: parse(randomId()) });
+  return () => v7({ msecs, seq: seq++, random });
+}
+
+function xor(digits: string, mask: string): string {
+  // eslint-disable-next-line no-bitwise
+  const value = BigInt(`0x${digits}`) ^ BigInt(`0x${mask}`);
+  return value.toString(16).padStart(digits.length, '0');
+}
+
+/**
+ * Derived too, so two planners who hand out the same door make one task. It is the address's id
+ * with both ends masked, so that tasks stay together wherever their addresses do.
+ */
+export function taskIdAt(
+  addressId: string,
+  campaignId: string,
+  round: number,
+): string {
+  const mask = deriveId('task', campaignId, String(round));
+  return (
+    xor(addressId.slice(0, 8), mask.slice(0, 8)) +
+    addressId.slice(8, 26) +
+    xor(addressId.slice(26), mask.slice(26))
+  );
 }

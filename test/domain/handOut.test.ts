@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { v5 } from 'uuid';
 import { planHandOut, tasksOfPlan } from '../../domain/handOut';
 import { inBuildings } from '../../domain/walkOrder';
 
@@ -7,7 +8,7 @@ const district = streets =>
   streets.flatMap((buildings, street) =>
     buildings.flatMap((units, house) =>
       Array.from({ length: units }, (_, unit) => ({
-        id: `${street}/${house}/${unit}`,
+        id: v5(`${street}/${house}/${unit}`, v5.URL),
         street: `Street ${street}`,
         number: String(house + 1),
         postcode: '1',

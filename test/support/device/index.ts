@@ -8,6 +8,7 @@ import type {
   Notice,
 } from '../../../src/services/device/device.types';
 import type { LooseFile } from '../../../src/services/device/files.types';
+import { standardRandom } from '../../../src/services/device/standardRandom';
 import { createEmitter } from '../../../src/services/observable';
 import { createTestClock, type TestClock } from './clock';
 import { createTestNetwork } from './network';
@@ -75,7 +76,7 @@ export function createTestDevice({
     },
     network,
     clock,
-    random: { uuid: () => randomUUID(), fraction: Math.random },
+    random: standardRandom(() => randomUUID()),
     notifications: {
       requestPermission: async () => true,
       async show(notice) {

@@ -50,7 +50,7 @@ export function useImport() {
     setPreview(read);
     if (!read.fault) {
       const { rows, problems } = readRows(table, places);
-      const newId = risingIds(clock.now(), () => random.uuid());
+      const newId = risingIds(clock.now(), random.uuid());
       const plan = planImport(rows, await listKnownRecords(database), newId);
       setPreview({ ...read, problems, plan });
     }

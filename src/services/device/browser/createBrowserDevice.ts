@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device } from '../device.types';
+import { standardRandom } from '../standardRandom';
 import { systemClock } from '../systemClock';
 import { createCamera } from './camera';
 import { createFileStore } from './fileStore';
@@ -30,7 +31,7 @@ export function createBrowserDevice(): Device {
     camera: createCamera(looseFiles),
     network,
     clock: systemClock,
-    random: { uuid: () => crypto.randomUUID(), fraction: Math.random },
+    random: standardRandom(() => crypto.randomUUID()),
     notifications: createNotifications(),
     lifecycle: createLifecycle(),
     views: {

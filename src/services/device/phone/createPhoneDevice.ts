@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { chooseLocale, createI18n } from '../../../i18n';
 import type { Device } from '../device.types';
+import { standardRandom } from '../standardRandom';
 import { systemClock } from '../systemClock';
 import { camera } from './camera';
 import { files } from './files';
@@ -32,7 +33,7 @@ export function createPhoneDevice(): Device {
     camera,
     network,
     clock: systemClock,
-    random: { uuid: randomUUID, fraction: Math.random },
+    random: standardRandom(randomUUID),
     notifications: createNotifications(t('device.notificationChannel')),
     lifecycle,
     views: { CameraView, SignaturePad, DateInput },
