@@ -67,6 +67,8 @@ export const pullRequestSchema = z.object({
   packed: z.literal('1').optional(),
   /** Asks for a page four times as long. */
   long: z.literal('1').optional(),
+  /** Asks for an agent's changed visits in the form of `BriefVisit`. */
+  brief: z.literal('1').optional(),
 });
 export type PullRequest = z.output<typeof pullRequestSchema>;
 

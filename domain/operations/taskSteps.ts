@@ -32,13 +32,12 @@ export function advance(
   { actor, at }: Context,
 ): Task {
   const events = deeds.map(deed => ({ by: actor.id, at, ...deed }));
-  return {
-    ...task,
-    ...changes,
+  // Node is many times slower to add fields to an object that begins with a spread.
+  return Object.assign({}, task, changes, {
     updatedAt: at,
     updatedBy: actor.id,
     history: [...(task.history ?? []), ...events],
-  };
+  });
 }
 
 export function cancelled(task: Task, context: Context): Task {

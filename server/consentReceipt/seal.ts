@@ -45,6 +45,6 @@ export function sealVisit(records: RecordSource, change: Change): Change {
   const sha256 = sealOf(signedContent(visit, template, address), drawing);
   return put('visits', {
     ...visit,
-    signature: { ...signature, address, sha256 },
+    signature: { sha256, ...signature, address },
   });
 }

@@ -36,7 +36,7 @@ export function inspectSnapshot(file: string): Promise<string[]> {
     }
     return connection
       .prepare<[], string>(
-        'SELECT remote_key FROM media WHERE remote_key IS NOT NULL',
+        'SELECT DISTINCT remote_key FROM media WHERE remote_key IS NOT NULL',
       )
       .pluck()
       .all();

@@ -7,11 +7,12 @@ export type SqlValue = string | number | null;
 export interface Store {
   get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
-  /** Reads one column row by row. Nothing can be written until the loop over it has ended. */
-  iterate<Value>(sql: string, ...values: SqlValue[]): Iterable<Value>;
+  column<Value>(sql: string, ...values: SqlValue[]): Value[];
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
-  /** Takes the write lock at once, since the operator's commands share the file. It can nest. */
+  /** Joins an open transaction. A new one takes the write lock at once, since the operator's commands share the file. */
   transaction<Result>(work: () => Result): Result;
+  /** All that `work` reads is of one moment, whatever another process writes meanwhile. */
+  snapshot<Result>(work: () => Result): Result;
   connection: Sqlite.Database;
 }
 
@@ -57,20 +58,23 @@ export function openStore(file: string): Store {
     }
     return statement as Sqlite.Statement<SqlValue[], Row>;
   }
-  const inTransaction = connection.transaction((work: () => unknown) => work());
+  const atomically = connection.transaction((work: () => unknown) => work());
 
   return {
     get: <Row>(sql: string, ...values: SqlValue[]) =>
       prepare<Row>(sql).get(...values),
     all: <Row>(sql: string, ...values: SqlValue[]) =>
       prepare<Row>(sql).all(...values),
-    iterate: <Value>(sql: string, ...values: SqlValue[]) =>
+    column: <Value>(sql: string, ...values: SqlValue[]) =>
       prepare<Value>(sql)
         .pluck()
-        .iterate(...values),
+        .all(...values),
     run: (sql, ...values) => prepare(sql).run(...values),
     transaction: <Result>(work: () => Result) =>
-      inTransaction.immediate(work) as Result,
+      connection.inTransaction
+        ? work()
+        : (atomically.immediate(work) as Result),
+    snapshot: <Result>(work: () => Result) => atomically(work) as Result,
     connection,
   };
 }

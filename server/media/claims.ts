@@ -1,18 +1,31 @@
 import { Refusal } from '../../domain/errors';
 import type { Media } from '../../domain/media';
 import { need, put, type Change } from '../../domain/records';
+import type { Visit } from '../../domain/visit';
 import {
-  findMediaClaim,
-  saveMediaClaim,
-  type MediaClaim,
+  findClaimants,
+  insertClaim,
+  saveRemoteKey,
 } from '../queries/media.queries';
 import type { Ledger } from '../sync/ledger';
 
-function withArrivals(media: Media[], claims: MediaClaim[]): Media[] {
-  return media.map(item => {
-    const remoteKey = claims.find(({ id }) => id === item.id)?.remoteKey;
-    return remoteKey ? { ...item, uploadState: 'Done', remoteKey } : item;
+/** The visits that declare a file, each with its word on it. They all agree. */
+export function findClaims(ledger: Ledger, id: string): [Visit, Media][] {
+  return findClaimants(ledger, id).flatMap(visitId => {
+    const visit = need(ledger, 'visits', visitId);
+    return visit.media
+      .filter(file => file.id === id)
+      .map((file): [Visit, Media] => [visit, file]);
   });
+}
+
+function withArrival(visit: Visit, id: string, remoteKey: string): Visit {
+  return {
+    ...visit,
+    media: visit.media.map(file =>
+      file.id === id ? { ...file, uploadState: 'Done', remoteKey } : file,
+    ),
+  };
 }
 
 /**
@@ -20,31 +33,25 @@ function withArrivals(media: Media[], claims: MediaClaim[]): Media[] {
  * replace a file by declaring its id.
  */
 export function claimMedia(ledger: Ledger, change: Change): Change {
-  const { collection, record: visit } = change;
-  if (collection !== 'visits' || !visit || ledger.get('visits', visit.id)) {
+  const { collection, record } = change;
+  if (collection !== 'visits' || !record || ledger.get('visits', record.id)) {
     return change;
   }
-  const { agentId } = visit;
-  const claims = visit.media.map(({ id, sha256, mime }) => {
-    const claim = findMediaClaim(ledger, id) ?? {
-      id,
-      agentId,
-      sha256,
-      mime,
-      visitIds: [],
-      remoteKey: null,
-    };
-    if (
-      claim.agentId !== agentId ||
-      claim.sha256 !== sha256 ||
-      claim.mime !== mime
-    ) {
-      throw new Refusal('id_taken', `media: ${id}`);
+  let visit = record;
+  for (const { id, sha256, mime } of record.media) {
+    for (const [{ agentId }, file] of findClaims(ledger, id)) {
+      if (
+        agentId !== visit.agentId ||
+        file.sha256 !== sha256 ||
+        file.mime !== mime
+      ) {
+        throw new Refusal('id_taken', `media: ${id}`);
+      }
+      visit = file.remoteKey ? withArrival(visit, id, file.remoteKey) : visit;
     }
-    return { ...claim, visitIds: [...claim.visitIds, visit.id] };
-  });
-  claims.forEach(claim => saveMediaClaim(ledger, claim));
-  return put('visits', { ...visit, media: withArrivals(visit.media, claims) });
+  }
+  record.media.forEach(({ id }) => insertClaim(ledger, id, record.id));
+  return put('visits', visit);
 }
 
 /** Marks a file as received in every visit that declares it. */
@@ -53,23 +60,10 @@ export function recordArrival(
   id: string,
   remoteKey: string,
 ): void {
-  const claim = findMediaClaim(ledger, id);
-  if (!claim) {
-    throw new Refusal('not_found');
-  }
-  if (claim.remoteKey) {
-    return;
-  }
-  const arrived = { ...claim, remoteKey };
-  saveMediaClaim(ledger, arrived);
+  saveRemoteKey(ledger, id, remoteKey);
   ledger.write(
-    claim.visitIds
-      .map(visitId => need(ledger, 'visits', visitId))
-      .map(visit =>
-        put('visits', {
-          ...visit,
-          media: withArrivals(visit.media, [arrived]),
-        }),
-      ),
+    findClaims(ledger, id)
+      .filter(([, file]) => !file.remoteKey)
+      .map(([visit]) => put('visits', withArrival(visit, id, remoteKey))),
   );
 }

@@ -2,8 +2,10 @@ import { Refusal } from '../../domain/errors';
 import type { MediaType } from '../../domain/media';
 import type { User } from '../../domain/user';
 import { findViewers } from '../queries/feed.queries';
-import { findMediaClaim } from '../queries/media.queries';
+import { findRow } from '../queries/record.queries';
+import { openLedger } from '../sync/ledger';
 import { sweepFeed, type RecordParts } from '../sync/writeRecords';
+import { findClaims } from './claims';
 
 export function mayReadVisit(
   parts: RecordParts,
@@ -11,10 +13,11 @@ export function mayReadVisit(
   visitId: string,
 ): boolean {
   const tenant = { store: parts.store, orgId: user.orgId };
+  const position = findRow(tenant, 'visits', visitId)?.position ?? null;
   sweepFeed(parts, user);
   return (
     user.role === 'planner' ||
-    findViewers(tenant, 'visits', visitId).some(
+    findViewers(tenant, 'visits', position).some(
       ({ userId }) => userId === user.id,
     )
   );
@@ -26,11 +29,14 @@ export function needReadableFile(
   user: User,
   id: string,
 ): { remoteKey: string; mime: MediaType } {
-  const tenant = { store: parts.store, orgId: user.orgId };
-  const mayRead = (visitId: string) => mayReadVisit(parts, user, visitId);
-  const claim = findMediaClaim(tenant, id);
-  if (!claim?.remoteKey || !claim.visitIds.some(mayRead)) {
-    throw new Refusal('not_found');
+  const ledger = openLedger(
+    { store: parts.store, orgId: user.orgId },
+    parts.now(),
+  );
+  for (const [visit, { remoteKey, mime }] of findClaims(ledger, id)) {
+    if (remoteKey && mayReadVisit(parts, user, visit.id)) {
+      return { remoteKey, mime };
+    }
   }
-  return { remoteKey: claim.remoteKey, mime: claim.mime };
+  throw new Refusal('not_found');
 }

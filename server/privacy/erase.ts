@@ -14,7 +14,7 @@ import { MEDIA_FOLDER } from '../media/folder';
 import { remoteKeyOf } from '../media/upload';
 import type { Parts } from '../parts';
 import { recordAudit } from '../queries/audit.queries';
-import { deleteMediaClaim } from '../queries/media.queries';
+import { deleteClaims } from '../queries/media.queries';
 import { openLedger, type Ledger } from '../sync/ledger';
 import { writeRecords } from '../sync/writeRecords';
 
@@ -28,7 +28,7 @@ function deleteFiles(dataDir: string, ledger: Ledger, changes: Change[]): void {
     collection === 'visits' ? need(ledger, collection, id).media : [],
   );
   for (const file of files) {
-    deleteMediaClaim(ledger, file.id);
+    deleteClaims(ledger, file.id);
     rmSync(join(dataDir, MEDIA_FOLDER, remoteKeyOf(ledger.orgId, file)), {
       force: true,
     });

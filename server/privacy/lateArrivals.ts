@@ -5,6 +5,7 @@ import type { Operation } from '../../domain/protocol';
 import { put, type Change, type RecordSource } from '../../domain/records';
 import { redactPayload } from '../../domain/redaction';
 import { isOpen } from '../../domain/task';
+import { doorOf } from '../sync/scope';
 
 type Deed = Pick<Operation, 'entity' | 'action' | 'payload'>;
 
@@ -52,15 +53,11 @@ function eraseFrom(
 /** `applyOperation`, such that nothing resent or late brings an erased household back. */
 export function applyAfterErasures(deed: Deed, context: Context): Change[] {
   const { records } = context;
-  const changes = applyOperation(admit(deed, context), context);
-  const doors = new Set(
-    changes.flatMap(({ collection, record }) =>
-      collection !== 'customers' && record && 'addressId' in record
-        ? record.addressId
-        : [],
-    ),
-  );
-  return [...doors]
-    .flatMap(addressId => records.children('erasures', addressId))
-    .reduce((rest, erasure) => eraseFrom(rest, erasure, records), changes);
+  let changes = applyOperation(admit(deed, context), context);
+  for (const door of new Set(changes.map(doorOf))) {
+    for (const erasure of door ? records.children('erasures', door) : []) {
+      changes = eraseFrom(changes, erasure, records);
+    }
+  }
+  return changes;
 }

@@ -1,6 +1,6 @@
 import type { Collection } from '../../domain/records';
 import type { Tenant } from '../database/store';
-import { POSITION_OF } from './record.queries';
+import type { Position } from './record.queries';
 
 /** One record that an agent may see, whole or abridged. */
 export type Sight = `${Collection}/${string}${'' | '/abridged'}`;
@@ -13,57 +13,49 @@ export interface DoorView {
 }
 
 export function findDoorViews(
-  { store, orgId }: Tenant,
-  addressId: string,
+  { store }: Tenant,
+  address: Position,
 ): Map<string, DoorView> {
   const rows = store.all<{
     userId: string;
     sights: string;
     expiresAt: number | null;
   }>(
-    `SELECT user_id AS userId, sights, expires_at AS expiresAt FROM door_views
-     WHERE address = ${POSITION_OF}`,
-    addressId,
-    'addresses',
-    orgId,
+    'SELECT user_id AS userId, sights, expires_at AS expiresAt FROM door_views WHERE address = ?',
+    address,
   );
   return new Map(
     rows.map(({ userId, sights, expiresAt }) => [
       userId,
-      { sights: new Set(JSON.parse(sights)), expiresAt },
+      { sights: new Set(sights.split(' ') as Sight[]), expiresAt },
     ]),
   );
 }
 
 export function saveDoorView(
-  { store, orgId }: Tenant,
-  addressId: string,
+  { store }: Tenant,
+  address: Position,
   userId: string,
   { sights, expiresAt }: DoorView,
 ): void {
   store.run(
-    `INSERT INTO door_views (address, user_id, sights, expires_at)
-     VALUES (${POSITION_OF}, ?, ?, ?)
+    `INSERT INTO door_views (address, user_id, sights, expires_at) VALUES (?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET sights = excluded.sights, expires_at = excluded.expires_at`,
-    addressId,
-    'addresses',
-    orgId,
+    address,
     userId,
-    JSON.stringify([...sights]),
+    [...sights].join(' '),
     expiresAt,
   );
 }
 
 export function deleteDoorView(
-  { store, orgId }: Tenant,
-  addressId: string,
+  { store }: Tenant,
+  address: Position,
   userId: string,
 ): void {
   store.run(
-    `DELETE FROM door_views WHERE address = ${POSITION_OF} AND user_id = ?`,
-    addressId,
-    'addresses',
-    orgId,
+    'DELETE FROM door_views WHERE address = ? AND user_id = ?',
+    address,
     userId,
   );
 }

@@ -1,11 +1,13 @@
 import type { Collection } from '../../domain/records';
 import type { Tenant } from '../database/store';
-import { POSITION_OF } from './record.queries';
+import { LINES_AT_ONCE, type Position } from './record.queries';
 
 export interface FeedEntry {
   userId: string;
+  /** The name under which the record is sent. A summary is its visit under another name. */
   collection: Collection;
   id: string;
+  position: Position;
 }
 
 /** How many more, or fewer, of an agent's door views name a record. */
@@ -14,24 +16,18 @@ export interface Shift extends FeedEntry {
   holds: number;
 }
 
-/** The values for `POSITION_OF` and `sent_as`. A summary is its visit under another name. */
-function keyOf(orgId: string, collection: Collection, id: string): string[] {
-  const storedAs = collection === 'visitSummaries' ? 'visits' : collection;
-  return [id, storedAs, orgId, collection];
-}
-
 /** A record that the agent already has in this form keeps its place, so it is not sent again. */
 export function holdEntry(
-  { store, orgId }: Tenant,
-  { userId, collection, id, holds, isAbridged }: Shift,
+  { store }: Tenant,
+  { userId, collection, position, holds, isAbridged }: Shift,
   seq: number,
 ): void {
   store.run(
-    `INSERT INTO feed (record, sent_as, user_id, holds, abridged, seq)
-     VALUES (${POSITION_OF}, ?, ?, ?, ?, ?)
+    `INSERT INTO feed (record, sent_as, user_id, holds, abridged, seq) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET holds = holds + excluded.holds, abridged = excluded.abridged,
        seq = iif(holds > 0 AND abridged = excluded.abridged, seq, excluded.seq)`,
-    ...keyOf(orgId, collection, id),
+    position,
+    collection,
     userId,
     holds,
     Number(isAbridged),
@@ -40,44 +36,46 @@ export function holdEntry(
 }
 
 export function releaseEntry(
-  { store, orgId }: Tenant,
-  { userId, collection, id, holds }: Shift,
+  { store }: Tenant,
+  { userId, collection, position, holds }: Shift,
   seq: number,
 ): void {
   store.run(
     `UPDATE feed SET holds = holds + ?, seq = iif(holds + ? > 0, seq, ?)
-     WHERE record = ${POSITION_OF} AND sent_as = ? AND user_id = ?`,
+     WHERE record = ? AND sent_as = ? AND user_id = ?`,
     holds,
     holds,
     seq,
-    ...keyOf(orgId, collection, id),
+    position,
+    collection,
     userId,
   );
 }
 
 export function moveEntry(
-  { store, orgId }: Tenant,
-  { userId, collection, id }: FeedEntry,
+  { store }: Tenant,
+  { userId, collection, position }: FeedEntry,
   seq: number,
 ): void {
   store.run(
-    `UPDATE feed SET seq = ? WHERE record = ${POSITION_OF} AND sent_as = ? AND user_id = ?`,
+    'UPDATE feed SET seq = ? WHERE record = ? AND sent_as = ? AND user_id = ?',
     seq,
-    ...keyOf(orgId, collection, id),
+    position,
+    collection,
     userId,
   );
 }
 
-/** The agents who may see a record. */
+/** The agents who may see the record at a position. */
 export function findViewers(
-  { store, orgId }: Tenant,
+  { store }: Tenant,
   collection: Collection,
-  id: string,
+  position: Position,
 ): { userId: string; holds: number }[] {
   return store.all(
-    `SELECT user_id AS userId, holds FROM feed
-     WHERE record = ${POSITION_OF} AND sent_as = ? AND holds > 0`,
-    ...keyOf(orgId, collection, id),
+    'SELECT user_id AS userId, holds FROM feed WHERE record = ? AND sent_as = ? AND holds > 0',
+    position,
+    collection,
   );
 }
 
@@ -86,13 +84,13 @@ export function readFeed(
   userId: string,
   after: number,
   removalsAfter: number,
-): Iterable<string> {
-  return store.iterate(
+): string[] {
+  return store.column(
     `SELECT concat('[', feed.seq, ',"', sent_as, '",',
        coalesce(iif(holds > 0, body), json_quote(id)), ',', abridged, ']')
      FROM feed CROSS JOIN records ON position = record
      WHERE user_id = ? AND org_id = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
-     ORDER BY feed.seq`,
+     ORDER BY feed.seq LIMIT ${LINES_AT_ONCE}`,
     userId,
     orgId,
     after,

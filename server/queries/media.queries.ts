@@ -1,47 +1,40 @@
-import type { MediaType } from '../../domain/media';
 import type { Tenant } from '../database/store';
 
-/** A file's id, as the visit that first declared it described it. */
-export interface MediaClaim {
-  id: string;
-  agentId: string;
-  sha256: string;
-  mime: MediaType;
-  visitIds: string[];
-  remoteKey: string | null;
+/** The ids of the visits that declare a file. */
+export function findClaimants({ store, orgId }: Tenant, id: string): string[] {
+  return store.column(
+    'SELECT visit_id FROM media WHERE id = ? AND org_id = ?',
+    id,
+    orgId,
+  );
 }
 
-export function findMediaClaim(
+export function insertClaim(
   { store, orgId }: Tenant,
   id: string,
-): MediaClaim | undefined {
-  const row = store.get<Omit<MediaClaim, 'visitIds'> & { visitIds: string }>(
-    `SELECT id, agent_id AS agentId, sha256, mime, visit_ids AS visitIds, remote_key AS remoteKey
-     FROM media WHERE id = ? AND org_id = ?`,
-    id,
-    orgId,
-  );
-  return row && { ...row, visitIds: JSON.parse(row.visitIds) };
-}
-
-export function saveMediaClaim(
-  { store, orgId }: Tenant,
-  { id, agentId, sha256, mime, visitIds, remoteKey }: MediaClaim,
+  visitId: string,
 ): void {
   store.run(
-    `INSERT INTO media (id, org_id, agent_id, sha256, mime, visit_ids, remote_key)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET visit_ids = excluded.visit_ids, remote_key = excluded.remote_key`,
+    'INSERT INTO media (id, org_id, visit_id) VALUES (?, ?, ?)',
     id,
     orgId,
-    agentId,
-    sha256,
-    mime,
-    JSON.stringify(visitIds),
-    remoteKey,
+    visitId,
   );
 }
 
-export function deleteMediaClaim({ store, orgId }: Tenant, id: string): void {
+export function saveRemoteKey(
+  { store, orgId }: Tenant,
+  id: string,
+  remoteKey: string,
+): void {
+  store.run(
+    'UPDATE media SET remote_key = ? WHERE id = ? AND org_id = ?',
+    remoteKey,
+    id,
+    orgId,
+  );
+}
+
+export function deleteClaims({ store, orgId }: Tenant, id: string): void {
   store.run('DELETE FROM media WHERE id = ? AND org_id = ?', id, orgId);
 }

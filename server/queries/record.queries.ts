@@ -14,21 +14,39 @@ export type PullLine = [
   isAbridged?: number,
 ];
 
-/** A subquery that takes a record's id, collection and organisation. */
-export const POSITION_OF =
-  '(SELECT position FROM records WHERE id = ? AND collection = ? AND org_id = ?)';
+/** Twice as quick as reading row by row, and few enough to hold however long they are. */
+export const LINES_AT_ONCE = 64;
 
-export function findRecord<C extends Collection>(
+export interface RecordRow {
+  position: number;
+  body: string | null;
+}
+
+/** By this other tables name a record. One that has never been stored has none. */
+export type Position = number | null;
+
+export function findRow(
   { store, orgId }: Tenant,
-  collection: C,
+  collection: Collection,
   id: string,
-): Records[C] | undefined {
-  const row = store.get<{ body: string | null }>(
-    'SELECT body FROM records WHERE id = ? AND collection = ? AND org_id = ?',
+): RecordRow | undefined {
+  return store.get(
+    'SELECT position, body FROM records WHERE id = ? AND collection = ? AND org_id = ?',
     id,
     collection,
     orgId,
   );
+}
+
+export function findRecord<C extends Collection>(
+  tenant: Tenant,
+  collection: C,
+  id: string,
+): Records[C] | undefined {
+  return recordIn(findRow(tenant, collection, id));
+}
+
+export function recordIn(row: RecordRow | undefined) {
   return row?.body ? JSON.parse(row.body) : undefined;
 }
 
@@ -48,25 +66,7 @@ export function findChildren(
 export function parentIdOf({ collection, record }: Change): string | null {
   const parentFields: { [C in Collection]?: string } = PARENT_FIELD;
   const field = parentFields[collection];
-  return field && record ? Reflect.get(record, field) : null;
-}
-
-export function saveChange(
-  { store, orgId }: Tenant,
-  change: Change,
-  seq: number,
-): void {
-  store.run(
-    `INSERT INTO records (id, collection, org_id, parent_id, seq, body) VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id, collection, org_id) DO UPDATE
-     SET parent_id = excluded.parent_id, seq = excluded.seq, body = excluded.body`,
-    change.id,
-    change.collection,
-    orgId,
-    parentIdOf(change),
-    seq,
-    change.record ? JSON.stringify(change.record) : null,
-  );
+  return field && record ? record[field as keyof object] : null;
 }
 
 /** Who last wrote some fields of a record, and when: by the server's clock and by their own. */
@@ -77,32 +77,49 @@ export interface Stamp {
   deviceAt: number;
 }
 
-export function findStamps(
-  { store, orgId }: Tenant,
-  collection: Collection,
-  id: string,
-): Stamp[] {
+export function findStamps({ store }: Tenant, position: Position): Stamp[] {
   const row = store.get<{ stamps: string | null }>(
-    'SELECT stamps FROM records WHERE id = ? AND collection = ? AND org_id = ?',
-    id,
-    collection,
-    orgId,
+    'SELECT stamps FROM records WHERE position = ?',
+    position,
   );
   return row?.stamps ? JSON.parse(row.stamps) : [];
 }
 
-export function saveStamps(
+export interface Placing {
+  position: Position;
+  seq: number;
+  /** Left out, the stored ones stay. */
+  stamps?: Stamp[];
+}
+
+/** Gives the record's position. */
+export function saveRecord(
   { store, orgId }: Tenant,
-  collection: Collection,
-  id: string,
-  stamps: Stamp[],
-): void {
-  store.run(
-    'UPDATE records SET stamps = ? WHERE id = ? AND collection = ? AND org_id = ?',
-    JSON.stringify(stamps),
-    id,
-    collection,
-    orgId,
+  change: Change & Placing,
+): number {
+  const { position, collection, id, seq, record, stamps } = change;
+  const content = [
+    parentIdOf(change),
+    seq,
+    record ? JSON.stringify(record) : null,
+    stamps ? JSON.stringify(stamps) : null,
+  ];
+  if (position) {
+    store.run(
+      'UPDATE records SET parent_id = ?, seq = ?, body = ?, stamps = coalesce(?, stamps) WHERE position = ?',
+      ...content,
+      position,
+    );
+    return position;
+  }
+  return Number(
+    store.run(
+      'INSERT INTO records (parent_id, seq, body, stamps, id, collection, org_id) VALUES (?, ?, ?, ?, ?, ?, ?)',
+      ...content,
+      id,
+      collection,
+      orgId,
+    ).lastInsertRowid,
   );
 }
 
@@ -110,10 +127,11 @@ export function readOrganisation(
   { store, orgId }: Tenant,
   after: number,
   removalsAfter: number,
-): Iterable<string> {
-  return store.iterate(
+): string[] {
+  return store.column(
     `SELECT concat('[', seq, ',"', collection, '",', coalesce(body, json_quote(id)), ']')
-     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) ORDER BY seq`,
+     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) 
+     ORDER BY seq LIMIT ${LINES_AT_ONCE}`,
     orgId,
     after,
     removalsAfter,

@@ -24,7 +24,10 @@ export function takeRemains({ store, orgId }: Tenant, id: string): Change[] {
   return row ? JSON.parse(row.changes) : [];
 }
 
-export function wasDeleted({ store, orgId }: Tenant, id: string): boolean {
+export function isStoredAsDeleted(
+  { store, orgId }: Tenant,
+  id: string,
+): boolean {
   return Boolean(
     store.get(
       'SELECT 1 FROM records INDEXED BY records_by_id WHERE id = ? AND org_id = ? AND body IS NULL',

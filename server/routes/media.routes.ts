@@ -9,7 +9,7 @@ import { needReadableFile } from '../media/download';
 import { openMediaFolder } from '../media/folder';
 import { readMultipart } from '../media/multipart';
 import { checkContent, needDeclared, remoteKeyOf } from '../media/upload';
-import { findMediaClaim } from '../queries/media.queries';
+import { findClaimants } from '../queries/media.queries';
 import { currentMark } from '../sync/history';
 import type { SyncParts } from '../sync/syncParts';
 
@@ -45,7 +45,7 @@ export function mediaRoutes(parts: SyncParts): Router {
     announce(
       await commit(user.orgId, ledger => {
         // Its visit was erased while the file was on its way.
-        if (!findMediaClaim(ledger, id)) {
+        if (findClaimants(ledger, id).length === 0) {
           rmSync(join(folder.path, remoteKey), { force: true });
           throw new Refusal('erased');
         }

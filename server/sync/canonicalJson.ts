@@ -1,17 +1,18 @@
-/** JSON in which equal values are equal text, whatever the order of their keys. */
-export function canonicalJson(value: unknown): string {
+function withSortedKeys(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) {
-    return JSON.stringify(value ?? null);
+    return value;
   }
   if (Array.isArray(value)) {
-    return `[${value.map(canonicalJson).join()}]`;
+    return value.map(withSortedKeys);
   }
-  const fields = value as Record<string, unknown>;
-  let members = '';
-  for (const key of Object.keys(fields).sort()) {
-    if (fields[key] !== undefined) {
-      members += `${members && ','}${JSON.stringify(key)}:${canonicalJson(fields[key])}`;
-    }
+  const sorted: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) {
+    sorted[key] = withSortedKeys(value[key as keyof object]);
   }
-  return `{${members}}`;
+  return sorted;
+}
+
+/** JSON in which equal values are equal text, whatever the order of their keys. */
+export function canonicalJson(value: unknown): string {
+  return JSON.stringify(withSortedKeys(value) ?? null);
 }

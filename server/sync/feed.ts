@@ -14,25 +14,27 @@ import {
   type FeedEntry,
   type Shift,
 } from '../queries/feed.queries';
-import { findChildren } from '../queries/record.queries';
 import type { Ledger, Revision } from './ledger';
-import { viewsOfDoor } from './scope';
+import { doorOf, viewsOfDoor } from './scope';
 
-/** The address whose views a revision can change. */
-function doorOf({ collection, record, before }: Revision): string[] {
-  const work = record ?? before;
-  return collection !== 'customers' && work && 'addressId' in work
-    ? [work.addressId]
-    : [];
-}
-
-function toShift(userId: string, sight: Sight): Shift {
+function toShift(ledger: Ledger, userId: string, sight: Sight): Shift {
   const [collection, id, form] = sight.split('/') as [
     Collection,
     string,
     string?,
   ];
-  return { userId, collection, id, isAbridged: Boolean(form), holds: 0 };
+  const position = ledger.positionOf(
+    collection === 'visitSummaries' ? 'visits' : collection,
+    id,
+  );
+  return {
+    userId,
+    collection,
+    id,
+    position,
+    isAbridged: Boolean(form),
+    holds: 0,
+  };
 }
 
 function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
@@ -42,62 +44,59 @@ function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
     from: Map<string, DoorView>,
     step: 1 | -1,
   ) {
-    for (const [userId, { sights }] of views) {
+    views.forEach(({ sights }, userId) => {
+      const others = from.get(userId)?.sights;
       for (const sight of sights) {
-        if (!from.get(userId)?.sights.has(sight)) {
+        if (!others?.has(sight)) {
           const key = `${userId}/${sight}`;
-          const shift = shifts.get(key) ?? toShift(userId, sight);
+          const shift = shifts.get(key) ?? toShift(ledger, userId, sight);
           shift.holds += step;
           shifts.set(key, shift);
         }
       }
-    }
+    });
   }
 
   for (const addressId of addressIds) {
-    const before = findDoorViews(ledger, addressId);
+    const address = ledger.positionOf('addresses', addressId);
+    const before = findDoorViews(ledger, address);
     const after = viewsOfDoor(ledger, addressId, ledger.now);
     countMissing(after, before, 1);
     countMissing(before, after, -1);
-    for (const userId of new Set([...before.keys(), ...after.keys()])) {
-      const view = after.get(userId);
-      if (view) {
-        saveDoorView(ledger, addressId, userId, view);
-      } else {
-        deleteDoorView(ledger, addressId, userId);
+    after.forEach((view, userId) =>
+      saveDoorView(ledger, address, userId, view),
+    );
+    for (const userId of before.keys()) {
+      if (!after.has(userId)) {
+        deleteDoorView(ledger, address, userId);
       }
     }
   }
   return [...shifts.values()];
 }
 
-function withTemplates(ledger: Ledger, shift: Shift): Shift[] {
-  const children =
-    shift.collection === 'campaigns' ? findChildren(ledger, shift.id) : [];
+function withTemplates(ledger: Ledger, shift: Shift): Shift | Shift[] {
+  if (shift.collection !== 'campaigns') {
+    return shift;
+  }
+  const { userId, id: campaignId, holds } = shift;
   return [
-    ...children
-      .filter(({ collection }) => collection === 'templates')
-      .map(template => ({ ...shift, ...template })),
+    ...ledger.children('templates', campaignId).map(({ id }) => ({
+      ...toShift(ledger, userId, `templates/${id}`),
+      holds,
+    })),
     shift,
   ];
 }
 
 /** A new template goes wherever its campaign is, and a new agent sees themself. */
-function firstHolds(ledger: Ledger, revision: Revision): Shift[] {
-  const { collection, id, record, before } = revision;
-  if (before || !record) {
-    return [];
+function firstViewers(ledger: Ledger, { collection, id, record }: Revision) {
+  if (collection === 'templates' && record) {
+    const campaign = ledger.positionOf('campaigns', record.campaignId);
+    return findViewers(ledger, 'campaigns', campaign);
   }
-  if (collection === 'templates') {
-    return findViewers(ledger, 'campaigns', record.campaignId).map(viewer => ({
-      ...viewer,
-      collection,
-      id,
-      isAbridged: false,
-    }));
-  }
-  return collection === 'users' && record.role === 'agent'
-    ? [{ userId: id, collection, id, isAbridged: false, holds: 1 }]
+  return collection === 'users' && record?.role === 'agent'
+    ? [{ userId: id, holds: 1 }]
     : [];
 }
 
@@ -110,23 +109,32 @@ export function updateFeeds(
   ledger: Ledger,
   expiredDoors: string[] = [],
 ): FeedEntry[] {
-  const revisions = ledger.revisions();
-  const doors = new Set([...revisions.flatMap(doorOf), ...expiredDoors]);
-  const shifts = [
-    ...revisions.flatMap(revision => firstHolds(ledger, revision)),
-    ...reviewDoors(ledger, doors).flatMap(shift =>
-      withTemplates(ledger, shift),
-    ),
-  ];
-  const edits = revisions
-    .filter(({ before }) => before)
-    .flatMap(({ collection, id }) =>
-      findViewers(ledger, collection, id).map(({ userId }) => ({
-        userId,
-        collection,
-        id,
-      })),
-    );
+  const doors = new Set<string>();
+  const firstHolds: Shift[] = [];
+  const edits: FeedEntry[] = [];
+  for (const revision of ledger.revisions()) {
+    const { collection, id, position, record, before } = revision;
+    const door = doorOf({ collection, record: record ?? before });
+    if (door) {
+      doors.add(door);
+    }
+    if (before) {
+      for (const { userId } of findViewers(ledger, collection, position)) {
+        edits.push({ userId, collection, id, position });
+      }
+    } else {
+      for (const { userId, holds } of firstViewers(ledger, revision)) {
+        firstHolds.push({
+          ...toShift(ledger, userId, `${collection}/${id}`),
+          holds,
+        });
+      }
+    }
+  }
+  expiredDoors.forEach(door => doors.add(door));
+  const shifts = firstHolds.concat(
+    reviewDoors(ledger, doors).flatMap(shift => withTemplates(ledger, shift)),
+  );
   const arrivals = shifts.filter(({ holds }) => holds > 0);
   const removals = shifts.filter(({ holds }) => holds < 0).reverse();
 

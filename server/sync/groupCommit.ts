@@ -3,7 +3,7 @@ import type { Notice } from '../realtime/notices';
 import type { Ledger } from './ledger';
 import { writeRecords, type RecordParts } from './writeRecords';
 
-/** Runs `work` in the next transaction, and resolves once that is on disk. */
+/** Runs `work` in the next transaction, and resolves once that is on disk. It may be undone and run again. */
 export type Commit = (
   orgId: string,
   work: (ledger: Ledger) => void,
@@ -16,37 +16,27 @@ interface Job {
   reject(error: unknown): void;
 }
 
-/** Work that arrives together shares one flush to disk. A job that fails takes no other with it. */
+/** Work that arrives together shares one flush to disk. If that fails, each job is tried alone. */
 export function createGroupCommit(parts: RecordParts): Commit {
-  const { store } = parts;
   const waiting: Job[] = [];
 
-  function attempt({ orgId, work, resolve, reject }: Job): () => void {
-    try {
-      const notices = writeRecords(parts, orgId, work);
-      return () => resolve(notices);
-    } catch (error) {
-      // On a full disk SQLite may undo the whole transaction, not only this job.
-      if (!store.connection.inTransaction) {
-        throw error;
-      }
-      return () => reject(error);
-    }
+  function run({ orgId, work, resolve }: Job): () => void {
+    const notices = writeRecords(parts, orgId, work);
+    return () => resolve(notices);
   }
 
-  function flush() {
-    const jobs = waiting.splice(0);
+  function flush(jobs: Job[]) {
     try {
-      store.transaction(() => jobs.map(attempt)).forEach(settle => settle());
+      parts.store.transaction(() => jobs.map(run)).forEach(settle => settle());
     } catch (error) {
-      jobs.forEach(({ reject }) => reject(error));
+      jobs.forEach(job => (jobs.length > 1 ? flush([job]) : job.reject(error)));
     }
   }
 
   return (orgId, work) =>
     new Promise((resolve, reject) => {
       if (waiting.push({ orgId, work, resolve, reject }) === 1) {
-        setImmediate(flush);
+        setImmediate(() => flush(waiting.splice(0)));
       }
     });
 }

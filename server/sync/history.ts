@@ -23,7 +23,7 @@ export function toCursor(
   head: Point,
   { after, removalsAfter }: Cursor,
 ): string {
-  return `${toMark(head)}.${Math.min(after, head.seq)}.${removalsAfter}`;
+  return `${toMark(head)}.${after}.${removalsAfter}`;
 }
 
 /** Refuses a position from a history that this database lacks. */

@@ -2,7 +2,7 @@ import { OPERATIONS } from '../../domain/operations';
 import type { Operation } from '../../domain/protocol';
 import type { Change, Collection } from '../../domain/records';
 import { isClockWrong } from '../../domain/time';
-import { findStamps, saveStamps, type Stamp } from '../queries/record.queries';
+import type { Stamp } from '../queries/record.queries';
 import { canonicalJson } from './canonicalJson';
 import type { Ledger } from './ledger';
 
@@ -77,7 +77,7 @@ function contest(
   }
   const { collection } = editable;
   const current = ledger.get(collection, id);
-  const stamps = current ? findStamps(ledger, collection, id) : [];
+  const stamps = current ? ledger.stampsOf(collection, id) : [];
   const lost = stamps
     .filter(stamp => isEarlier(writer, stamp))
     .flatMap(stamp => stamp.fields)
@@ -108,7 +108,7 @@ function correctionAmong(ledger: Ledger, changes: Change[]): Edit | undefined {
   const fields = Object.entries(record)
     .filter(([field, value]) => field !== 'id' && value !== before[field])
     .map(([field]) => field);
-  return { collection, id, fields, stamps: findStamps(ledger, collection, id) };
+  return { collection, id, fields, stamps: ledger.stampsOf(collection, id) };
 }
 
 function restamp({ fields, stamps }: Edit, writer: Writer): Stamp[] {
@@ -140,6 +140,6 @@ export function writeLatest(
   const edit = save ?? correctionAmong(ledger, changes);
   ledger.write(changes);
   if (edit) {
-    saveStamps(ledger, edit.collection, edit.id, restamp(edit, writer));
+    ledger.stamp(edit.collection, edit.id, restamp(edit, writer));
   }
 }

@@ -9,22 +9,32 @@ import type { Tenant } from '../database/store';
 import { findHead, moveHead } from '../queries/epoch.queries';
 import {
   findChildren,
-  findRecord,
+  findRow,
+  findStamps,
   parentIdOf,
-  saveChange,
+  recordIn,
+  saveRecord,
   type Child,
+  type Placing,
+  type Position,
+  type Stamp,
 } from '../queries/record.queries';
 
 /** A record before and after one transaction. */
 export type Revision = {
-  [C in Collection]: Change<C> & { before?: Records[C] };
+  [C in Collection]: Change<C> & Placing & { before?: Records[C] };
 }[Collection];
 
-/** One organisation's records, for the length of one transaction. */
+/** One organisation's records, for the length of one transaction. Each is read and stored once. */
 export interface Ledger extends Tenant, RecordSource {
   now: number;
   write(changes: Change[]): void;
+  positionOf(collection: Collection, id: string): Position;
+  stampsOf(collection: Collection, id: string): Stamp[];
+  /** For a record that has just been written. */
+  stamp(collection: Collection, id: string, stamps: Stamp[]): void;
   revisions(): Revision[];
+  storeRevisions(): void;
   nextSeq(): number;
   close(): void;
 }
@@ -34,41 +44,59 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
   const known: { [C in Collection]?: Map<string, Revision> } = {};
   const revised = new Set<Revision>();
   /** By parent. A child that has gone stays listed, since it may come back. */
-  const families = new Map<string | null, Child[]>();
+  const families = new Map<string, Child[]>();
   let { seq } = findHead(store);
 
   function revisionOf(collection: Collection, id: string): Revision {
     const revisions = (known[collection] ??= new Map());
     if (!revisions.has(id)) {
-      const record = findRecord(tenant, collection, id);
-      revisions.set(id, { collection, id, record, before: record });
+      const row = findRow(tenant, collection, id);
+      const record = recordIn(row);
+      revisions.set(id, {
+        collection,
+        id,
+        record,
+        before: record,
+        position: row?.position ?? null,
+        seq: 0,
+        stamps: undefined,
+      });
     }
     return revisions.get(id);
+  }
+
+  function familyOf(parentId: string): Child[] {
+    const family = families.get(parentId) ?? findChildren(tenant, parentId);
+    families.set(parentId, family);
+    return family;
   }
 
   function children<C extends ChildCollection>(
     collection: C,
     parentId: string,
   ) {
-    const family = families.get(parentId) ?? findChildren(tenant, parentId);
-    families.set(parentId, family);
-    return family
-      .filter(child => child.collection === collection)
-      .map(({ id }) => revisionOf(collection, id))
-      .filter(revision => parentIdOf(revision) === parentId)
-      .map(({ record }) => record as Records[C]);
+    const found: Records[C][] = [];
+    for (const child of familyOf(parentId)) {
+      const revision =
+        child.collection === collection && revisionOf(collection, child.id);
+      if (revision && parentIdOf(revision) === parentId) {
+        found.push(revision.record as Records[C]);
+      }
+    }
+    return found;
   }
 
   function writeOne(change: Change) {
     const { collection, id, record } = change;
     const revision = revisionOf(collection, id);
-    const family = families.get(parentIdOf(change));
+    const parentId = parentIdOf(change);
+    const family = parentId ? familyOf(parentId) : undefined;
     if (!family?.some(one => one.id === id && one.collection === collection)) {
-      family?.push(change);
+      family?.push({ collection, id });
     }
     revision.record = record;
+    revision.seq = ++seq;
     revised.add(revision);
-    saveChange(tenant, change, ++seq);
   }
 
   return {
@@ -79,7 +107,20 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
       revisionOf(collection, id).record as Records[C] | undefined,
     children,
     write: changes => changes.forEach(writeOne),
+    positionOf: (collection, id) => revisionOf(collection, id).position,
+    stampsOf(collection, id) {
+      const { stamps, position } = revisionOf(collection, id);
+      return stamps ?? findStamps(tenant, position);
+    },
+    stamp(collection, id, stamps) {
+      revisionOf(collection, id).stamps = stamps;
+    },
     revisions: () => [...revised],
+    storeRevisions() {
+      for (const revision of revised) {
+        revision.position = saveRecord(tenant, revision);
+      }
+    },
     nextSeq: () => ++seq,
     close: () => moveHead(store, seq),
   };

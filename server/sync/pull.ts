@@ -1,11 +1,24 @@
+import { toBrief } from '../../domain/briefVisit';
 import { pack } from '../../domain/packing';
 import type { PullRequest } from '../../domain/protocol';
 import { toInstant } from '../../domain/time';
 import type { User } from '../../domain/user';
+import type { Visit } from '../../domain/visit';
+import type { Store } from '../database/store';
 import { findHead } from '../queries/epoch.queries';
 import { readFeed } from '../queries/feed.queries';
-import { readOrganisation, type PullLine } from '../queries/record.queries';
-import { checkMark, readCursor, toCursor, toMark } from './history';
+import {
+  LINES_AT_ONCE,
+  readOrganisation,
+  type PullLine,
+} from '../queries/record.queries';
+import {
+  checkMark,
+  readCursor,
+  toCursor,
+  toMark,
+  type Cursor,
+} from './history';
 import { abridge } from './scope';
 import { sweepFeed, type RecordParts } from './writeRecords';
 
@@ -16,60 +29,68 @@ export interface PullOptions {
   pageLength?: number;
 }
 
-function fillPage(lines: Iterable<string>, userId: string, pageLength: number) {
+function fillPage(
+  store: Store,
+  { id: userId, orgId, role }: User,
+  { after, removalsAfter }: Cursor,
+  room: number,
+) {
   const changes: Record<string, object[]> = {};
   const removed: Record<string, string[]> = {};
-  let length = 0;
-  for (const line of lines) {
-    const [seq, collection, item, isAbridged]: PullLine = JSON.parse(line);
-    if (length >= pageLength) {
-      return { changes, removed, nextSeq: seq };
+  let lines: string[];
+  do {
+    lines =
+      role === 'planner'
+        ? readOrganisation({ store, orgId }, after, removalsAfter)
+        : readFeed({ store, orgId }, userId, after, removalsAfter);
+    for (const line of lines) {
+      if (room <= 0) {
+        return { changes, removed, next: { after, removalsAfter } };
+      }
+      const [seq, collection, item, isAbridged]: PullLine = JSON.parse(line);
+      if (typeof item === 'string') {
+        (removed[collection] ??= []).push(item);
+      } else {
+        (changes[collection] ??= []).push(
+          isAbridged ? abridge(collection, item, userId) : item,
+        );
+      }
+      after = seq;
+      room -= line.length;
     }
-    if (typeof item === 'string') {
-      (removed[collection] ??= []).push(item);
-    } else {
-      (changes[collection] ??= []).push(
-        isAbridged ? abridge(collection, item, userId) : item,
-      );
-    }
-    length += line.length;
-  }
+  } while (lines.length === LINES_AT_ONCE);
   return { changes, removed };
 }
 
-/** One `PullResponse`, with its changes packed if the caller asks. */
+/** One `PullResponse`, in the form that the caller asks for. */
 export function pull(
   parts: RecordParts & PullOptions,
   user: User,
-  { since, mark, packed, long }: PullRequest,
+  { since, mark, packed, long, brief }: PullRequest,
 ) {
   const { store, now, pageLength = PAGE_LENGTH } = parts;
-  const tenant = { store, orgId: user.orgId };
-  checkMark(store, mark);
-  const resumed = since ? readCursor(store, since) : undefined;
   sweepFeed(parts, user);
-
-  // Read before the rows: what another process writes in between comes twice, but is never missed.
-  const head = findHead(store);
-  const { after, removalsAfter } = resumed ?? {
-    after: 0,
-    removalsAfter: head.seq,
-  };
-  const { changes, removed, nextSeq } = fillPage(
-    user.role === 'planner'
-      ? readOrganisation(tenant, after, removalsAfter)
-      : readFeed(tenant, user.id, after, removalsAfter),
-    user.id,
-    long ? 4 * pageLength : pageLength,
-  );
-  return {
-    changes: packed ? pack(changes) : changes,
-    removed,
-    cursor: nextSeq
-      ? toCursor(head, { after: nextSeq - 1, removalsAfter })
-      : toMark(head),
-    more: Boolean(nextSeq),
-    mark: toMark(head),
-    serverTime: toInstant(now()),
-  };
+  return store.snapshot(() => {
+    checkMark(store, mark);
+    const head = findHead(store);
+    const cursor = since
+      ? readCursor(store, since)
+      : { after: 0, removalsAfter: head.seq };
+    const room = long ? 4 * pageLength : pageLength;
+    const { changes, removed, next } = fillPage(store, user, cursor, room);
+    const isFirstPull = cursor.after < cursor.removalsAfter;
+    if (brief && changes.visits && user.role === 'agent' && !isFirstPull) {
+      changes.visits = (changes.visits as Visit[]).map(visit =>
+        visit.erasedAt ? visit : toBrief(visit),
+      );
+    }
+    return {
+      changes: packed ? pack(changes) : changes,
+      removed,
+      cursor: next ? toCursor(head, next) : toMark(head),
+      more: Boolean(next),
+      mark: toMark(head),
+      serverTime: toInstant(now()),
+    };
+  });
 }

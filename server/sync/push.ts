@@ -165,14 +165,17 @@ export async function push(
   checkMark(store, mark);
   const clockOffsetMs = arrivedAt - Date.parse(sentAt);
   const sender = { ...caller, clockOffsetMs, wantsProofs };
-  const results: OperationResult[] = [];
+  let results: OperationResult[] = [];
   const notices: Notice[][] = [];
   try {
     while (operations.length > 0) {
       const turn = operations.splice(0, OPERATIONS_PER_TURN);
+      const earlier = results;
       notices.push(
         await commit(caller.user.orgId, ledger => {
-          results.push(...turn.map(input => resultOf(ledger, input, sender)));
+          results = earlier.concat(
+            turn.map(input => resultOf(ledger, input, sender)),
+          );
         }),
       );
       if (operations.length > 0) {

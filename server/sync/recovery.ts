@@ -6,7 +6,7 @@ import type { TaskFields } from '../../domain/task';
 import {
   saveRemains,
   takeRemains,
-  wasDeleted,
+  isStoredAsDeleted,
 } from '../queries/remains.queries';
 import type { Ledger } from './ledger';
 
@@ -44,6 +44,13 @@ export function keepRemains(ledger: Ledger, deletions: Change[]): void {
   if (parent) {
     saveRemains(ledger, parent.id, remains);
   }
+}
+
+function wasDeleted(ledger: Ledger, id: string): boolean {
+  const revised = ledger.revisions().filter(revision => revision.id === id);
+  return revised.length > 0
+    ? revised.some(({ record }) => !record)
+    : isStoredAsDeleted(ledger, id);
 }
 
 /**

@@ -23,6 +23,19 @@ interface Door {
   erasures: Erasure[];
 }
 
+/** The address at which a piece of work lies. Other records have none. */
+export function doorOf({
+  collection,
+  record,
+}: {
+  collection: Collection;
+  record?: Records[Collection];
+}): string | undefined {
+  return collection !== 'customers' && record && 'addressId' in record
+    ? record.addressId
+    : undefined;
+}
+
 function taskExpiry({ status, updatedAt }: Task): number {
   return isEnded(status) ? Date.parse(updatedAt) + KEPT_IN_VIEW_MS : Infinity;
 }
@@ -31,15 +44,12 @@ function visitExpiry({ receivedAt }: Visit): number {
   return Date.parse(receivedAt) + KEPT_IN_VIEW_MS;
 }
 
-function whole(
-  collection: Collection,
-  ...ids: (string | undefined)[]
-): Sight[] {
-  return ids.flatMap(id => (id ? [`${collection}/${id}` as const] : []));
+function whole(collection: Collection, id: string): Sight {
+  return `${collection}/${id}`;
 }
 
-function abridged(collection: keyof typeof ABRIDGEMENTS, id: string): Sight[] {
-  return [`${collection}/${id}/abridged`];
+function abridged(collection: keyof typeof ABRIDGEMENTS, id: string): Sight {
+  return `${collection}/${id}/abridged`;
 }
 
 /** The office's comment on a visit can quote it, so it is for that visit's agent alone. */
@@ -59,17 +69,20 @@ function isOthersReturn(
   );
 }
 
-function sightsOfTask(
+function seeTask(
+  sights: Set<Sight>,
   { id, createdBy, history = [] }: Task,
   agentId: string,
-): Sight[] {
-  const people = history.flatMap(event =>
-    event.kind === 'Reassigned' ? [event.by, event.from] : [event.by],
-  );
-  const form = history.some(event => isOthersReturn(event, history, agentId))
-    ? abridged
-    : whole;
-  return [...whole('users', createdBy, ...people), ...form('tasks', id)];
+): void {
+  sights.add(whole('users', createdBy));
+  for (const event of history) {
+    sights.add(whole('users', event.by));
+    if (event.kind === 'Reassigned') {
+      sights.add(whole('users', event.from));
+    }
+  }
+  const isCut = history.some(event => isOthersReturn(event, history, agentId));
+  sights.add((isCut ? abridged : whole)('tasks', id));
 }
 
 /** Lists each record after those that it needs, since a pull can be cut off anywhere. */
@@ -81,39 +94,36 @@ function viewOf(door: Door, agentId: string, now: number): DoorView {
     ({ assigneeId, status }) => assigneeId === agentId && status === 'Open',
   );
   const work = [...tasks, ...followUps];
-  const taskIds = new Set(tasks.map(({ id }) => id));
+  const holds = (taskId: string) => tasks.some(({ id }) => id === taskId);
   const isReadable = (visit: Visit) =>
     visit.agentId === agentId &&
-    (taskIds.has(visit.taskId) || visitExpiry(visit) > now);
+    (holds(visit.taskId) || visitExpiry(visit) > now);
   const visits = door.visits.filter(isReadable);
 
-  const history = [
-    ...door.visits
-      .filter(visit => !isReadable(visit))
-      .flatMap(visit => [
-        ...whole('users', visit.agentId),
-        ...abridged('visitSummaries', visit.id),
-      ]),
-    ...door.attempts.flatMap(attempt => {
-      const isOwn = attempt.agentId === agentId || taskIds.has(attempt.taskId);
-      return [
-        ...whole('users', attempt.agentId),
-        ...(isOwn ? whole : abridged)('attempts', attempt.id),
-      ];
-    }),
-  ];
-  const sights = new Set([
-    ...work.flatMap(({ campaignId, addressId, customerId, erasedAt }) => [
-      ...whole('campaigns', campaignId),
-      ...whole('addresses', addressId),
-      ...(erasedAt ? [] : whole('customers', customerId)),
-    ]),
-    ...(work.length > 0 ? history : []),
-    ...visits.flatMap(({ id }) => whole('visits', id)),
-    ...followUps.flatMap(({ id }) => whole('followUps', id)),
-    ...tasks.flatMap(task => sightsOfTask(task, agentId)),
-    ...door.erasures.flatMap(({ id }) => whole('erasures', id)),
-  ]);
+  const sights = new Set<Sight>();
+  for (const { campaignId, addressId, customerId, erasedAt } of work) {
+    sights.add(whole('campaigns', campaignId));
+    sights.add(whole('addresses', addressId));
+    if (customerId && !erasedAt) {
+      sights.add(whole('customers', customerId));
+    }
+  }
+  if (work.length > 0) {
+    for (const visit of door.visits.filter(each => !isReadable(each))) {
+      sights.add(whole('users', visit.agentId));
+      sights.add(abridged('visitSummaries', visit.id));
+    }
+    for (const attempt of door.attempts) {
+      const isOwn = attempt.agentId === agentId || holds(attempt.taskId);
+      sights.add(whole('users', attempt.agentId));
+      sights.add((isOwn ? whole : abridged)('attempts', attempt.id));
+    }
+  }
+  visits.forEach(({ id }) => sights.add(whole('visits', id)));
+  followUps.forEach(({ id }) => sights.add(whole('followUps', id)));
+  tasks.forEach(task => seeTask(sights, task, agentId));
+  door.erasures.forEach(({ id }) => sights.add(whole('erasures', id)));
+
   const expiresAt = [...tasks.map(taskExpiry), ...visits.map(visitExpiry)]
     .filter(expiry => expiry > now)
     .reduce((first, expiry) => Math.min(first, expiry), Infinity);

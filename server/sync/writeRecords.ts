@@ -17,6 +17,7 @@ export function writeRecords(
   return store.transaction(() => {
     const ledger = openLedger({ store, orgId }, now());
     work(ledger);
+    ledger.storeRevisions();
     handOver(ledger);
     const entries = updateFeeds(ledger);
     ledger.close();

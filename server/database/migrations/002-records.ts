@@ -60,15 +60,12 @@ export const records = `
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX feed_by_seq ON feed (user_id, seq, holds, abridged);
 
-  -- Every declared file. It has a remote key once it has arrived.
+  -- Every declared file, once for each visit. It has a remote key once it has arrived.
   CREATE TABLE media (
     id TEXT NOT NULL,
     org_id TEXT NOT NULL,
-    agent_id TEXT NOT NULL,
-    sha256 TEXT NOT NULL,
-    mime TEXT NOT NULL,
-    visit_ids TEXT NOT NULL,
+    visit_id TEXT NOT NULL,
     remote_key TEXT,
-    PRIMARY KEY (id, org_id)
-  ) STRICT;
+    PRIMARY KEY (id, org_id, visit_id)
+  ) STRICT, WITHOUT ROWID;
 `;

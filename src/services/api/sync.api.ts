@@ -31,16 +31,27 @@ export function pushOperations(
   });
 }
 
+export interface PageRequest {
+  cursor: string;
+  mark: string | null;
+  isLong?: boolean;
+  isBrief?: boolean;
+}
+
 export function pullPage(
   client: Client,
-  cursor: string,
-  mark: string | null,
-  isLong: boolean,
+  { cursor, mark, isLong, isBrief }: PageRequest,
 ): Promise<PulledPage> {
-  const seen = mark ? `&mark=${encodeURIComponent(mark)}` : '';
+  const query = [
+    `since=${encodeURIComponent(cursor)}`,
+    mark && `mark=${encodeURIComponent(mark)}`,
+    'packed=1',
+    isLong && 'long=1',
+    isBrief && 'brief=1',
+  ];
   return client.call({
     method: 'GET',
-    path: `/sync/pull?since=${encodeURIComponent(cursor)}${seen}&packed=1${isLong ? '&long=1' : ''}`,
+    path: `/sync/pull?${query.filter(Boolean).join('&')}`,
     shape: pullAnswer,
     timeLimitMs: PULL_TIME_LIMIT,
   });

@@ -6,6 +6,7 @@ import type { DeviceViews } from './views.types';
 
 export type Unsubscribe = () => void;
 
+/** Calls take effect in the order in which they were made. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -7,6 +7,7 @@ import {
 } from '../database/queries/syncState.queries';
 import type { Device } from '../device/device.types';
 import type { Statement } from '../device/sql.types';
+import { errorCodeOf } from '../failure';
 
 type Stores = Pick<AccountParts, 'database' | 'device'>;
 
@@ -28,7 +29,10 @@ export async function openCursor(
   }
   return {
     since,
-    moveTo: (cursor: string) => settings.setItem(keyOf(databaseId), cursor),
+    /** Nothing waits for this: should it be lost, a page comes twice. */
+    moveTo(cursor: string) {
+      settings.setItem(keyOf(databaseId), cursor).catch(errorCodeOf);
+    },
   };
 }
 

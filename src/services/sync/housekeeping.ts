@@ -34,12 +34,17 @@ export async function startHousekeeping(parts: AccountParts): Promise<void> {
 
   let draftClaims = await listDraftClaims(database);
 
-  const sweep = lifetime.job(async () => {
+  const sweepRows = lifetime.job(async () => {
     if (await canSweep(database)) {
       await exclusively(() => database.write(SWEEP_REMOVALS));
     }
+  });
+
+  const sweepFiles = lifetime.job(async () => {
     deletable = await deleteUnnamedFiles(parts, deletable);
   });
+
+  const sweep = () => sweepRows().then(sweepFiles);
 
   // A draft is saved at each keystroke, which must stay cheap.
   const checkDrafts = lifetime.job(async () => {
@@ -54,8 +59,16 @@ export async function startHousekeeping(parts: AccountParts): Promise<void> {
     if (tables.has('drafts')) {
       void checkDrafts();
     }
-    if (['outbox', 'visits', 'visitFiles'].some(table => tables.has(table))) {
-      void sweep();
+    if (tables.has('outbox') || tables.has('visits')) {
+      void sweepRows();
+    }
+    // Uploads come and go together with operations.
+    if (
+      tables.has('visits') ||
+      tables.has('visitFiles') ||
+      (tables.has('uploads') && tables.has('outbox'))
+    ) {
+      void sweepFiles();
     }
   });
   void sweep();

@@ -1,9 +1,7 @@
 import { toRecords, type Columns } from '../../../domain/columns';
 import { put, type Collection, type Records } from '../../../domain/records';
-import { DAY, SECOND } from '../../../domain/time';
+import { DAY } from '../../../domain/time';
 import type { AccountParts } from '../accountParts';
-import type { PulledPage } from '../api/answers';
-import { pullPage } from '../api/sync.api';
 import type { Reader } from '../database/database.service';
 import { ageSentWork, settleSent } from '../database/queries/outbox.queries';
 import { putColumns, putRecords } from '../database/queries/record.queries';
@@ -30,6 +28,7 @@ import { COLLECTIONS } from '../database/recordTables';
 import type { Statement } from '../device/sql.types';
 import { findNews } from '../notices/findNews';
 import { openCursor } from './cursor';
+import { fetchPage, type Page } from './fetchPage';
 import { planRebase } from './rebase';
 import { takeAnswer } from './takeAnswer';
 
@@ -39,34 +38,7 @@ const SENT_WORK_KEPT = 7 * DAY;
 /** How long resent work waits for that of other devices, which may be offline for as long. */
 const RECOVERY_TIME = 14 * DAY;
 
-/** After a page that came this fast, the link can carry long ones, which need fewer commits. */
-const QUICK_PAGE = 2 * SECOND;
-
 type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
-
-interface Page extends PulledPage {
-  sentMark: string | null;
-  wasQuick: boolean;
-  receivedAt: number;
-  clockOffsetMs: number;
-}
-
-async function fetchPage(
-  { client, device: { clock } }: AccountParts,
-  cursor: string,
-  mark: string | null,
-  isLong = false,
-): Promise<Page> {
-  const askedAt = clock.now();
-  const answer = await pullPage(client, cursor, mark, isLong);
-  const receivedAt = clock.now();
-  const serverTime = Date.parse(answer.serverTime);
-  // The answer may have waited for hours while the app was suspended.
-  const isPlausible = askedAt <= serverTime && serverTime <= receivedAt;
-  const clockOffsetMs = isPlausible ? 0 : serverTime - receivedAt;
-  const wasQuick = receivedAt - askedAt < QUICK_PAGE;
-  return { ...answer, sentMark: mark, wasQuick, receivedAt, clockOffsetMs };
-}
 
 /**
  * While an operation is pending, a touched row changes only in its shadow. With none pending, a
@@ -152,21 +124,24 @@ export async function pull(parts: AccountParts): Promise<void> {
   const { database, status, notices } = parts;
   const { mark, databaseId } = await readSyncState(database);
   const cursor = await openCursor(parts, databaseId);
-  let page: Page | undefined = await fetchPage(parts, cursor.since, mark);
+  let page: Page | undefined = await fetchPage(parts, {
+    cursor: cursor.since,
+    mark,
+  });
 
   while (page) {
     const current: Page = page;
     const { more, receivedAt, clockOffsetMs } = current;
     status.report({ phase: 'syncing', clockOffsetMs });
     const next = more
-      ? fetchPage(parts, current.cursor, current.mark, current.wasQuick)
+      ? fetchPage(parts, { ...current, isLong: current.wasQuick })
       : undefined;
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
     const news = await findNews(parts, current);
     await takeAnswer(parts, current, () => storePage(parts, current));
     notices.notePulled(news);
-    await cursor.moveTo(current.cursor);
+    cursor.moveTo(current.cursor);
     if (!more) {
       status.report({ lastSyncAt: receivedAt });
     }

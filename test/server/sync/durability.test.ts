@@ -183,7 +183,7 @@ test('a short push is answered before a long one that came first', async () => {
 test('no query behind push, pull or files scans a table or sorts', async () => {
   const { petra, anna, ben, assign, visit } = office;
   const { store } = server.parts;
-  const spies = ['get', 'all', 'iterate', 'run'].map(method =>
+  const spies = ['get', 'all', 'column', 'run'].map(method =>
     jest.spyOn(store, method),
   );
   const door = await assign();
