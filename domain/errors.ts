@@ -63,3 +63,14 @@ export class Refusal extends Error {
     return { code: this.code, message: this.message };
   }
 }
+
+export function orRefusal<Result>(work: () => Result): Result | Refusal {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return error;
+    }
+    throw error;
+  }
+}

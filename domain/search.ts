@@ -8,15 +8,19 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 
+const BEYOND_ASCII = /[^ -~]/;
+
 /** The form in which texts are compared, so that `strasse` finds `Straße` and `muller` finds `Müller`. */
 export function foldForSearch(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(
-      /[\u0300-\u036f]|[ßæœøłđı]/g,
-      letter => PLAIN_LETTERS[letter] ?? '',
-    );
+  const lower = text.toLowerCase();
+  return BEYOND_ASCII.test(lower)
+    ? lower
+        .normalize('NFD')
+        .replace(
+          /[\u0300-\u036f]|[ßæœøłđı]/g,
+          letter => PLAIN_LETTERS[letter] ?? '',
+        )
+    : lower;
 }
 
 export function searchWords(query: string): string[] {

@@ -1,16 +1,13 @@
 import { hash } from 'node:crypto';
 import type { DeclaredMedia } from '../../domain/media';
-import {
-  need,
-  put,
-  type Change,
-  type RecordSource,
-} from '../../domain/records';
+import { need, type RecordSource } from '../../domain/records';
 import {
   drawingOf,
   signedAddress,
   signedContent,
 } from '../../domain/signature';
+import type { Visit } from '../../domain/visit';
+import type { Ledger } from '../sync/ledger';
 
 export const CONTENT_FILE = 'signed-content.json';
 
@@ -28,23 +25,28 @@ export function sealOf(content: string, drawing: Drawing): string {
   );
 }
 
-/** Seals a visit as it arrives. Its signature's image follows, and is taken only with the declared hash. */
-export function sealVisit(records: RecordSource, change: Change): Change {
-  const { collection, id, record: visit } = change;
-  if (collection !== 'visits' || !visit || records.get('visits', id)) {
-    return change;
-  }
+function sealed(visit: Visit, records: RecordSource): Visit {
   const { signature, templateId, addressId } = visit;
   const drawing = drawingOf(visit);
   if (!signature || !drawing) {
-    return change;
+    return visit;
   }
   const template = need(records, 'templates', templateId);
   const address =
     signature.address ?? signedAddress(need(records, 'addresses', addressId));
   const sha256 = sealOf(signedContent(visit, template, address), drawing);
-  return put('visits', {
-    ...visit,
-    signature: { sha256, ...signature, address },
-  });
+  return { ...visit, signature: { sha256, ...signature, address } };
+}
+
+/** Seals visits as they arrive. A signature's image follows, and is taken only with the declared hash. */
+export function sealNewVisits(ledger: Ledger): void {
+  for (const revision of ledger.revisions()) {
+    if (
+      revision.collection === 'visits' &&
+      revision.record &&
+      !revision.before
+    ) {
+      revision.record = sealed(revision.record, ledger);
+    }
+  }
 }

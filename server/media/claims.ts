@@ -9,13 +9,19 @@ import {
 } from '../queries/media.queries';
 import type { Ledger } from '../sync/ledger';
 
-/** The visits that declare a file, each with its word on it. They all agree. */
-export function findClaims(ledger: Ledger, id: string): [Visit, Media][] {
+/** A visit that declares a file, and what it says of it. The claims on one file all agree. */
+interface Claim {
+  visit: Visit;
+  file: Media;
+}
+
+export type Claims = ReturnType<typeof openClaims>;
+
+export function findClaims(ledger: Ledger, id: string): Claim[] {
   return findClaimants(ledger, id).flatMap(visitId => {
     const visit = need(ledger, 'visits', visitId);
-    return visit.media
-      .filter(file => file.id === id)
-      .map((file): [Visit, Media] => [visit, file]);
+    const file = visit.media.find(each => each.id === id);
+    return file ? { visit, file } : [];
   });
 }
 
@@ -28,30 +34,51 @@ function withArrival(visit: Visit, id: string, remoteKey: string): Visit {
   };
 }
 
+/** A file that an earlier visit declared may have arrived already. */
+function agreeWith(earlier: Claim, { visit, file }: Claim): Visit {
+  const { id, sha256, mime, remoteKey } = earlier.file;
+  if (
+    earlier.visit.agentId !== visit.agentId ||
+    file.sha256 !== sha256 ||
+    file.mime !== mime
+  ) {
+    throw new Refusal('id_taken', `media: ${id}`);
+  }
+  return remoteKey ? withArrival(visit, id, remoteKey) : visit;
+}
+
 /**
- * Binds a new visit's file ids to its agent and their content, so that nobody can read or
+ * Binds each new visit's file ids to its agent and their content, so that nobody can read or
  * replace a file by declaring its id.
  */
-export function claimMedia(ledger: Ledger, change: Change): Change {
-  const { collection, record } = change;
-  if (collection !== 'visits' || !record || ledger.get('visits', record.id)) {
-    return change;
-  }
-  let visit = record;
-  for (const { id, sha256, mime } of record.media) {
-    for (const [{ agentId }, file] of findClaims(ledger, id)) {
-      if (
-        agentId !== visit.agentId ||
-        file.sha256 !== sha256 ||
-        file.mime !== mime
-      ) {
-        throw new Refusal('id_taken', `media: ${id}`);
-      }
-      visit = file.remoteKey ? withArrival(visit, id, file.remoteKey) : visit;
+export function openClaims(ledger: Ledger) {
+  const staked: Claim[] = [];
+  const latest = new Map<string, Claim>();
+
+  function stake(change: Change): Change {
+    const { collection, record } = change;
+    if (collection !== 'visits' || !record || ledger.get('visits', record.id)) {
+      return change;
     }
+    let visit = record;
+    for (const file of record.media) {
+      const earlier = latest.get(file.id) ?? findClaims(ledger, file.id)[0];
+      visit = earlier ? agreeWith(earlier, { visit, file }) : visit;
+    }
+    for (const file of visit.media) {
+      staked.push({ visit, file });
+      latest.set(file.id, { visit, file });
+    }
+    return put('visits', visit);
   }
-  record.media.forEach(({ id }) => insertClaim(ledger, id, record.id));
-  return put('visits', visit);
+
+  return {
+    stake,
+    store: () =>
+      staked.forEach(({ visit, file }) =>
+        insertClaim(ledger, file.id, visit.id),
+      ),
+  };
 }
 
 /** Marks a file as received in every visit that declares it. */
@@ -63,7 +90,7 @@ export function recordArrival(
   saveRemoteKey(ledger, id, remoteKey);
   ledger.write(
     findClaims(ledger, id)
-      .filter(([, file]) => !file.remoteKey)
-      .map(([visit]) => put('visits', withArrival(visit, id, remoteKey))),
+      .filter(({ file }) => !file.remoteKey)
+      .map(({ visit }) => put('visits', withArrival(visit, id, remoteKey))),
   );
 }

@@ -33,7 +33,8 @@ export function needReadableFile(
     { store: parts.store, orgId: user.orgId },
     parts.now(),
   );
-  for (const [visit, { remoteKey, mime }] of findClaims(ledger, id)) {
+  for (const { visit, file } of findClaims(ledger, id)) {
+    const { remoteKey, mime } = file;
     if (remoteKey && mayReadVisit(parts, user, visit.id)) {
       return { remoteKey, mime };
     }

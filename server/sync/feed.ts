@@ -57,12 +57,23 @@ function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
     });
   }
 
-  for (const addressId of addressIds) {
-    const address = ledger.positionOf('addresses', addressId);
-    const before = findDoorViews(ledger, address);
-    const after = viewsOfDoor(ledger, addressId, ledger.now);
+  const doors = [...addressIds]
+    .map(id => ({ id, address: ledger.positionOf('addresses', id) }))
+    .map(({ id, address }) => ({
+      id,
+      address,
+      before: findDoorViews(ledger, address),
+    }))
+    .map(({ id, address, before }) => ({
+      address,
+      before,
+      after: viewsOfDoor(ledger, id, ledger.now),
+    }));
+  for (const { before, after } of doors) {
     countMissing(after, before, 1);
     countMissing(before, after, -1);
+  }
+  for (const { address, before, after } of doors) {
     after.forEach((view, userId) =>
       saveDoorView(ledger, address, userId, view),
     );

@@ -1,7 +1,8 @@
 import { strToU8 } from 'fflate';
-import { Refusal } from '../../../domain/errors';
+import { orRefusal, Refusal } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { Intent } from '../../../domain/operations';
+import { readNamedRecords } from '../../../domain/operations/namedRecords';
 import type { Change } from '../../../domain/records';
 import { toInstant, type Instant } from '../../../domain/time';
 import type { AccountParts } from '../accountParts';
@@ -15,11 +16,10 @@ import { queueUploads } from '../database/queries/upload.queries';
 import { chunks } from '../database/sql.utils';
 import type { Statement } from '../device/sql.types';
 import { lastVersions, writeVersions } from './changes.utils';
-import { readNamedRecords, replacedBy, subjectOf } from './intent.utils';
+import { replacedBy, subjectOf } from './intent.utils';
 import {
   createWorkspace,
   OPERATIONS_PER_RUN,
-  orRefusal,
   type Effect,
   type Workspace,
 } from './workspace';

@@ -1,43 +1,7 @@
 import { doorLine } from '../../../domain/address';
 import type { Intent } from '../../../domain/operations';
-import type { Collection, RecordSource } from '../../../domain/records';
-
-const COLLECTION_OF = {
-  campaign: 'campaigns',
-  address: 'addresses',
-  customer: 'customers',
-  task: 'tasks',
-  visit: 'visits',
-  followUp: 'followUps',
-  attempt: 'attempts',
-} as const satisfies Record<Exclude<Intent['entity'], 'export'>, Collection>;
-
-const REFERENCES = [
-  ['campaignId', 'campaigns'],
-  ['addressId', 'addresses'],
-  ['customerId', 'customers'],
-  ['assigneeId', 'users'],
-  ['taskId', 'tasks'],
-  ['templateId', 'templates'],
-] as const;
-
-function ownRecord({ entity, payload }: Intent, records: RecordSource) {
-  return entity === 'export'
-    ? undefined
-    : records.get(COLLECTION_OF[entity], payload.id);
-}
-
-/** Asks for each record that the payload names, so that most rules find theirs on the first run. */
-export function readNamedRecords(intent: Intent, records: RecordSource): void {
-  const payload: Record<string, unknown> = intent.payload;
-  ownRecord(intent, records);
-  for (const [field, collection] of REFERENCES) {
-    const id = payload[field];
-    if (typeof id === 'string') {
-      records.get(collection, id);
-    }
-  }
-}
+import { ownRecord } from '../../../domain/operations/namedRecords';
+import type { RecordSource } from '../../../domain/records';
 
 /** What a person would call the record: its name, or its door. */
 export function subjectOf(

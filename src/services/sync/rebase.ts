@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { Refusal } from '../../../domain/errors';
+import { orRefusal, Refusal } from '../../../domain/errors';
 import type { Change, Collection } from '../../../domain/records';
 import type { AccountParts } from '../accountParts';
 import type { Reader } from '../database/database.service';
@@ -22,12 +22,7 @@ import {
 import { chunks } from '../database/sql.utils';
 import type { Statement } from '../device/sql.types';
 import { lastVersions, writeVersions, type Versions } from './changes.utils';
-import {
-  createWorkspace,
-  OPERATIONS_PER_RUN,
-  orRefusal,
-  type Effect,
-} from './workspace';
+import { createWorkspace, OPERATIONS_PER_RUN, type Effect } from './workspace';
 
 /** An operation that a rule now refuses is left out. Only the server's word fails it. */
 async function replay(

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../domain/errors';
+import { orRefusal, Refusal } from '../../../domain/errors';
 import { applyOperation } from '../../../domain/operations';
 import type { Operation } from '../../../domain/protocol';
 import {
@@ -157,15 +157,4 @@ export function createWorkspace(
       }
     },
   };
-}
-
-export function orRefusal<Result>(work: () => Result): Result | Refusal {
-  try {
-    return work();
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return error;
-    }
-    throw error;
-  }
 }

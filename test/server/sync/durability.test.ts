@@ -124,6 +124,24 @@ test("another process's write reaches the devices, with a user's public fields o
   expect((await anna.pull()).changes.tasks).toHaveLength(1);
 });
 
+test('a page is of one moment, even if another process writes while it is read', async () => {
+  const { petra } = office;
+  const { store } = server.parts;
+  await petra.must(addresses(200));
+  const { column } = store;
+  jest.spyOn(store, 'column').mockImplementationOnce((...query) => {
+    const lines = column(...query);
+    renameFromOutside(store.connection.name, petra.user, 'Petra New');
+    return lines;
+  });
+  const names = async () =>
+    (await petra.pull()).changes.users
+      .filter(({ id }) => id === petra.user.id)
+      .map(({ displayName }) => displayName);
+  expect(await names()).toEqual([petra.user.displayName]);
+  expect(await names()).toEqual(['Petra New']);
+});
+
 test('a full disk answers 500 and refuses nothing, and the same push goes through later', async () => {
   const { petra } = office;
   const { connection } = server.parts.store;

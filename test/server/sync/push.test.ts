@@ -4,7 +4,12 @@ import fc from 'fast-check';
 import { LIMITS } from '../../../domain/limits';
 import { OPERATIONS } from '../../../domain/operations';
 import { DAY } from '../../../domain/time';
-import { intent, newAddress, newVisit } from '../../support/samples';
+import {
+  declareMedia,
+  intent,
+  newAddress,
+  newVisit,
+} from '../../support/samples';
 import { codesOf, openOffice, refusalOf, setUpOffice } from './office';
 
 const office = setUpOffice();
@@ -46,6 +51,24 @@ test('a lost answer and a double tap on Submit make one visit', async () => {
 
   expect(codesOf(answers.flat())).toEqual([200, 200, 200, 200, 'id_taken']);
   expect((await petra.pull()).changes.visits).toHaveLength(1);
+});
+
+test("a file's id is bound to its content from one operation of a push to the next", async () => {
+  const { petra, anna, assign } = office;
+  const file = declareMedia('photo');
+  const visits = [];
+  for (const sha256 of [file.sha256, 'f'.repeat(64), file.sha256]) {
+    visits.push(
+      newVisit(await assign(), { attachments: [{ ...file, sha256 }] }),
+    );
+  }
+  expect(codesOf(await anna.push(visits))).toEqual([200, 'id_taken', 200]);
+
+  await anna.upload(visits[0].payload.id, file);
+  const states = (await petra.pull()).changes.visits.map(
+    ({ media }) => media.find(({ id }) => id === file.id).uploadState,
+  );
+  expect(states).toEqual(['Done', 'Done']);
 });
 
 test('an id that was used is refused for anything else, but only in that organisation', async () => {
