@@ -32,7 +32,9 @@ export function mapValues<From, To>(
   object: Record<string, From>,
   convert: (value: From) => To,
 ): Record<string, To> {
-  return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, convert(value)]),
-  );
+  const converted: Record<string, To> = {};
+  for (const key in object) {
+    converted[key] = convert(object[key] as From);
+  }
+  return converted;
 }
