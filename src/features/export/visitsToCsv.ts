@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import pLimit from 'p-limit';
 import type { Reader } from '../../services/database/database.service';
 import {
   findExportedVisits,
@@ -9,6 +10,9 @@ import { chunks } from '../../services/database/sql.utils';
 import { toCsv, toCsvLines } from '../../shared/utils/csv.utils';
 import { formColumns } from './formColumns';
 import { visitColumns } from './visitColumns';
+
+/** The database reads one part while the one before it is written. */
+const PARTS_AT_ONCE = 2;
 
 interface CsvOptions {
   t: TFunction;
@@ -32,17 +36,19 @@ export async function visitsToCsv(
     );
 
   const parts = chunks(scope.visitIds);
-  const texts = [toCsv([columns.map(([title]) => title)], delimiter)];
-  let visits: ExportedVisit[] = [];
-  // The database reads each part while the one before it is written.
-  for (const ids of parts) {
-    const next = findExportedVisits(reader, ids);
-    texts.push(linesOf(visits));
-    visits = await next;
+  const inTurn = pLimit(PARTS_AT_ONCE);
+  async function writePart(ids: string[], place: number) {
     if (!isWanted()) {
-      return undefined;
+      return '';
     }
-    onProgress((texts.length - 1) / parts.length);
+    const lines = linesOf(await findExportedVisits(reader, ids));
+    onProgress((place + 1) / parts.length);
+    return lines;
   }
-  return texts.join('') + linesOf(visits);
+
+  const header = toCsv([columns.map(([title]) => title)], delimiter);
+  const texts = await Promise.all(
+    parts.map((ids, place) => inTurn(writePart, ids, place)),
+  ).finally(inTurn.clearQueue);
+  return isWanted() ? header + texts.join('') : undefined;
 }
