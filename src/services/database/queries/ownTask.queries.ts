@@ -1,12 +1,11 @@
+import { dequal } from 'dequal';
 import type { Address } from '../../../../domain/address';
 import type { Campaign } from '../../../../domain/campaign';
-import {
-  officeDecisionOn,
-  type OfficeDecision,
-} from '../../../../domain/doorState';
+import { officeDecisionOn } from '../../../../domain/doorState';
 import type { Task } from '../../../../domain/task';
 import type { CalendarDate, Instant } from '../../../../domain/time';
 import type { Reader } from '../database.service';
+import { rowText } from '../rowText';
 import { allOf, countOf } from '../sql.utils';
 
 export type OwnCampaign = Pick<
@@ -14,21 +13,10 @@ export type OwnCampaign = Pick<
   'id' | 'name' | 'type' | 'maxAttempts'
 >;
 
-type Flag = 0 | 1 | null;
-
-/** The values that SQL gives in another form than the rules take them. */
-interface Stored {
-  attemptCount: number | null;
-  lastAttemptAt: Instant | null;
-  comeBackAt: Instant | null;
-  declined: Flag;
-  doNotContact: Flag;
-  hasDraft: Flag;
-}
+type Flag = '0' | '1' | undefined;
 
 interface OwnTaskRow
   extends
-    Stored,
     Pick<
       Task,
       | 'id'
@@ -38,35 +26,64 @@ interface OwnTaskRow
       | 'priority'
       | 'status'
       | 'updatedAt'
+      | 'lastAttemptAt'
+      | 'comeBackAt'
     >,
-    Pick<Address, 'street' | 'number' | 'postcode' | 'city'> {
-  unit: string | null;
-  customerName: string | null;
+    Pick<Address, 'street' | 'number' | 'unit' | 'postcode' | 'city'> {
+  attemptCount?: string;
+  customerName?: string;
+  declined: Flag;
+  doNotContact: Flag;
+  hasDraft: Flag;
   isRemoved: Flag;
 }
+
+const ROW = rowText<OwnTaskRow>({
+  id: 't.id',
+  campaignId: 't.campaignId',
+  assigneeId: 't.assigneeId',
+  dueDate: 't.dueDate',
+  priority: 't.priority',
+  status: 't.status',
+  updatedAt: 't.updatedAt',
+  attemptCount: 't.attemptCount',
+  lastAttemptAt: 't.lastAttemptAt',
+  comeBackAt: 't.comeBackAt',
+  declined: 't.declined',
+  street: 'a.street',
+  number: 'a.number',
+  unit: 'a.unit',
+  postcode: 'a.postcode',
+  city: 'a.city',
+  doNotContact: 'a.doNotContact',
+  customerName: 'u.name',
+  hasDraft: 'd.taskId IS NOT NULL',
+  isRemoved: 'r.id IS NOT NULL',
+});
 
 /** One door of an agent's list. */
 export type OwnTask = ReturnType<typeof toOwnTask>;
 
 function toOwnTask(row: OwnTaskRow, campaign: OwnCampaign, agentId: string) {
   const { status, assigneeId } = row;
-  const decision: OfficeDecision | undefined = officeDecisionOn(
-    { status, assigneeId, isRemoved: row.isRemoved === 1 },
-    agentId,
-  );
-  // In place, since copying thousands of rows is a good part of a list's cost.
-  return Object.assign(row as Omit<OwnTaskRow, keyof Stored>, {
+  const isRemoved = row.isRemoved === '1';
+  return {
+    ...row,
     campaign,
-    decision,
+    decision: officeDecisionOn({ status, assigneeId, isRemoved }, agentId),
     maxAttempts: campaign.maxAttempts,
-    attemptCount: row.attemptCount ?? undefined,
-    lastAttemptAt: row.lastAttemptAt ?? undefined,
-    comeBackAt: row.comeBackAt ?? undefined,
-    declined: row.declined === 1,
-    doNotContact: row.doNotContact === 1,
-    hasDraft: row.hasDraft === 1,
-  });
+    attemptCount: row.attemptCount ? Number(row.attemptCount) : undefined,
+    declined: row.declined === '1',
+    doNotContact: row.doNotContact === '1',
+    hasDraft: row.hasDraft === '1',
+  };
 }
+
+/** Each reader's last answer. A change to one door then costs one new task, not thousands. */
+const lastAnswers = new WeakMap<
+  Reader,
+  { basis: unknown; tasks: Map<string, OwnTask> }
+>();
 
 /** The agent's tasks, of one day or of all, and those taken from them that still hold a draft. */
 export async function listOwnTasks(
@@ -83,11 +100,8 @@ export async function listOwnTasks(
       `SELECT c.id, c.name, c.type, c.maxAttempts
        FROM campaigns c JOIN templates f ON f.id = c.templateId ORDER BY c.search`,
     ),
-    reader.all<OwnTaskRow>(
-      `SELECT t.id, t.campaignId, t.assigneeId, t.dueDate, t.priority, t.status, t.updatedAt,
-         t.attemptCount, t.lastAttemptAt, t.comeBackAt, t.declined,
-         a.street, a.number, a.unit, a.postcode, a.city, a.doNotContact, u.name AS customerName,
-         d.taskId IS NOT NULL AS hasDraft, r.id IS NOT NULL AS isRemoved
+    reader.all<{ text: string }>(
+      `SELECT ${ROW.sql} AS text
        FROM tasks t
        LEFT JOIN drafts d ON d.taskId = t.id
        LEFT JOIN removals r ON r.collection = 'tasks' AND r.id = t.id
@@ -97,14 +111,26 @@ export async function listOwnTasks(
       values,
     ),
   ]);
-  const campaignsById = new Map(
-    campaigns.map(campaign => [campaign.id, campaign]),
-  );
-  const tasks = rows.flatMap(row => {
-    const campaign = campaignsById.get(row.campaignId);
-    return campaign ? toOwnTask(row, campaign, agentId) : [];
-  });
-  return { tasks, campaigns, isWhole: !day };
+
+  const basis = { agentId, campaigns };
+  const last = lastAnswers.get(reader);
+  const known = dequal(last?.basis, basis) ? last?.tasks : undefined;
+
+  function build(text: string) {
+    const row = ROW.read(text);
+    const campaign = campaigns.find(({ id }) => id === row.campaignId);
+    return campaign && toOwnTask(row, campaign, agentId);
+  }
+
+  const tasks = new Map<string, OwnTask>();
+  for (const { text } of rows) {
+    const task = known?.get(text) ?? build(text);
+    if (task) {
+      tasks.set(text, task);
+    }
+  }
+  lastAnswers.set(reader, { basis, tasks });
+  return { tasks: [...tasks.values()], campaigns, isWhole: !day };
 }
 
 export function countDoorsVisited(
