@@ -14,8 +14,6 @@ export interface ServerOptions extends CoreOptions, AppOptions, PullOptions {
   tls?: { cert: Buffer; key: Buffer };
 }
 
-export type Server = ReturnType<typeof createServer>;
-
 const HTTP_OPTIONS: http.ServerOptions = {
   // An upload on a weak link may take any time, as long as it moves.
   requestTimeout: 0,

@@ -10,7 +10,6 @@ declare module 'i18next' {
 
 /** Each language under its own name, so that anyone can find theirs. */
 export const LANGUAGES = { en: 'English', de: 'Deutsch' } as const;
-export type Language = keyof typeof LANGUAGES;
 
 export const LANGUAGE_SETTING = 'language';
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 /** A broken promise. Two stories fail alike when their messages are the same. */
-export class Violation extends Error {
+class Violation extends Error {
   evidence: unknown;
 
   constructor(message: string, evidence: unknown) {

@@ -1,6 +1,6 @@
 /** A planner's steps in the Campaign Editor, by roles and labels. */
 
-export const CANVASS = {
+const CANVASS = {
   name: 'Spring fibre',
   offer: 'Free installation',
   tiers: ['Fibre 300', 'Fibre 1000'],

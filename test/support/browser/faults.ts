@@ -22,7 +22,7 @@ export async function watchForFaults(context: BrowserContext) {
 }
 
 /** Page errors, console errors and breaches of the content policy since the last call. */
-export function takeFaults(): string[] {
+function takeFaults(): string[] {
   return faults.splice(0);
 }
 

@@ -1,4 +1,3 @@
 export { SIZES } from './chromium';
-export { takeFaults } from './faults';
 export * from './helpers';
 export * from './stage';

@@ -18,7 +18,6 @@ import { createSystem } from './native/system';
 import { createTasks } from './native/tasks';
 
 export const PLATFORMS = ['android', 'ios'] as const;
-export type Phone = ReturnType<typeof bootPhone>;
 
 const homes: string[] = [];
 
