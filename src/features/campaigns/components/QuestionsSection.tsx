@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { LIMITS } from '../../../../domain/limits';
@@ -14,6 +14,9 @@ import { AddButton } from './AddButton';
 import { QuestionCard, type CardAction } from './QuestionCard';
 import { QuestionFields } from './QuestionFields';
 import { ReadyForms } from './ReadyForms';
+
+/** These open with the editor. The rest start out of sight, and are drawn afterwards. */
+const FIRST_CARDS = 12;
 
 interface QuestionsSectionProps {
   editor: CampaignEditor;
@@ -33,6 +36,7 @@ export function QuestionsSection({ editor }: QuestionsSectionProps) {
     editor.edit({ questions: next }),
   );
   const [objection, setObjection] = useState<Objection>();
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   const numbers = new Map(questions.map(({ id }, place) => [id, place + 1]));
 
   /** Whether every condition holds in that order. If not, the card says why. */
@@ -99,7 +103,7 @@ export function QuestionsSection({ editor }: QuestionsSectionProps) {
   return (
     <Section title={t('campaigns.questions.title')}>
       {questions.length === 0 && <ReadyForms onChoose={editor.takeReadyForm} />}
-      {questions.map(renderCard)}
+      {questions.slice(0, drawn).map(renderCard)}
       <AddButton
         label={t('campaigns.questions.add')}
         count={questions.length}
