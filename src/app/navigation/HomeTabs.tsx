@@ -6,6 +6,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { useSheetPreload } from '../../shared/components';
 import { useIsDesk } from '../../shared/hooks';
 import type { TabRoute } from '../../shared/routes';
 import { Palette } from '../../theme';
@@ -27,6 +28,7 @@ export function HomeTabs({ tabs }: HomeTabsProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  useSheetPreload();
   const renderTabBar = (props: BottomTabBarProps) => (
     <TabBar {...props} tabs={tabs} />
   );

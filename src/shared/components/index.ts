@@ -1,5 +1,6 @@
 export * from './layout/ActionBar';
 export * from './layout/Columns';
+export * from './layout/Deferred';
 export * from './layout/ListCell';
 export * from './layout/Loaded';
 export * from './layout/RecordList';

@@ -13,6 +13,8 @@ export * from './useLiveQuery';
 export * from './usePagedQuery';
 export * from './useParams';
 export * from './usePullToSync';
+export * from './useReadAhead';
+export * from './useRowsInView';
 export * from './useSelection';
 export * from './useServices';
 export * from './useTextForm';

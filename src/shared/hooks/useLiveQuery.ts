@@ -11,6 +11,7 @@ import {
   noteTablesRead,
   type Reader,
 } from '../../services/database/database.service';
+import { earlyAnswers } from './useReadAhead';
 import { useAccount } from './useServices';
 
 export interface LiveQuery<Data> {
@@ -19,6 +20,11 @@ export interface LiveQuery<Data> {
   isLoading: boolean;
   error: unknown;
   retry(): void;
+}
+
+interface Result<Data> {
+  data?: Data;
+  error?: unknown;
 }
 
 /**
@@ -31,7 +37,13 @@ export function useLiveQuery<Args extends unknown[], Data>(
 ): LiveQuery<Data> {
   const { database } = useAccount();
   const navigation = useContext(NavigationContext);
-  const [result, setResult] = useState<{ data?: Data; error?: unknown }>();
+  const argsKey = JSON.stringify(args);
+  const [result, setResult] = useState<Result<Data> | undefined>(() => {
+    const early = earlyAnswers.get(database);
+    return early?.query === query && early.argsKey === argsKey
+      ? { data: early.data as Data }
+      : undefined;
+  });
   const [round, setRound] = useState(0);
   // Not useEffectEvent, which React 19.2 never updates in a component that is wrapped in `memo`.
   const latest = useRef({ query, args });
@@ -39,9 +51,9 @@ export function useLiveQuery<Args extends unknown[], Data>(
     latest.current = { query, args };
   });
   const lastAnswer = useRef<Promise<unknown>>(undefined);
-  const argsKey = JSON.stringify(args);
 
   useEffect(() => {
+    earlyAnswers.delete(database);
     const watched = new Set<string>();
     const reader = noteTablesRead(database, watched);
     let isWanted = true;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { doorLine } from '../../../../domain/address';
@@ -87,6 +87,23 @@ export function OpenFollowUps({ banner, controls }: OpenFollowUpsProps) {
     },
   ];
 
+  const card = useCallback(
+    (item: OpenFollowUp) => ({
+      icon: ICONS[item.type],
+      title: doorLine(item),
+      detail: [item.customerName, item.note || item.campaignName]
+        .filter(Boolean)
+        .join(' · '),
+      marks: <FollowUpMarks followUp={item} today={today} />,
+      footer: <SettleButtons followUp={item} onSettle={settle} />,
+    }),
+    [today, settle],
+  );
+  const handleOpen = useCallback(
+    ({ id }: OpenFollowUp) => setOpenId(id),
+    [setOpenId],
+  );
+
   const nothingYet = isFirstSync ? (
     <SkeletonRows />
   ) : (
@@ -124,16 +141,8 @@ export function OpenFollowUps({ banner, controls }: OpenFollowUpsProps) {
         countLine={count => t('followUps.count', { count })}
         empty={search ? <NoMatch onClear={() => setSearch('')} /> : nothingYet}
         columns={columns}
-        card={item => ({
-          icon: ICONS[item.type],
-          title: doorLine(item),
-          detail: [item.customerName, item.note || item.campaignName]
-            .filter(Boolean)
-            .join(' · '),
-          marks: <FollowUpMarks followUp={item} today={today} />,
-          footer: <SettleButtons followUp={item} onSettle={settle} />,
-        })}
-        onOpen={({ id }) => setOpenId(id)}
+        card={card}
+        onOpen={handleOpen}
       />
       {opened && (
         <FollowUpSheet

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import useLatestCallback from 'use-latest-callback';
 import { doorLine } from '../../../../domain/address';
 import { deriveId } from '../../../../domain/ids';
 import {
@@ -77,6 +78,6 @@ export function useOpenFollowUps() {
     opened: query.data?.rows.find(({ id }) => id === openId),
     setOpenId,
     openTask,
-    settle: settle.run,
+    settle: useLatestCallback(settle.run),
   };
 }

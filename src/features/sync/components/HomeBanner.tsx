@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import { IconButton, Row, Text } from '../../../shared/components';
 import { useAccount, useFormat, useIsDesk } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
@@ -12,8 +14,7 @@ interface HomeBannerProps {
   counts: { label: string; value: number | undefined }[];
 }
 
-/** Opens every tab: the greeting, its counts, the sync badge and whatever needs attention. */
-export function HomeBanner({ title, counts }: HomeBannerProps) {
+function HomeBannerView({ title, counts }: HomeBannerProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -72,6 +73,9 @@ export function HomeBanner({ title, counts }: HomeBannerProps) {
     </>
   );
 }
+
+/** Opens every tab: the greeting, its counts, the sync badge and whatever needs attention. */
+export const HomeBanner = memo(HomeBannerView, dequal);
 
 const column = {
   alignSelf: 'center',

@@ -1,10 +1,13 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import useLatestCallback from 'use-latest-callback';
 import type { OwnTask } from '../../../services/database/queries/ownTask.queries';
+import { findTaskDetail } from '../../../services/database/queries/taskDetail.queries';
 import {
   useAction,
   useDevice,
   useErrorToast,
+  useReadAhead,
   useToast,
 } from '../../../shared/hooks';
 import { useAttempts, type AttemptedDoor, type Knock } from '../../attempts';
@@ -35,6 +38,7 @@ export function useDoorActions({
   const navigation = useNavigation();
   const { clock } = useDevice();
   const toast = useToast();
+  const readAhead = useReadAhead();
   const attempts = useAttempts();
   const startVisit = useStartVisit();
 
@@ -55,24 +59,19 @@ export function useDoorActions({
     onEnter(task);
   }
 
-  const latest = useRef({ enter, startVisit, record });
-  useLayoutEffect(() => {
-    latest.current = { enter, startVisit, record };
+  const onOpen = useLatestCallback(async (task: OwnTask) => {
+    enter(task);
+    await readAhead(findTaskDetail, task.id);
+    navigation.navigate('TaskDetail', { taskId: task.id });
   });
+  const onStart = useLatestCallback((task: OwnTask) => {
+    enter(task);
+    void startVisit(task.id);
+  });
+  const onRecord = useLatestCallback(record.run);
   const actions = useMemo<DoorActions>(
-    () => ({
-      onOpen(task) {
-        latest.current.enter(task);
-        navigation.navigate('TaskDetail', { taskId: task.id });
-      },
-      onStart(task) {
-        latest.current.enter(task);
-        void latest.current.startVisit(task.id);
-      },
-      onRecord: knock => latest.current.record.run(knock),
-      onOtherResult,
-    }),
-    [navigation, onOtherResult],
+    () => ({ onOpen, onStart, onRecord, onOtherResult }),
+    [onOpen, onStart, onRecord, onOtherResult],
   );
 
   return { actions, isSettling: record.isBusy };

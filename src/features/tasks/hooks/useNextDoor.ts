@@ -1,23 +1,16 @@
-import { useCallback, useEffect, useRef } from 'react';
-import type { FlatList, ViewToken } from 'react-native';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { FlatList } from 'react-native';
 import { canKnock } from '../../../../domain/doorState';
 import type { OwnTask } from '../../../services/database/queries/ownTask.queries';
 import type { WalkLine } from '../walk.utils';
 
-const IN_FULL = { itemVisiblePercentThreshold: 100 };
-
 /** After a submit the list stays where it was, unless that leaves the next door out of reach. */
-export function useNextDoor(lines: readonly WalkLine[]) {
+export function useNextDoor(
+  lines: readonly WalkLine[],
+  lastInFull: RefObject<number | undefined>,
+) {
   const ref = useRef<FlatList<WalkLine>>(null);
   const enteredId = useRef<string>(undefined);
-  const lastInView = useRef(Infinity);
-
-  const onViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-      lastInView.current = viewableItems.at(-1)?.index ?? lastInView.current;
-    },
-    [],
-  );
 
   useEffect(() => {
     const place = lines.findIndex(({ key }) => key === enteredId.current);
@@ -30,16 +23,14 @@ export function useNextDoor(lines: readonly WalkLine[]) {
       (line, at) => at > place && line.kind === 'door' && canKnock(line.task),
     );
     // The last line in view lies under the toast.
-    if (index >= lastInView.current) {
+    if (index >= (lastInFull.current ?? Infinity)) {
       ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
-  }, [lines]);
+  }, [lines, lastInFull]);
 
   return {
     listProps: {
       ref,
-      viewabilityConfig: IN_FULL,
-      onViewableItemsChanged,
       // A door too far down to have been drawn is not the next one of this walk.
       onScrollToIndexFailed() {},
     },

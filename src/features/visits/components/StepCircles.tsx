@@ -15,6 +15,8 @@ import {
 } from '../draft.selectors';
 import { useDraftSelector, useEditDraft } from '../hooks/useDraft';
 
+const DIAMETER = 30;
+
 interface StepCircleProps {
   step: VisitStep;
   index: number;
@@ -33,16 +35,6 @@ function StepCircle({ step, index }: StepCircleProps) {
     };
   }, shallowEqual);
 
-  const line = (isWalked: boolean, isAtEnd: boolean) => (
-    <View
-      style={[
-        styles.line,
-        isWalked && styles.walkedLine,
-        isAtEnd && styles.noLine,
-      ]}
-    />
-  );
-
   return (
     <Pressable
       role="button"
@@ -55,7 +47,6 @@ function StepCircle({ step, index }: StepCircleProps) {
       onPress={() => edit({ step })}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      {line(isPassed || isCurrent, index === 0)}
       <View
         style={[
           styles.circle,
@@ -76,7 +67,9 @@ function StepCircle({ step, index }: StepCircleProps) {
           {index + 1}
         </Text>
       </View>
-      {line(isPassed, index === VISIT_STEPS.length - 1)}
+      {index < VISIT_STEPS.length - 1 && (
+        <View style={[styles.line, isPassed && styles.walkedLine]} />
+      )}
     </Pressable>
   );
 }
@@ -113,12 +106,19 @@ const styles = StyleSheet.create({
     minHeight: Size.touch,
   },
   pressed: { opacity: 0.6 },
-  line: { flex: 1, height: 2, backgroundColor: Palette.line },
+  // From this circle to the next.
+  line: {
+    position: 'absolute',
+    left: '50%',
+    right: '-50%',
+    marginHorizontal: DIAMETER / 2,
+    height: 2,
+    backgroundColor: Palette.line,
+  },
   walkedLine: { backgroundColor: Palette.brand },
-  noLine: { backgroundColor: Palette.clear },
   circle: {
-    width: 30,
-    height: 30,
+    width: DIAMETER,
+    height: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: Palette.card,

@@ -10,13 +10,18 @@ import { Size, Space } from '../../../theme';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { usePullToSync } from '../../hooks/usePullToSync';
+import { useRowsInView } from '../../hooks/useRowsInView';
 import { LoadFailed } from '../ui/LoadFailed';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
+import { Deferred } from './Deferred';
 import { ListCell } from './ListCell';
 import { RecordRow, type RowLook } from './RecordRow';
 import { Row } from './Row';
 import { TableHead } from './TableRow';
+
+/** As many as a phone shows under a list's controls. */
+const FIRST_CARDS = 3;
 
 interface RecordListProps<Item> extends RowLook<Item> {
   query: PagedQuery<Item>;
@@ -52,6 +57,7 @@ export function RecordList<Item extends { id: string }>({
   const total = data?.total ?? 0;
   const placeholder = data ? empty : <SkeletonRows />;
   const list = useRef<FlatList<Item>>(null);
+  const { viewProps, isReached } = useRowsInView(FIRST_CARDS);
 
   const reveal = useEffectEvent((rowId: string | undefined) => {
     const item = data?.rows.find(({ id }) => id === rowId);
@@ -61,20 +67,24 @@ export function RecordList<Item extends { id: string }>({
   });
   useEffect(() => reveal(currentId), [currentId]);
 
-  function renderRow({ item }: { item: Item }) {
+  function renderRow({ item, index }: { item: Item; index: number }) {
     return (
-      <View style={styles.column}>
-        <RecordRow
-          {...{ item, card, leading, onOpen }}
-          columns={table}
-          isCurrent={item.id === currentId}
-        />
-      </View>
+      <Deferred isInView={isReached(index)}>
+        {' '}
+        <View style={styles.column}>
+          <RecordRow
+            {...{ item, card, leading, onOpen }}
+            columns={table}
+            isCurrent={item.id === currentId}
+          />
+        </View>
+      </Deferred>
     );
   }
 
   return (
     <FlatList
+      {...viewProps}
       ref={list}
       data={data?.rows}
       keyExtractor={({ id }) => id}

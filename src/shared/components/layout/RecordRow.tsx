@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { dequal } from 'dequal';
 import { ListCard, type ListCardContent } from '../ui/ListCard';
 import { TableRow, type Column } from './TableRow';
 
@@ -33,4 +34,4 @@ function CardOrTableRow<Item>({
 }
 
 /** Given stable functions, a row is drawn again only when its own record changes. */
-export const RecordRow = memo(CardOrTableRow) as typeof CardOrTableRow;
+export const RecordRow = memo(CardOrTableRow, dequal) as typeof CardOrTableRow;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
@@ -12,8 +13,7 @@ interface IconProps {
   colour?: string;
 }
 
-/** Always decoration: the control around it carries the name. */
-export function Icon({
+function IconView({
   name,
   size = Size.icon,
   colour = Palette.quietInk,
@@ -22,3 +22,6 @@ export function Icon({
     <MaterialDesignIcons name={name} size={size} color={colour} aria-hidden />
   );
 }
+
+/** Always decoration: the control around it carries the name. */
+export const Icon = memo(IconView);

@@ -1,11 +1,26 @@
-import { lazy, Suspense, useDeferredValue } from 'react';
+import { lazy, Suspense, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SECOND } from '../../../../domain/time';
 import { useIsDesk } from '../../hooks/useIsDesk';
+import { useDevice } from '../../hooks/useServices';
 import { Dialog } from './Dialog';
 import type { SheetProps } from './PhoneSheet';
 
 // Its animation libraries are large, and the app starts without them.
-const PhoneSheet = lazy(() => import('./PhoneSheet'));
+const loadPhoneSheet = () => import('./PhoneSheet');
+const PhoneSheet = lazy(loadPhoneSheet);
+
+/** Loads them once the first screen has settled, so that the first sheet need not wait. */
+export function useSheetPreload(): void {
+  const { clock } = useDevice();
+  const isDesk = useIsDesk();
+  useEffect(() => {
+    if (!isDesk) {
+      // After a failure, the first sheet tries again.
+      return clock.after(SECOND, () => loadPhoneSheet().catch(() => {}));
+    }
+  }, [clock, isDesk]);
+}
 
 /** Open for as long as it is rendered: within a thumb's reach on a phone, a dialog on a desk. */
 export function Sheet(props: SheetProps) {

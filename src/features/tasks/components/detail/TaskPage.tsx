@@ -1,12 +1,14 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import { doorLine, townLine } from '../../../../../domain/address';
 import { isEnded, isOpen } from '../../../../../domain/task';
 import type { TaskDetail } from '../../../../services/database/queries/taskDetail.queries';
 import {
   Banner,
   Columns,
+  Deferred,
   IconButton,
   ScrollScreen,
 } from '../../../../shared/components';
@@ -26,15 +28,12 @@ interface TaskPageProps {
   detail: TaskDetail;
 }
 
-export function TaskPage({ detail }: TaskPageProps) {
+function TaskPageView({ detail }: TaskPageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const controls = useTaskDetail(detail);
   const { task, address, campaign, customer, attempts, visits, names } = detail;
   const { isPlanner, decision, hasDraft, overlay, setOverlay } = controls;
-
-  // On a phone the past is out of sight at first, so it is drawn second.
-  const showsPast = useDeferredValue(true, false);
 
   const nameOf = (userId: string) => names.get(userId) ?? t('tasks.colleague');
   const closeOverlay = () => setOverlay(undefined);
@@ -83,12 +82,10 @@ export function TaskPage({ detail }: TaskPageProps) {
           />
           <CampaignSection campaign={campaign} />
         </>
-        <>
-          {showsPast && <VisitsSection visits={visits} nameOf={nameOf} />}
-          {showsPast && (
-            <HistorySection task={task} attempts={attempts} nameOf={nameOf} />
-          )}
-        </>
+        <Deferred>
+          <VisitsSection visits={visits} nameOf={nameOf} />
+          <HistorySection task={task} attempts={attempts} nameOf={nameOf} />
+        </Deferred>
       </Columns>
       {overlay === 'attempt' && (
         <AttemptSheet
@@ -103,3 +100,6 @@ export function TaskPage({ detail }: TaskPageProps) {
     </ScrollScreen>
   );
 }
+
+/** Most changes to the tables are at other doors, and draw nothing again. */
+export const TaskPage = memo(TaskPageView, dequal);

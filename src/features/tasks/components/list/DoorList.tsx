@@ -1,8 +1,12 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ListCell } from '../../../../shared/components';
-import { useIsDesk, usePullToSync } from '../../../../shared/hooks';
+import { Deferred, ListCell } from '../../../../shared/components';
+import {
+  useIsDesk,
+  usePullToSync,
+  useRowsInView,
+} from '../../../../shared/hooks';
 import { Space } from '../../../../theme';
 import { HomeBanner } from '../../../sync';
 import { useDoorActions, type DoorActions } from '../../hooks/useDoorActions';
@@ -15,13 +19,16 @@ import { NoDoors } from './NoDoors';
 import { COLUMN, WalkRow } from './WalkRow';
 
 const COUNTS = ['toDo', 'tried', 'visited', 'overdue'] as const;
+/** As many as a phone shows under the banner. */
+const FIRST_LINES = 5;
 
 function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const refreshControl = usePullToSync();
   const list = useMyTasks();
-  const { listProps, onEnter } = useNextDoor(list.lines);
+  const { viewProps, lastInFull, isReached } = useRowsInView(FIRST_LINES);
+  const { listProps, onEnter } = useNextDoor(list.lines, lastInFull);
   const { actions, isSettling } = useDoorActions({
     onEnter,
     onOtherResult,
@@ -30,21 +37,25 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
   const { today, setOpen } = list;
 
   const renderLine = useCallback(
-    ({ item }: { item: WalkLine }) => (
-      <WalkRow
-        line={item}
-        today={today}
-        isDesk={isDesk}
-        actions={actions}
-        onToggle={setOpen}
-      />
+    ({ item, index }: { item: WalkLine; index: number }) => (
+      <Deferred isInView={isReached(index)}>
+        {' '}
+        <WalkRow
+          line={item}
+          today={today}
+          isDesk={isDesk}
+          actions={actions}
+          onToggle={setOpen}
+        />
+      </Deferred>
     ),
-    [today, isDesk, actions, setOpen],
+    [today, isDesk, actions, setOpen, isReached],
   );
 
   return (
     <View style={styles.screen}>
       <FlatList
+        {...viewProps}
         {...listProps}
         data={list.lines}
         renderItem={renderLine}

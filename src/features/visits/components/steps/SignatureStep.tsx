@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../../shared/components';
+import { Banner, Deferred } from '../../../../shared/components';
 import { selectProblemsAt } from '../../draft.selectors';
 import { useDraftSelector } from '../../hooks/useDraft';
 import { SignedSummary } from '../content/SignedSummary';
@@ -17,7 +17,9 @@ export function SignatureStep({ onDrawingChange }: StepProps) {
         <Banner tone="warning" message={t('visits.signature.tooEarly')} />
       )}
       <SignatureSection onDrawingChange={onDrawingChange} />
-      <SignedSummary />
+      <Deferred>
+        <SignedSummary />
+      </Deferred>
     </>
   );
 }
