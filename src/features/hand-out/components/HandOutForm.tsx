@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import type { CampaignChoice } from '../../../services/database/queries/choice.queries';
 import {
   ActionBar,
   Banner,
@@ -17,13 +18,14 @@ import { Plan } from './Plan';
 import { ScheduleFields } from './ScheduleFields';
 
 interface HandOutFormProps {
+  allCampaigns: CampaignChoice[];
   onSaved(count: number): void;
 }
 
-export function HandOutForm({ onSaved }: HandOutFormProps) {
+export function HandOutForm({ allCampaigns, onSaved }: HandOutFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const handOut = useHandOut(onSaved);
+  const handOut = useHandOut(allCampaigns, onSaved);
   const { terms, errors, campaigns, campaign, agents, counts, plans } = handOut;
   const { isPlanning, save, changeTerms } = handOut;
   const count = counts?.free ?? 0;
@@ -60,14 +62,15 @@ export function HandOutForm({ onSaved }: HandOutFormProps) {
         <SelectField
           isRequired
           label={t('workList.campaign')}
-          options={
-            campaigns?.map(({ id, name }) => ({ value: id, label: name })) ?? []
-          }
+          options={campaigns.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
           value={terms.campaignId}
           error={errors.campaignId}
           onChange={campaignId => changeTerms({ campaignId })}
         />
-        {campaigns?.length === 0 && (
+        {campaigns.length === 0 && (
           <Button
             kind="outline"
             icon="plus"

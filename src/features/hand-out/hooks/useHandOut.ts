@@ -10,7 +10,7 @@ import {
 import { inBuildings } from '../../../../domain/walkOrder';
 import {
   listAgents,
-  listCampaignChoices,
+  type CampaignChoice,
 } from '../../../services/database/queries/choice.queries';
 import {
   countDoors,
@@ -37,7 +37,10 @@ export interface TypedTerms extends Pick<
   doorsPerDay: string;
 }
 
-export function useHandOut(onSaved: (count: number) => void) {
+export function useHandOut(
+  allCampaigns: CampaignChoice[],
+  onSaved: (count: number) => void,
+) {
   const { database, outbox } = useAccount();
   const params = useParams<'HandOut'>();
   const findErrors = useFieldErrors();
@@ -58,13 +61,11 @@ export function useHandOut(onSaved: (count: number) => void) {
   const [refusals, setRefusals] = useState(0);
   const [progress, setProgress] = useState(0);
 
-  const campaigns = useLiveQuery(listCampaignChoices).data?.filter(
-    ({ status }) => status !== 'Closed',
-  );
+  const campaigns = allCampaigns.filter(({ status }) => status !== 'Closed');
   const agents =
     useLiveQuery(listAgents).data?.filter(({ active }) => active) ?? [];
   const campaign =
-    campaigns?.find(({ id }) => id === typed.campaignId) ?? onlyOne(campaigns);
+    campaigns.find(({ id }) => id === typed.campaignId) ?? onlyOne(campaigns);
   const campaignId = campaign?.id;
   const counts = useLiveQuery(countDoors, campaignId, choice).data;
   // The doors themselves are read only once there is someone to share them among.

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { ActionBar, Button, ScrollScreen } from '../../../shared/components';
+import { listCampaignChoices } from '../../../services/database/queries/choice.queries';
+import {
+  ActionBar,
+  Button,
+  Loaded,
+  ScrollScreen,
+} from '../../../shared/components';
+import { useLiveQuery } from '../../../shared/hooks';
 import { SendProgress } from '../../sync';
 import { HandOutForm } from '../components/HandOutForm';
 
@@ -9,9 +16,15 @@ export function HandOutScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [savedCount, setSavedCount] = useState<number>();
+  // The form waits for these, since its count of doors depends on the campaign.
+  const campaigns = useLiveQuery(listCampaignChoices);
 
   if (savedCount === undefined) {
-    return <HandOutForm onSaved={setSavedCount} />;
+    return (
+      <Loaded query={campaigns} screenTitle={t('handOut.title')}>
+        {all => <HandOutForm allCampaigns={all} onSaved={setSavedCount} />}
+      </Loaded>
+    );
   }
   return (
     <ScrollScreen
