@@ -48,7 +48,7 @@ export const workList: typeof english = {
     sendAgain: 'Wieder freigeben',
     cancel: 'Stornieren',
     sendAgainHint:
-      'Jede Tür steht dann wieder auf der Liste des Außendienstes, und die Versuche zählen von vorn.',
+      'Jede Tür steht dann wieder auf der Liste des Außendienstes, und die Versuche zählen von vorn. Ausgenommen sind Türen mit „Nicht kontaktieren“.',
     newAgent: 'Zuweisen an',
     cancelWarning:
       'Das Stornieren ist endgültig. Ein bereits eingereichter Besuch kommt trotzdem in die Prüfung.',

@@ -47,7 +47,7 @@ export const workList = {
     sendAgain: 'Send out again',
     cancel: 'Cancel tasks',
     sendAgainHint:
-      'Each door goes back on its agent’s list, with all its tries.',
+      'Each door goes back on its agent’s list, with all its tries, unless it is marked “Do not contact”.',
     newAgent: 'New agent',
     cancelWarning:
       'Cancelling is final. A visit that an agent has already submitted still comes to Review.',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isOpen, isOverdue } from '../../../../domain/task';
+import { isOverdue } from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
 import type { WorkRow } from '../../../services/database/queries/workList.queries';
 import { Chip, Row, TaskStatusChip } from '../../../shared/components';
@@ -24,10 +24,10 @@ export function WorkMarks({ row, today }: WorkMarksProps) {
       {row.priority === 'High' && (
         <Chip tone="warning" icon="arrow-up" label={t('terms.priority.High')} />
       )}
-      {row.isWaiting === 1 && (
+      {row.isWaiting === 1 && row.doNotContact !== 1 && (
         <Chip tone="info" label={t('workList.states.Waiting')} />
       )}
-      {row.doNotContact === 1 && isOpen(row.status) && (
+      {row.isWaiting === 1 && row.doNotContact === 1 && (
         <Chip
           tone="ended"
           icon="cancel"
