@@ -2,7 +2,8 @@ import type { TaskNews } from '../../../domain/protocol';
 import { SECOND } from '../../../domain/time';
 import type { Lifetime } from '../lifetime';
 
-const QUIET_MS = 40;
+/** Longer than the gap between two packets on a weak link. */
+const QUIET_MS = 20;
 const LONGEST_BURST = SECOND;
 
 /** Gathers the events that come close together, so that 500 assignments make one pull. */

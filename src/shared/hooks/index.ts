@@ -2,6 +2,7 @@ export * from './useAction';
 export * from './useClockReading';
 export * from './useConfirm';
 export * from './useDayName';
+export * from './useEager';
 export * from './useErrorFocus';
 export * from './useErrorToast';
 export * from './useFieldErrors';

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { chooseLocale, LANGUAGE_SETTING } from '../../../i18n';
@@ -11,16 +12,22 @@ import { selectSession } from '../session.slice';
 
 const KINDS_OF_WORK = ['drafts', 'pending', 'failed'] as const;
 
+const nextFrame = () => new Promise(requestAnimationFrame);
+
 export function useAccountSettings() {
   const { t, i18n } = useTranslation();
   const { session, device } = useServices();
   const { user } = useAccount();
   const { remembered } = useSelector(selectSession);
   const confirm = useConfirm();
+  const [language, setLanguage] = useState(i18n.resolvedLanguage);
 
-  const chooseLanguage = useAction(async (language: string) => {
-    await i18n.changeLanguage(chooseLocale(device.languages, language));
-    await device.settings.setItem(LANGUAGE_SETTING, language);
+  const chooseLanguage = useAction(async (chosen: string) => {
+    setLanguage(chosen);
+    // Every open screen draws again, so the choice is painted first.
+    await nextFrame().then(nextFrame);
+    await i18n.changeLanguage(chooseLocale(device.languages, chosen));
+    await device.settings.setItem(LANGUAGE_SETTING, chosen);
   });
 
   const signOut = useAction(async () => {
@@ -45,7 +52,7 @@ export function useAccountSettings() {
   return {
     user,
     remembered,
-    language: i18n.resolvedLanguage,
+    language,
     chooseLanguage,
     signOut,
   };

@@ -27,12 +27,18 @@ export function ListCell<Item>({
   const reportMove = useEffectEvent(report);
   useEffect(() => {
     if (measuredAt.current !== index) {
-      // Measuring every cell at once would hold up the paint of the move.
       const frame = requestAnimationFrame(() => {
         measuredAt.current = index;
-        cell.current?.measure((x, y, width, height) =>
-          reportMove({ x, y, width, height }),
-        );
+        // Not `measure`, which in a browser walks up the whole page for each cell.
+        const box = cell.current;
+        if (box) {
+          reportMove({
+            x: box.offsetLeft,
+            y: box.offsetTop,
+            width: box.offsetWidth,
+            height: box.offsetHeight,
+          });
+        }
       });
       return () => cancelAnimationFrame(frame);
     }

@@ -7,6 +7,7 @@ import {
   Sheet,
   Toggle,
 } from '../../../../shared/components';
+import { useEager } from '../../../../shared/hooks';
 import type { MyTasks } from '../../hooks/useMyTasks';
 
 const ALL = 'all';
@@ -18,7 +19,8 @@ interface FilterSheetProps {
 
 export function FilterSheet({ list, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
-  const { view, campaigns, shownCount, changeView } = list;
+  const { campaigns, shownCount } = list;
+  const [view, setView] = useEager(list.view, list.changeView);
   const all = { value: ALL, label: t('common.all') } as const;
 
   return (
@@ -34,7 +36,7 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
         ]}
         value={view.status ?? ALL}
         onChange={value =>
-          changeView({ status: value === ALL ? undefined : value })
+          setView({ ...view, status: value === ALL ? undefined : value })
         }
       />
       <SelectField
@@ -45,7 +47,7 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
         ]}
         value={view.campaignId ?? ALL}
         onChange={value =>
-          changeView({ campaignId: value === ALL ? undefined : value })
+          setView({ ...view, campaignId: value === ALL ? undefined : value })
         }
       />
       <Field
@@ -55,7 +57,7 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
         <Toggle
           label={t('tasks.filter.bySide')}
           isChecked={view.isBySide ?? false}
-          onChange={isBySide => changeView({ isBySide })}
+          onChange={isBySide => setView({ ...view, isBySide })}
         />
       </Field>
       <Button

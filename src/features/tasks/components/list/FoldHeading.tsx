@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Fold } from '../../../../../domain/doorState';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
+import { useEager, useFormat } from '../../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../../theme';
 import type { WalkLine } from '../../walk.utils';
 
@@ -13,20 +13,19 @@ const ICONS: Record<Fold, IconName> = {
 
 interface FoldHeadingProps {
   line: Extract<WalkLine, { kind: 'fold' }>;
-  onPress(): void;
+  onToggle(isOpen: boolean): void;
 }
 
-export function FoldHeading({
-  line: { fold, count, isOpen },
-  onPress,
-}: FoldHeadingProps) {
+export function FoldHeading({ line, onToggle }: FoldHeadingProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { fold, count } = line;
+  const [isOpen, setOpen] = useEager(line.isOpen, onToggle);
   return (
     <Pressable
       role="button"
       aria-expanded={isOpen}
-      onPress={onPress}
+      onPress={() => setOpen(!isOpen)}
       style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
     >
       <Icon name={ICONS[fold]} />

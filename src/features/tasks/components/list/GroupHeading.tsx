@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row, Text } from '../../../../shared/components';
+import { useEager } from '../../../../shared/hooks';
 import { Palette, Space } from '../../../../theme';
 import type { WalkLine } from '../../walk.utils';
 
 interface GroupHeadingProps {
   line: Extract<WalkLine, { kind: 'group' }>;
-  onPress(): void;
+  onToggle(isOpen: boolean): void;
 }
 
-export function GroupHeading({
-  line: { group, count, isOpen },
-  onPress,
-}: GroupHeadingProps) {
+export function GroupHeading({ line, onToggle }: GroupHeadingProps) {
   const { t } = useTranslation();
+  const { group, count } = line;
+  const [isOpen, setOpen] = useEager(line.isOpen, onToggle);
   const name = t(`tasks.group.${group}`);
   return (
     <View style={styles.heading}>
@@ -32,7 +32,7 @@ export function GroupHeading({
       <IconButton
         icon={isOpen ? 'chevron-up' : 'chevron-down'}
         label={t(isOpen ? 'tasks.hideGroup' : 'tasks.showGroup', { name })}
-        onPress={onPress}
+        onPress={() => setOpen(!isOpen)}
       />
     </View>
   );

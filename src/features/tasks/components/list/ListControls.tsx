@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -7,6 +7,7 @@ import {
   Row,
   SearchBar,
 } from '../../../../shared/components';
+import { useEager } from '../../../../shared/hooks';
 import { Space } from '../../../../theme';
 import type { MyTasks } from '../../hooks/useMyTasks';
 import { FilterSheet } from './FilterSheet';
@@ -19,17 +20,9 @@ interface ListControlsProps {
 export function ListControls({ list }: ListControlsProps) {
   const { t } = useTranslation();
   const [isFiltering, setIsFiltering] = useState(false);
-  const { view, campaigns, changeView } = list;
-  const campaign = campaigns.find(({ id }) => id === view.campaignId);
-  const [typed, setTyped] = useOptimistic(list.search);
-
-  // The letter shows at once, and the list follows.
-  function handleTyping(text: string) {
-    startTransition(() => {
-      setTyped(text);
-      list.setSearch(text);
-    });
-  }
+  const [typed, setTyped] = useEager(list.search, list.setSearch);
+  const [view, setView] = useEager(list.view, list.changeView);
+  const campaign = list.campaigns.find(({ id }) => id === view.campaignId);
 
   return (
     <View>
@@ -38,7 +31,7 @@ export function ListControls({ list }: ListControlsProps) {
           <SearchBar
             label={t('tasks.search')}
             value={typed}
-            onChangeText={handleTyping}
+            onChangeText={setTyped}
           />
         </View>
         <IconButton
@@ -54,7 +47,7 @@ export function ListControls({ list }: ListControlsProps) {
             role="checkbox"
             icon="close"
             label={t(`terms.taskStatus.${view.status}`)}
-            onPress={() => changeView({ status: undefined })}
+            onPress={() => setView({ ...view, status: undefined })}
           />
         )}
         {campaign && (
@@ -63,7 +56,7 @@ export function ListControls({ list }: ListControlsProps) {
             role="checkbox"
             icon="close"
             label={campaign.name}
-            onPress={() => changeView({ campaignId: undefined })}
+            onPress={() => setView({ ...view, campaignId: undefined })}
           />
         )}
       </Row>

@@ -21,21 +21,12 @@ interface WalkRowProps {
 
 function contentOf({ line, today, isDesk, actions, onToggle }: WalkRowProps) {
   const Door = isDesk ? DoorRow : DoorCard;
+  const handleToggle = (isOpen: boolean) => onToggle(line.key, isOpen);
   switch (line.kind) {
     case 'group':
-      return (
-        <GroupHeading
-          line={line}
-          onPress={() => onToggle(line.key, !line.isOpen)}
-        />
-      );
+      return <GroupHeading line={line} onToggle={handleToggle} />;
     case 'fold':
-      return (
-        <FoldHeading
-          line={line}
-          onPress={() => onToggle(line.key, !line.isOpen)}
-        />
-      );
+      return <FoldHeading line={line} onToggle={handleToggle} />;
     case 'building':
       return (
         <BuildingHeading

@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { answerTo, type Answer } from '../../../../../domain/answer';
 import type { Question } from '../../../../../domain/question';
 import { photosAnswering } from '../../../../../domain/draft';
-import { Fact } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
+import { Deferred, Fact } from '../../../../shared/components';
+import { useFormat, useIsDesk } from '../../../../shared/hooks';
 import { MediaGrid } from '../media/MediaGrid';
 import { ChangeMark } from './ChangeMark';
 import type { Compared } from './content.types';
 import { VisitFact } from './VisitFact';
 import { mediaKey } from './mediaKey';
+
+/** As many as a phone shows under the outcome. */
+const FIRST_ANSWERS = 5;
 
 interface AnswerFactsProps extends Compared {
   questions: Question[];
@@ -17,6 +20,7 @@ interface AnswerFactsProps extends Compared {
 export function AnswerFacts({ questions, ...compared }: AnswerFactsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
 
   function inWords(answer: Answer | undefined): string | undefined {
     switch (typeof answer) {
@@ -31,23 +35,24 @@ export function AnswerFacts({ questions, ...compared }: AnswerFactsProps) {
     }
   }
 
-  return questions.map(({ id, label, type }) =>
-    type === 'photo' ? (
-      <Fact key={id} label={label}>
-        <MediaGrid items={photosAnswering(compared.visit, id)} />
-        <ChangeMark
+  return questions.map(({ id, label, type }, index) => (
+    <Deferred key={id} isInView={isDesk || index < FIRST_ANSWERS}>
+      {type === 'photo' ? (
+        <Fact label={label}>
+          <MediaGrid items={photosAnswering(compared.visit, id)} />
+          <ChangeMark
+            {...compared}
+            read={visit => mediaKey(photosAnswering(visit, id))}
+          />
+        </Fact>
+      ) : (
+        <VisitFact
           {...compared}
-          read={visit => mediaKey(photosAnswering(visit, id))}
+          isAlwaysShown
+          label={label}
+          read={({ answers }) => inWords(answerTo(answers, id))}
         />
-      </Fact>
-    ) : (
-      <VisitFact
-        key={id}
-        {...compared}
-        isAlwaysShown
-        label={label}
-        read={({ answers }) => inWords(answerTo(answers, id))}
-      />
-    ),
-  );
+      )}
+    </Deferred>
+  ));
 }

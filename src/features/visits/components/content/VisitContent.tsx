@@ -2,8 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { shownQuestions } from '../../../../../domain/answer';
 import { attachmentsIn } from '../../../../../domain/draft';
 import type { Submission } from '../../../../../domain/visit';
-import { Columns, Fact, Section } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
+import {
+  Columns,
+  Deferred,
+  Fact,
+  Section,
+} from '../../../../shared/components';
+import { useFormat, useIsDesk } from '../../../../shared/hooks';
 import { MediaGrid } from '../media/MediaGrid';
 import { SignaturePicture } from '../media/SignaturePicture';
 import { AnswerFacts } from './AnswerFacts';
@@ -18,6 +23,7 @@ import { VisitFact } from './VisitFact';
 export function VisitContent({ template, ...compared }: VisitContentProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const { visit, previous } = compared;
   const { signature, geo } = visit;
   const questions = shownQuestions(template.questions, visit.answers);
@@ -80,7 +86,7 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
   );
 
   const evidence = (
-    <>
+    <Deferred isInView={isDesk}>
       {hasFiles && (
         <Section
           title={t('visits.fields.media')}
@@ -133,7 +139,7 @@ export function VisitContent({ template, ...compared }: VisitContentProps) {
           </Fact>
         </Section>
       )}
-    </>
+    </Deferred>
   );
 
   return (
