@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { migrate } from './migrations';
+import { migrate, refuseNewerDatabase } from './migrations';
 
 export type SqlValue = string | number | null;
 
@@ -28,25 +28,28 @@ const OPEN_EPOCH = `
   SELECT lower(hex(randomblob(8))), coalesce(max(last_seq), 0) FROM epochs`;
 
 export const SERVER_PRAGMAS = [
+  // With the usual 4 kB, each visit would fill half a page of its own.
+  'page_size = 8192',
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
   // Random ids scatter writes over the indexes: 64 MB of cache and of log spare most rewrites.
-  'cache_size = 16000',
-  'wal_autocheckpoint = 16000',
+  'cache_size = 8000',
+  'wal_autocheckpoint = 8000',
 ];
 
 export function openStore(file: string): Store {
   const connection = new Sqlite(file);
   try {
+    refuseNewerDatabase(connection);
+    SERVER_PRAGMAS.forEach(pragma => connection.pragma(pragma));
     migrate(connection);
   } catch (error) {
     connection.close();
     throw error;
   }
-  SERVER_PRAGMAS.forEach(pragma => connection.pragma(pragma));
   connection.exec(OPEN_EPOCH);
 
   const statements = new Map<string, Sqlite.Statement>();

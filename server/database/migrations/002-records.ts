@@ -37,7 +37,7 @@ export const records = `
     PRIMARY KEY (id, org_id)
   ) STRICT;
 
-  -- What an agent may see because of one address, and when time alone changes that.
+  -- What an agent may see because of one address, between spaces, and when time alone changes that.
   CREATE TABLE door_views (
     address INTEGER NOT NULL,
     user_id TEXT NOT NULL,

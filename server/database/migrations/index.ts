@@ -18,7 +18,6 @@ export function refuseNewerDatabase(connection: Sqlite.Database): void {
 }
 
 export function migrate(connection: Sqlite.Database): void {
-  refuseNewerDatabase(connection);
   connection
     .transaction(() => {
       for (const migration of MIGRATIONS.slice(versionOf(connection))) {
