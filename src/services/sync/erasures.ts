@@ -59,10 +59,10 @@ function redact(
   }
   if (action === 'submit') {
     const visit = redactVisit(submissionSchema.parse(payload), records);
-    return [redactOperation(position, visit), dropUploadsOf(id)];
+    return [...redactOperation(operation, visit), dropUploadsOf(id)];
   }
   const rest = redactPayload({ entity, action, payload });
-  return rest === payload ? [] : [redactOperation(position, rest)];
+  return rest === payload ? [] : redactOperation(operation, rest);
 }
 
 async function planErasures(

@@ -8,7 +8,7 @@ import { startField, type App } from '../field';
 
 /** The tables that grow with the organisation or with the week's work. */
 const SCAN =
-  /^SCAN (addresses|customers|tasks|visits|visitSummaries|followUps|attempts|outbox)\b/;
+  /^SCAN (addresses|customers|tasks|visits|visitSummaries|followUps|attempts|outbox|payloads)\b/;
 
 /** Gives a function that explains each statement that the app has run since. */
 function watchPlans({ account: { database } }: App) {

@@ -126,7 +126,7 @@ test('covers a task that names no customer, but neither a neighbour nor later wo
     const visit = await office.find('visits', id);
     expect(visit.notes).toBe(notes);
     await office.account.media.load(visit.media[0]);
-    expect(await agent.count(`outbox WHERE instr(payload, '${notes}')`)).toBe(
+    expect(await agent.count(`payloads WHERE instr(payload, '${notes}')`)).toBe(
       1,
     );
   }

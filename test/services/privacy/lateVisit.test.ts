@@ -17,7 +17,7 @@ test('an erased visit keeps its counted answers on a phone that no longer has it
   await agent.sync();
 
   const { answers } = await office.find('visits', id);
-  const [{ payload }] = await agent.rows('outbox');
+  const [{ payload }] = await agent.rows('payloads');
   expect(answers).toHaveProperty('owner');
   expect((await agent.find('visits', id)).answers).toEqual(answers);
   expect(JSON.parse(payload).answers).toEqual(answers);

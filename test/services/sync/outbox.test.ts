@@ -114,7 +114,9 @@ test('an edit says which values it replaces', async () => {
     }),
     newAddress(),
   );
-  const queued = await office.rows(`outbox WHERE state = 'pending'`);
+  const queued = await office.rows(
+    `outbox JOIN payloads USING (id) WHERE state = 'pending'`,
+  );
   expect(queued.map(({ replaces }) => JSON.parse(replaces))).toEqual([
     { number: '4', unit: null },
     { questions },

@@ -62,7 +62,8 @@ export function checkAgainstInstall(phone, fresh) {
 }
 
 const HIDDEN_SUBMITS = `
-  SELECT payload FROM outbox LEFT JOIN visits ON visits.id = payload ->> 'id'
+  SELECT payload FROM outbox JOIN payloads USING (id)
+    LEFT JOIN visits ON visits.id = payload ->> 'id'
     LEFT JOIN tasks ON tasks.id = visits.taskId
   WHERE action = 'submit' AND isRedacted IS NULL AND state IN ('pending', 'sent')
     AND (visits.id IS NULL OR (tasks.visitId IS NULL AND late IS NULL AND status = 'InProgress'))`;

@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 export const readPush = ({ headers, body }) =>
   JSON.parse(String(headers['Content-Encoding'] ? gunzipSync(body) : body));
 
-/** A page, plain or packed as docs/sync.md describes it. */
+/** A page, plain or packed as docs/api.md describes it. */
 export function readPage(text: string) {
   const { changes: packed, removed } = JSON.parse(text);
   if (!packed.lists) {

@@ -80,15 +80,18 @@ export const initial = [
     position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, entity TEXT NOT NULL,
     action TEXT NOT NULL, updatedAt TEXT NOT NULL, state TEXT NOT NULL DEFAULT 'pending',
     subject TEXT, targetId TEXT, errorCode TEXT, isRetried INTEGER, settledAt INTEGER,
-    payload TEXT NOT NULL, replaces TEXT, proof TEXT, isRedacted INTEGER)`,
+    proof TEXT, isRedacted INTEGER)`,
   `CREATE INDEX outboxByState ON outbox (state, position)`,
   `CREATE INDEX outboxByAge ON outbox (settledAt) WHERE settledAt IS NOT NULL`,
+  // Apart from their operations, so that a change of state does not write them again.
+  `CREATE TABLE payloads (id TEXT PRIMARY KEY, payload TEXT NOT NULL, replaces TEXT)`,
 
   `CREATE TABLE uploads (
     mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL, operationId TEXT NOT NULL,
     kind TEXT NOT NULL, mime TEXT NOT NULL, bytes INTEGER NOT NULL,
     state TEXT NOT NULL DEFAULT 'Pending', subject TEXT, errorCode TEXT,
     failures INTEGER NOT NULL DEFAULT 0, nextTryAt INTEGER, settledAt INTEGER)`,
+  `CREATE INDEX uploadsByState ON uploads (state, settledAt)`,
 
   // The visit for whose sake each file is on the device.
   `CREATE TABLE visitFiles (mediaId TEXT PRIMARY KEY, visitId TEXT NOT NULL)`,

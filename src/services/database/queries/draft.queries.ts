@@ -12,6 +12,7 @@ import type { Task } from '../../../../domain/task';
 import { submissionSchema, type Submission } from '../../../../domain/visit';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
+import { WHOLE_OPERATIONS } from './outbox.queries';
 import { countOf } from '../sql.utils';
 import { findRecord } from './record.queries';
 
@@ -71,7 +72,7 @@ export async function findRefusedVisit(
   operationId: string,
 ): Promise<Submission | undefined> {
   const [row] = await reader.all<{ payload: string }>(
-    `SELECT payload FROM outbox
+    `SELECT payload FROM ${WHOLE_OPERATIONS}
      WHERE id = ? AND entity = 'visit' AND action = 'submit' AND state = 'failed'`,
     [operationId],
   );

@@ -2,7 +2,7 @@ import type { Erasure } from '../../../../domain/erasure';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
 import { forIds } from '../sql.utils';
-import type { QueuedOperation } from './outbox.queries';
+import { WHOLE_OPERATIONS, type QueuedOperation } from './outbox.queries';
 import { findRecords } from './record.queries';
 import { emptyJournal } from './syncState.queries';
 
@@ -24,17 +24,23 @@ export async function listOperationsOn(
   targetIds: string[],
 ): Promise<QueuedOperation[]> {
   const parts = await Promise.all(
-    forIds('SELECT * FROM outbox WHERE targetId', targetIds).map(statement =>
-      reader.all<QueuedOperation>(...statement),
+    forIds(`SELECT * FROM ${WHOLE_OPERATIONS} WHERE targetId`, targetIds).map(
+      statement => reader.all<QueuedOperation>(...statement),
     ),
   );
   return parts.flat();
 }
 
-export function redactOperation(position: number, payload: unknown): Statement {
+export function redactOperation(
+  { id, position }: QueuedOperation,
+  payload: unknown,
+): Statement[] {
   return [
-    'UPDATE outbox SET payload = ?, replaces = NULL, isRedacted = 1 WHERE position = ?',
-    [JSON.stringify(payload), position],
+    [
+      'UPDATE payloads SET payload = ?, replaces = NULL WHERE id = ?',
+      [JSON.stringify(payload), id],
+    ],
+    ['UPDATE outbox SET isRedacted = 1 WHERE position = ?', [position]],
   ];
 }
 

@@ -2,7 +2,7 @@ import type { ErrorCode } from '../../../../domain/errors';
 import type { Statement } from '../../device/sql.types';
 import type { SyncStatus } from '../../services.types';
 import type { Reader } from '../database.service';
-import { forIds, insertRows } from '../sql.utils';
+import { forIds, insertRows, type Clause } from '../sql.utils';
 import { updateSyncState } from './syncState.queries';
 
 /** `sent` is accepted but still shown on top of the server's rows; `settled` is kept for a restore. */
@@ -21,7 +21,7 @@ export interface NewOperation {
   targetId: string;
 }
 
-export interface QueuedOperation extends NewOperation {
+export interface QueuedOperation extends Omit<NewOperation, 'subject'> {
   position: number;
   isRetried: 1 | null;
   proof: string | null;
@@ -29,19 +29,33 @@ export interface QueuedOperation extends NewOperation {
   isRedacted: 1 | null;
 }
 
-// prettier-ignore
-const COLUMNS = [
-  'id', 'entity', 'action', 'payload', 'replaces', 'updatedAt', 'subject', 'targetId',
-] as const;
+const COLUMNS = {
+  outbox: ['id', 'entity', 'action', 'updatedAt', 'subject', 'targetId'],
+  payloads: ['id', 'payload', 'replaces'],
+} as const;
+
+export const WHOLE_OPERATIONS = 'outbox CROSS JOIN payloads USING (id)';
 
 const VIEW_IS_STALE = updateSyncState({ isViewStale: 1 });
 
 export function queueOperations(operations: NewOperation[]): Statement[] {
-  return insertRows(
-    'INSERT INTO outbox',
-    COLUMNS,
-    operations.map(operation => COLUMNS.map(column => operation[column])),
+  return Object.entries(COLUMNS).flatMap(([table, columns]) =>
+    insertRows(
+      `INSERT INTO ${table}`,
+      columns,
+      operations.map(operation => columns.map(column => operation[column])),
+    ),
   );
+}
+
+function deleteOperations([where, values]: Clause): Statement[] {
+  return [
+    [
+      `DELETE FROM payloads WHERE id IN (SELECT id FROM outbox WHERE ${where})`,
+      values,
+    ],
+    [`DELETE FROM outbox WHERE ${where}`, values],
+  ];
 }
 
 export function listOperations(
@@ -51,7 +65,8 @@ export function listOperations(
 ): Promise<QueuedOperation[]> {
   // With a bound limit, SQLite compiles the statement again at each call.
   return reader.all(
-    `SELECT position, isRetried, isRedacted, proof, ${COLUMNS.join()} FROM outbox
+    `SELECT position, id, entity, action, updatedAt, targetId, payload, replaces, proof, isRetried,
+       isRedacted FROM ${WHOLE_OPERATIONS}
      WHERE state IN ('${states.join("','")}') AND position > ? ORDER BY position LIMIT ${limit}`,
     [after],
   );
@@ -76,7 +91,7 @@ export function markFailed(position: number, code: ErrorCode): Statement[] {
 }
 
 export function dropOperation(position: number): Statement[] {
-  return [['DELETE FROM outbox WHERE position = ?', [position]], VIEW_IS_STALE];
+  return [...deleteOperations(['position = ?', [position]]), VIEW_IS_STALE];
 }
 
 export function requeueFailed({
@@ -101,7 +116,7 @@ export async function findFailed(
   id: string,
 ): Promise<QueuedOperation | undefined> {
   const [operation] = await reader.all<QueuedOperation>(
-    `SELECT * FROM outbox WHERE state = 'failed' AND id = ?`,
+    `SELECT * FROM ${WHOLE_OPERATIONS} WHERE state = 'failed' AND id = ?`,
     [id],
   );
   return operation;
@@ -126,7 +141,7 @@ export const REQUEUE_SENT_WORK: Statement[] = [
 ];
 
 export const DELETE_SENT_WORK: Statement[] = [
-  [`DELETE FROM outbox WHERE state IN ('sent', 'settled')`],
+  ...deleteOperations([`state IN ('sent', 'settled')`]),
   [`DELETE FROM uploads WHERE state = 'Done'`],
 ];
 
@@ -139,13 +154,14 @@ export async function ageSentWork(
   const isUndated = `state = 'Done' AND settledAt IS NULL`;
   const due = await reader.all(
     `SELECT 1 FROM outbox WHERE settledAt < ?
-     UNION ALL SELECT 1 FROM uploads WHERE settledAt < ? OR (${isUndated}) LIMIT 1`,
+     UNION ALL SELECT 1 FROM uploads WHERE state = 'Done' AND settledAt < ?
+     UNION ALL SELECT 1 FROM uploads WHERE ${isUndated} LIMIT 1`,
     [cutOff, cutOff],
   );
   return due.length === 0
     ? []
     : [
-        ['DELETE FROM outbox WHERE settledAt < ?', [cutOff]],
+        ...deleteOperations(['settledAt < ?', [cutOff]]),
         ['DELETE FROM uploads WHERE settledAt < ?', [cutOff]],
         [`UPDATE uploads SET settledAt = ? WHERE ${isUndated}`, [serverTime]],
       ];
