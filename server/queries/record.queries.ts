@@ -85,6 +85,18 @@ export function findStamps({ store }: Tenant, position: Position): Stamp[] {
   return row?.stamps ? JSON.parse(row.stamps) : [];
 }
 
+export function saveStamps(
+  { store }: Tenant,
+  position: Position,
+  stamps: Stamp[],
+): void {
+  store.run(
+    'UPDATE records SET stamps = ? WHERE position = ?',
+    JSON.stringify(stamps),
+    position,
+  );
+}
+
 export interface Placing {
   position: Position;
   seq: number;
@@ -130,7 +142,7 @@ export function readOrganisation(
 ): string[] {
   return store.column(
     `SELECT concat('[', seq, ',"', collection, '",', coalesce(body, json_quote(id)), ']')
-     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?) 
+     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?)
      ORDER BY seq LIMIT ${LINES_AT_ONCE}`,
     orgId,
     after,

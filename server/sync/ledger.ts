@@ -14,6 +14,7 @@ import {
   parentIdOf,
   recordIn,
   saveRecord,
+  saveStamps,
   type Child,
   type Placing,
   type Position,
@@ -31,9 +32,9 @@ export interface Ledger extends Tenant, RecordSource {
   write(changes: Change[]): void;
   positionOf(collection: Collection, id: string): Position;
   stampsOf(collection: Collection, id: string): Stamp[];
-  /** For a record that has just been written. */
   stamp(collection: Collection, id: string, stamps: Stamp[]): void;
   revisions(): Revision[];
+  /** Until then, only the ledger knows what was written: a query does not. */
   storeRevisions(): void;
   nextSeq(): number;
   close(): void;
@@ -113,7 +114,12 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
       return stamps ?? findStamps(tenant, position);
     },
     stamp(collection, id, stamps) {
-      revisionOf(collection, id).stamps = stamps;
+      const revision = revisionOf(collection, id);
+      revision.stamps = stamps;
+      // A save that changed nothing must still beat an earlier one.
+      if (!revised.has(revision)) {
+        saveStamps(tenant, revision.position, stamps);
+      }
     },
     revisions: () => [...revised],
     storeRevisions() {

@@ -53,6 +53,21 @@ test('clearing a field, or saving it unchanged, is a write like any other', asyn
   expect([unit, number]).toEqual([undefined, '4']);
 });
 
+test('a save that leaves a task as it is still beats an earlier edit, and is news to nobody', async () => {
+  const { petra, paul, anna } = office;
+  const reassign = (planner, { user }, minutes) =>
+    planner.must(
+      [intent('task/save', { id: door.taskId, assigneeId: user.id })],
+      { updatedAt: ago(minutes) },
+    );
+  await petra.pull();
+  await reassign(petra, anna, 1);
+  expect((await petra.pull()).changes.tasks).toBeUndefined();
+
+  await reassign(paul, office.ben, 5);
+  expect((await stored('tasks', door.taskId)).assigneeId).toBe(anna.user.id);
+});
+
 test('a phone set years ahead wins nothing', async () => {
   const { petra, paul } = office;
   await edit(petra, { number: '6' }, { updatedAt: ago(1) });
