@@ -1,3 +1,6 @@
+/** Its heirs take `__proto__` as a key like any other, and are quicker than objects without a prototype. */
+const BLANK = Object.create(null);
+
 function withSortedKeys(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) {
     return value;
@@ -5,7 +8,7 @@ function withSortedKeys(value: unknown): unknown {
   if (Array.isArray(value)) {
     return value.map(withSortedKeys);
   }
-  const sorted: Record<string, unknown> = {};
+  const sorted: Record<string, unknown> = Object.create(BLANK);
   for (const key of Object.keys(value).sort()) {
     sorted[key] = withSortedKeys(value[key as keyof object]);
   }
