@@ -9,7 +9,10 @@ export interface Store {
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
   column<Value>(sql: string, ...values: SqlValue[]): Value[];
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
-  /** Joins an open transaction. A new one takes the write lock at once, since the operator's commands share the file. */
+  /**
+   * Takes the write lock at once, since the operator's commands share the file. Inside another
+   * transaction it only joins that, so an error that is caught there undoes nothing.
+   */
   transaction<Result>(work: () => Result): Result;
   /** All that `work` reads is of one moment, whatever another process writes meanwhile. */
   snapshot<Result>(work: () => Result): Result;

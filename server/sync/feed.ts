@@ -57,6 +57,7 @@ function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
     });
   }
 
+  // Step by step for all doors, as in `takeTurn`, which is quicker than door by door.
   const doors = [...addressIds]
     .map(id => ({ id, address: ledger.positionOf('addresses', id) }))
     .map(({ id, address }) => ({

@@ -37,18 +37,24 @@ async function withWholeVisits(
     : undefined;
 }
 
+async function pullWholePage(
+  { client, database, user }: AccountParts,
+  request: PageRequest,
+): Promise<PulledPage> {
+  if (user.role === 'planner') {
+    return pullPage(client, request);
+  }
+  const brief = await pullPage(client, { ...request, isBrief: true });
+  return (await withWholeVisits(database, brief)) ?? pullPage(client, request);
+}
+
 export async function fetchPage(
-  { client, database, device: { clock }, user }: AccountParts,
+  parts: AccountParts,
   request: PageRequest,
 ): Promise<Page> {
+  const { clock } = parts.device;
   const askedAt = clock.now();
-  const answer =
-    (user.role === 'agent' &&
-      (await withWholeVisits(
-        database,
-        await pullPage(client, { ...request, isBrief: true }),
-      ))) ||
-    (await pullPage(client, request));
+  const answer = await pullWholePage(parts, request);
   const receivedAt = clock.now();
   const serverTime = Date.parse(answer.serverTime);
   // The answer may have waited for hours while the app was suspended.

@@ -8,7 +8,7 @@ import { openStore } from '../../../server/database/store';
 import { createGroupCommit } from '../../../server/sync/groupCommit';
 import { push } from '../../../server/sync/push';
 import { publishUser } from '../../../server/sync/users';
-import { newAddress, PNG } from '../../support/samples';
+import { newAddress, newVisit, PNG } from '../../support/samples';
 import { makeTempDir, startTestServer } from '../../support/server';
 import { openOffice, refusalOf } from './office';
 
@@ -179,6 +179,26 @@ test('work that fails half way is undone, and takes nothing else in its commit a
     { number: '1' },
     { number: '3' },
   ]);
+});
+
+test('a push that is run again, since other work in its commit failed, counts once', async () => {
+  const { petra, anna, assign } = office;
+  const commit = createGroupCommit(server.parts);
+  const [{ results }] = await Promise.all([
+    push(
+      { ...server.parts, commit, announce() {} },
+      { user: anna.user, sessionId: randomUUID() },
+      pushOf([newVisit(await assign())]),
+      Date.now(),
+    ),
+    expect(
+      commit(anna.user.orgId, () => {
+        throw new Error('broken');
+      }),
+    ).rejects.toThrow('broken'),
+  ]);
+  expect(results).toMatchObject([{ status: 200 }]);
+  expect((await petra.pull()).changes.visits).toHaveLength(1);
 });
 
 test('a short push is answered before a long one that came first', async () => {

@@ -150,6 +150,23 @@ test('a device that has lost its cursor still learns what was taken away', async
   expect(await agent.rows('tasks')).toMatchObject([{ id: other.taskId }]);
 });
 
+test('a cursor that cannot be saved only makes a page come twice', async () => {
+  const { agent, door, giveTo } = await startFieldWithReassign();
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  jest
+    .spyOn(agent.device.settings, 'setItem')
+    .mockRejectedValue(new Error('No space left'));
+  await giveTo(1);
+  await agent.sync();
+  expect(await agent.count('tasks')).toBe(0);
+
+  await giveTo(0);
+  await agent.sync();
+  expect(await agent.rows('tasks')).toMatchObject([{ id: door.taskId }]);
+  await agent.stop();
+  logged.mockRestore();
+});
+
 test('a pull that is cut off goes on after a restart from where it was', async () => {
   const { office, signIn, planners } = await startField();
   const colleague = await signIn(planners[1]);

@@ -12,8 +12,8 @@ import type { Task } from '../../../../domain/task';
 import { submissionSchema, type Submission } from '../../../../domain/visit';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
-import { WHOLE_OPERATIONS } from './outbox.queries';
 import { countOf } from '../sql.utils';
+import { WHOLE_OPERATIONS } from './outbox.queries';
 import { findRecord } from './record.queries';
 
 /** The door at which a draft is filled in. */
