@@ -117,6 +117,10 @@ module.exports = [
           selector: `Literal[value=${SQL}], TemplateElement[value.raw=${SQL}]`,
           message: 'SQL lives in the database layers.',
         },
+        {
+          selector: `JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal`,
+          message: 'On a phone, even a space must be inside a Text.',
+        },
       ],
     },
   },

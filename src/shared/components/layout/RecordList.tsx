@@ -70,7 +70,6 @@ export function RecordList<Item extends { id: string }>({
   function renderRow({ item, index }: { item: Item; index: number }) {
     return (
       <Deferred isInView={isReached(index)}>
-        {' '}
         <View style={styles.column}>
           <RecordRow
             {...{ item, card, leading, onOpen }}

@@ -39,7 +39,6 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
   const renderLine = useCallback(
     ({ item, index }: { item: WalkLine; index: number }) => (
       <Deferred isInView={isReached(index)}>
-        {' '}
         <WalkRow
           line={item}
           today={today}
