@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     minHeight: Size.touch,
   },
   pressed: { opacity: 0.6 },
