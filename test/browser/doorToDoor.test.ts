@@ -131,6 +131,30 @@ test('on a desk each door is one dense row', async () => {
   await page.setViewportSize(SIZES.phone);
 });
 
+test('the keyboard reaches nothing on a covered screen', async () => {
+  const isFocusCovered = () =>
+    document.activeElement.closest('[aria-hidden=true]') !== null;
+  async function tabAround() {
+    await page.waitForFunction(`!(${isFocusCovered})()`);
+    for (let stop = 0; stop < 12; stop++) {
+      await page.keyboard.press('Tab');
+      expect(await page.evaluate(isFocusCovered)).toBe(false);
+    }
+  }
+
+  await page
+    .getByRole('button', { name: /Spring fibre/ })
+    .first()
+    .press('Enter');
+  await button(page, 'Directions').waitFor();
+  await tabAround();
+  await press(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Follow-ups' }).click();
+  await tabAround();
+  await page.getByRole('tab', { name: 'My Tasks' }).click();
+});
+
 test('quick typing in the search loses no letter', async () => {
   await page.getByRole('searchbox').pressSequentially('eschenstrasse 47');
   await at('Start visit', 47).waitFor();

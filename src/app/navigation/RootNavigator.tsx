@@ -1,15 +1,16 @@
-import { useContext, useMemo } from 'react';
+import { useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SyncAnnouncer } from '../../features/sync';
-import { AccountContext } from '../../shared/hooks';
+import { AccountContext, useDevice } from '../../shared/hooks';
 import { Palette } from '../../theme';
 import { HomeTabs } from './HomeTabs';
 import { NewReleaseBanner } from './NewReleaseBanner';
 import { routesFor } from './routes';
+import { Scene } from './Scene';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,9 +30,18 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+/** The stack leaves the screen behind a transparent one alone, so its `Scene` can hide it. */
+const WITH_SCENES = {
+  screenOptions: { ...SCREEN_OPTIONS, presentation: 'transparentModal' },
+  screenLayout: ({ children }: { children: ReactNode }) => (
+    <Scene>{children}</Scene>
+  ),
+} as const;
+
 export function RootNavigator() {
   const { t } = useTranslation();
   const account = useContext(AccountContext);
+  const { coveredStyle } = useDevice().views;
   const audience = account?.user.role ?? 'signedOut';
   const { tabs, stack, linking } = useMemo(
     () => routesFor(audience),
@@ -50,7 +60,10 @@ export function RootNavigator() {
             [options?.title, t('common.appName')].filter(Boolean).join(' · '),
         }}
       >
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          {...(coveredStyle && WITH_SCENES)}
+        >
           {tabs.length > 0 && (
             <Stack.Screen name="Home">
               {() => <HomeTabs tabs={tabs} />}

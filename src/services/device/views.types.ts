@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RefreshControlProps } from 'react-native';
+import type { RefreshControlProps, ViewStyle } from 'react-native';
 import type { CalendarDate } from '../../../domain/time';
 
 export interface CameraViewProps {
@@ -47,4 +47,6 @@ export interface DeviceViews {
   RefreshControl?: ComponentType<RefreshControlProps>;
   /** Draws nothing. Absent where the app is not a page. */
   PageEvents?: ComponentType<PageEventsProps>;
+  /** Hides a screen of a page but keeps its layout. Absent on a phone, and in an older browser. */
+  coveredStyle?: ViewStyle;
 }

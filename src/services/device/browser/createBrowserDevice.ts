@@ -12,6 +12,7 @@ import { createPicker } from './picker';
 import { locate, openDirections } from './places';
 import { sqlDriver } from './sql/sqlDriver';
 import { createCameraView } from './views/CameraView';
+import { coveredStyle } from './views/coveredStyle';
 import { DateInput } from './views/DateInput';
 import { PageEvents } from './views/PageEvents';
 import { RefreshControl } from './views/RefreshControl';
@@ -40,6 +41,7 @@ export function createBrowserDevice(): Device {
       DateInput,
       PageEvents,
       RefreshControl,
+      coveredStyle,
     },
     locate,
     openDirections,
