@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { intent, newDoor, newTask, newVisit } from '../../support/samples';
 import {
@@ -13,6 +18,25 @@ import { openWithDoors } from '../../support/screens/doors';
 import { signIn } from '../../support/wire';
 
 const stage = setUpScreens();
+
+test('a door opens while the database is busy, and fills in afterwards', async () => {
+  const { account, device } = await openWithDoors(stage);
+  await screen.findByText('Eschenstraße 4');
+  const { all } = account.database;
+  let endWork;
+  const work = new Promise(resolve => (endWork = resolve));
+  jest
+    .spyOn(account.database, 'all')
+    .mockImplementation((...query) => work.then(() => all(...query)));
+
+  await press('Eschenstraße 4');
+  await act(async () => device.clock.advance(50));
+  await screen.findByRole('button', { name: 'Back' });
+  expect(screen.queryByText('Directions')).toBeNull();
+
+  endWork();
+  await screen.findByText('Directions');
+});
 
 test('an agent sees the door’s context, and can call or get directions', async () => {
   const { device, campaignId, addressId, templateId, sync } =

@@ -12,7 +12,10 @@ import { selectSession } from '../session.slice';
 
 const KINDS_OF_WORK = ['drafts', 'pending', 'failed'] as const;
 
-const nextFrame = () => new Promise(requestAnimationFrame);
+const nextPaint = () =>
+  new Promise<void>(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
 
 export function useAccountSettings() {
   const { t, i18n } = useTranslation();
@@ -25,7 +28,7 @@ export function useAccountSettings() {
   const chooseLanguage = useAction(async (chosen: string) => {
     setLanguage(chosen);
     // Every open screen draws again, so the choice is painted first.
-    await nextFrame().then(nextFrame);
+    await nextPaint();
     await i18n.changeLanguage(chooseLocale(device.languages, chosen));
     await device.settings.setItem(LANGUAGE_SETTING, chosen);
   });
