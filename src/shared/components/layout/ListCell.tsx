@@ -16,33 +16,35 @@ export function ListCell<Item>({
   onLayout,
 }: CellRendererProps<Item>) {
   const cell = useRef<View>(null);
-  const measuredAt = useRef(index);
+  const reported = useRef<{ index: number; layout: LayoutRectangle }>(
+    undefined,
+  );
 
   function report(layout: LayoutRectangle) {
     if (layout.height > 0) {
+      reported.current = { index, layout };
       onLayout?.({ nativeEvent: { layout } } as LayoutChangeEvent);
     }
   }
 
-  const reportMove = useEffectEvent(report);
-  useEffect(() => {
-    if (measuredAt.current !== index) {
-      const frame = requestAnimationFrame(() => {
-        measuredAt.current = index;
-        // Not `measure`, which in a browser walks up the whole page for each cell.
-        const box = cell.current;
-        if (box) {
-          reportMove({
-            x: box.offsetLeft,
-            y: box.offsetTop,
-            width: box.offsetWidth,
-            height: box.offsetHeight,
-          });
-        }
-      });
-      return () => cancelAnimationFrame(frame);
+  // Not with `measure`, which in a browser walks up the whole page for each cell.
+  const reportMove = useEffectEvent(() => {
+    const last = reported.current;
+    if (!last || !cell.current?.offsetHeight) {
+      return;
     }
-  }, [index]);
+    const y = cell.current.offsetTop;
+    if (Math.abs(y - last.layout.y) >= 1) {
+      report({ ...last.layout, y });
+    } else if (index !== last.index) {
+      report(last.layout);
+    }
+  });
+  // A row above may have grown. Given a gap between two cells, the list draws all its rows.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => reportMove());
+    return () => cancelAnimationFrame(frame);
+  });
 
   return (
     <View ref={cell} onLayout={event => report(event.nativeEvent.layout)}>
