@@ -1,19 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { listBacklog } from '../../../services/database/queries/backlog.queries';
 import { Icon, Text } from '../../../shared/components';
+import { useReadAhead } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
+import { FIRST_SHOWN } from '../screens/SyncStatusScreen';
 
 export function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, pending, failed, state } = useSyncSummary();
+  const readAhead = useReadAhead();
+
+  async function handlePress() {
+    await readAhead(listBacklog, FIRST_SHOWN);
+    navigation.navigate('SyncStatus');
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={`${t('sync.title')}: ${[pending, failed, state].filter(Boolean).join(', ')}`}
-      onPress={() => navigation.navigate('SyncStatus')}
+      onPress={handlePress}
       style={({ pressed }) => [styles.badge, pressed && styles.pressed]}
     >
       <Icon name={icon} colour={failed ? Palette.brandText : Palette.ink} />

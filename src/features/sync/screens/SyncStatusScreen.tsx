@@ -25,7 +25,7 @@ import { SyncWarnings } from '../components/SyncWarnings';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectSyncStatus } from '../sync.slice';
 
-const FIRST_SHOWN = 30;
+export const FIRST_SHOWN = 30;
 
 export function SyncStatusScreen() {
   const { t } = useTranslation();
