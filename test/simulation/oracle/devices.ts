@@ -2,7 +2,9 @@ import { COLLECTIONS } from './sight';
 import { demand, isSame } from './verdict';
 
 export const unsettledOn = ({ disk }) =>
-  disk.query(`SELECT * FROM outbox WHERE state IN ('pending', 'failed')`);
+  disk.query(
+    `SELECT * FROM outbox JOIN payloads USING (id) WHERE state IN ('pending', 'failed')`,
+  );
 
 function rowsOn({ disk }, collection: string) {
   return new Map<string, unknown>(
