@@ -2,32 +2,21 @@ import type { Media } from './media';
 import type { Visit } from './visit';
 
 /** What an agent has entered. Only an erasure changes it. */
-function contentOf({
-  startedAt,
-  submittedAt,
-  geo,
-  household,
-  answers,
-  consents,
-  notes,
-  followUp,
-}: Partial<Visit>) {
-  return {
-    startedAt,
-    submittedAt,
-    geo,
-    household,
-    answers,
-    consents,
-    notes,
-    followUp,
-  };
+// prettier-ignore
+const CONTENT = [
+  'startedAt', 'submittedAt', 'geo', 'household', 'answers', 'consents', 'notes', 'followUp',
+] as const;
+
+function contentOf(visit: Partial<Visit>): Partial<Visit> {
+  return Object.fromEntries(CONTENT.map(field => [field, visit[field]]));
 }
+
+const NO_CONTENT = contentOf({});
 
 /** A visit for a device that has its content: only what the server and the office have made of it. */
 export interface BriefVisit extends Omit<
   Visit,
-  keyof ReturnType<typeof contentOf> | 'signature' | 'media'
+  (typeof CONTENT)[number] | 'signature' | 'media'
 > {
   signature?: { address?: string; sha256?: string };
   media: Pick<Media, 'uploadState' | 'remoteKey'>[];
@@ -37,7 +26,7 @@ export function toBrief(visit: Visit): BriefVisit {
   const { signature, media } = visit;
   return {
     ...visit,
-    ...contentOf({}),
+    ...NO_CONTENT,
     signature: signature && {
       address: signature.address,
       sha256: signature.sha256,

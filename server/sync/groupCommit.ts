@@ -26,6 +26,10 @@ export function createGroupCommit(parts: RecordParts): Commit {
   }
 
   function flush(jobs: Job[]) {
+    // The server has stopped, and cut off the requests that these came from.
+    if (!parts.store.connection.open) {
+      return;
+    }
     try {
       parts.store.transaction(() => jobs.map(run)).forEach(settle => settle());
     } catch (error) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { pino } from 'pino';
 import { LIMITS } from '../../../domain/limits';
 import { put } from '../../../domain/records';
@@ -199,6 +200,16 @@ test('a push that is run again, since other work in its commit failed, counts on
   ]);
   expect(results).toMatchObject([{ status: 200 }]);
   expect((await petra.pull()).changes.visits).toHaveLength(1);
+});
+
+test('work that a stop has cut off is dropped without an error', async () => {
+  const store = openStore(':memory:');
+  const [work, onError] = [jest.fn(), jest.fn()];
+  createGroupCommit({ store, now: Date.now })('org', work).catch(onError);
+  store.connection.close();
+  await setImmediate();
+  expect(work).not.toHaveBeenCalled();
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('a short push is answered before a long one that came first', async () => {
