@@ -1,3 +1,5 @@
+import { doorLine } from './address';
+
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -21,6 +23,13 @@ export function foldForSearch(text: string): string {
           letter => PLAIN_LETTERS[letter] ?? '',
         )
     : lower;
+}
+
+/** What an agent's lists are searched by. They are short enough to be searched in memory. */
+export function doorSearchText(
+  door: Parameters<typeof doorLine>[0] & { customerName?: string | null },
+): string {
+  return foldForSearch(`${doorLine(door)} ${door.customerName ?? ''}`);
 }
 
 export function searchWords(query: string): string[] {

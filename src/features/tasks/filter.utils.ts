@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { doorLine } from '../../../domain/address';
-import { foldForSearch, searchWords } from '../../../domain/search';
+import { doorSearchText, searchWords } from '../../../domain/search';
 import { TASK_STATUSES } from '../../../domain/task';
 import type { CalendarDate } from '../../../domain/time';
 import type { OwnTask } from '../../services/database/queries/ownTask.queries';
@@ -18,9 +17,7 @@ export type ListView = z.output<typeof listViewSchema>;
 const searchTexts = new WeakMap<OwnTask, string>();
 
 function searchTextOf(task: OwnTask): string {
-  const text =
-    searchTexts.get(task) ??
-    foldForSearch(`${doorLine(task)} ${task.customerName ?? ''}`);
+  const text = searchTexts.get(task) ?? doorSearchText(task);
   searchTexts.set(task, text);
   return text;
 }

@@ -1,6 +1,7 @@
 import { fieldsAt, type Columns } from '../../../domain/columns';
 import type { Collection, Records } from '../../../domain/records';
 import { foldForSearch } from '../../../domain/search';
+import type { Role } from '../../../domain/user';
 import type { SqlValue } from '../device/sql.types';
 import type { SqlColumns } from './sql.utils';
 
@@ -9,7 +10,7 @@ export type RecordRow = Record<string, SqlValue>;
 interface Layout<Field extends string = string> {
   /** The fields that lists read. Any others share the JSON column `rest`. */
   columns: readonly Field[];
-  /** The fields whose text makes up the `search` column. */
+  /** The fields whose text makes up the `search` column, which only a planner's device fills. */
   searchBy?: readonly Field[];
 }
 
@@ -66,6 +67,7 @@ export const COLLECTIONS = Object.keys(LAYOUTS) as Collection[];
 export function toSqlColumns(
   collection: Collection,
   records: Columns,
+  role: Role,
 ): SqlColumns {
   const { columns, searchBy }: Layout = LAYOUTS[collection];
   const table: [string, unknown[]][] = [];
@@ -85,7 +87,7 @@ export function toSqlColumns(
       records.id.map((_id, row) => JSON.stringify(fieldsAt(rest, row))),
     ]);
   }
-  if (searchBy) {
+  if (searchBy && role === 'planner') {
     table.push(['search', searchColumn(records, searchBy)]);
   }
   return table as SqlColumns;

@@ -1,4 +1,5 @@
 import type { Change, Collection } from '../../../domain/records';
+import type { Role } from '../../../domain/user';
 import { deleteRecords, putRecords } from '../database/queries/record.queries';
 import type { Statement } from '../device/sql.types';
 
@@ -33,11 +34,12 @@ export function lastVersions(
 export function writeVersions(
   collection: Collection,
   versions: Versions,
+  role: Role,
 ): Statement[] {
   const records = [...versions.values()].filter(record => record !== undefined);
   const goneIds = [...versions.keys()].filter(id => !versions.get(id));
   return [
-    ...putRecords(collection, records),
+    ...putRecords(collection, records, role),
     ...deleteRecords(collection, goneIds),
   ];
 }

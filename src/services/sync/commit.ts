@@ -5,6 +5,7 @@ import type { Intent } from '../../../domain/operations';
 import { readNamedRecords } from '../../../domain/operations/namedRecords';
 import type { Change } from '../../../domain/records';
 import { toInstant, type Instant } from '../../../domain/time';
+import type { Role } from '../../../domain/user';
 import type { AccountParts } from '../accountParts';
 import { noteVisitFiles } from '../database/queries/file.queries';
 import {
@@ -76,14 +77,14 @@ function queueFiles({ operation, changes }: Deed): Statement[] {
   return [...queueUploads(unsent, operation), ...noteVisitFiles(media)];
 }
 
-function toStatements(deeds: Deed[]): Statement[] {
+function toStatements(deeds: Deed[], role: Role): Statement[] {
   const versions = lastVersions(deeds.flatMap(({ changes }) => changes));
   return [
     ...putShadows(
       'IGNORE',
       deeds.flatMap(({ before }) => before),
     ),
-    ...[...versions].flatMap(entry => writeVersions(...entry)),
+    ...[...versions].flatMap(entry => writeVersions(...entry, role)),
     ...queueOperations(deeds.map(({ operation }) => operation)),
     ...deeds
       .filter(({ operation }) => operation.action === 'submit')
@@ -117,7 +118,7 @@ export async function planCommit(
       }
       return outcome;
     });
-    statements.push(...toStatements(deeds));
+    statements.push(...toStatements(deeds, user.role));
     done += chunk.length;
     onProgress?.(done / intents.length);
   }

@@ -97,10 +97,13 @@ async function planErasures(
       taskIds.includes(targetId) || concerned.has(JSON.parse(payload).id),
   );
   return [
-    ...[...lastVersions(changes)].flatMap(entry => writeVersions(...entry)),
+    ...[...lastVersions(changes)].flatMap(entry =>
+      writeVersions(...entry, user.role),
+    ),
     ...putRecords(
       'addresses',
       (await listStrandedDoors(database)).map(erasedAddress),
+      user.role,
     ),
     ...putShadows('REPLACE', erasedShadows),
     ...taskIds.map(removeDraft),

@@ -2,7 +2,6 @@ import { toRecords, type Columns } from '../../../domain/columns';
 import { put, type Collection, type Records } from '../../../domain/records';
 import { DAY } from '../../../domain/time';
 import type { AccountParts } from '../accountParts';
-import type { Reader } from '../database/database.service';
 import { ageSentWork, settleSent } from '../database/queries/outbox.queries';
 import { putColumns, putRecords } from '../database/queries/record.queries';
 import {
@@ -45,7 +44,7 @@ type LooseEnds = Awaited<ReturnType<typeof findLooseEnds>>;
  * pulled row already holds all that this device did to it, and takes its place at once.
  */
 async function planArrivals(
-  reader: Reader,
+  { database, user: { role } }: AccountParts,
   ends: LooseEnds,
   collection: Collection,
   arrivals: Columns,
@@ -54,9 +53,9 @@ async function planArrivals(
     strikeFrom(table, collection, arrivals.id),
   );
   if (!ends.pending) {
-    return [...struck, ...putColumns(collection, arrivals)];
+    return [...struck, ...putColumns(collection, arrivals, role)];
   }
-  const held = await findShadowed(reader, collection, arrivals.id);
+  const held = await findShadowed(database, collection, arrivals.id);
   const records = toRecords<Records[Collection]>(arrivals);
   return [
     ...struck,
@@ -69,6 +68,7 @@ async function planArrivals(
     ...putRecords(
       collection,
       records.filter(({ id }) => !held.has(id)),
+      role,
     ),
   ];
 }
@@ -90,7 +90,7 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
     statements.push(
       ...noteRemovals(collection, removed[collection] ?? []),
       ...(arrivals
-        ? await planArrivals(database, ends, collection, arrivals)
+        ? await planArrivals(parts, ends, collection, arrivals)
         : []),
     );
   }

@@ -63,11 +63,11 @@ async function spareDraftedTasks(
 
 /** Rows that stay as they are go unwritten, so that screens do not read them again. */
 async function writeDifferences(
-  reader: Reader,
+  { database, user }: AccountParts,
   collection: Collection,
   versions: Versions,
 ): Promise<Statement[]> {
-  const shown = await findByField(reader, collection, 'id', [
+  const shown = await findByField(database, collection, 'id', [
     ...versions.keys(),
   ]);
   for (const record of shown) {
@@ -77,7 +77,7 @@ async function writeDifferences(
       versions.delete(record.id);
     }
   }
-  return writeVersions(collection, versions);
+  return writeVersions(collection, versions, user.role);
 }
 
 /** The writes that make the record tables the server's rows plus the operations in these states. */
@@ -93,7 +93,7 @@ export async function planRebase(
   );
   const spared = await spareDraftedTasks(database, view.get('tasks'));
   const differences = await Promise.all(
-    [...view].map(entry => writeDifferences(database, ...entry)),
+    [...view].map(entry => writeDifferences(parts, ...entry)),
   );
   return [
     DELETE_SHADOWS,

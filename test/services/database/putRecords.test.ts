@@ -26,7 +26,7 @@ test.each([1, 3, 1200])(
       .sample(fields, { seed: 1, numRuns: count })
       .map(address => ({ ...address, id: randomUUID() }));
 
-    await database.write(putRecords('addresses', addresses));
+    await database.write(putRecords('addresses', addresses, 'planner'));
     const find = (text: string) =>
       findRecords(database, 'addresses', [
         'instr(search, ?) ORDER BY rowid',

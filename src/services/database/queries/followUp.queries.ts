@@ -1,5 +1,6 @@
 import type { Address } from '../../../../domain/address';
 import type { FollowUp } from '../../../../domain/followUp';
+import { doorSearchText, searchWords } from '../../../../domain/search';
 import type { CalendarDate } from '../../../../domain/time';
 import type { Reader } from '../database.service';
 import { allOf, countOf, type Page } from '../sql.utils';
@@ -14,7 +15,7 @@ const DIRECTIONS: Record<FollowUpOrder, string> = {
 };
 
 interface FollowUpFilter {
-  /** Without one, everybody's. */
+  /** The agent whose device this is. A planner sees everybody's. */
   assigneeId: string | undefined;
   search: string;
   order: FollowUpOrder;
@@ -41,7 +42,7 @@ function isOpenFor(assigneeId: string | undefined) {
   );
 }
 
-export async function listOpenFollowUps(
+async function findOpenFollowUps(
   reader: Reader,
   { assigneeId, search, order }: FollowUpFilter,
   limit: number,
@@ -70,6 +71,23 @@ export async function listOpenFollowUps(
     countOf(reader, `${from} WHERE ${where}`, values),
   ]);
   return { rows, total };
+}
+
+export async function listOpenFollowUps(
+  reader: Reader,
+  filter: FollowUpFilter,
+  limit: number,
+): Promise<Page<OpenFollowUp>> {
+  const words = searchWords(filter.search);
+  if (!filter.assigneeId || words.length === 0) {
+    return findOpenFollowUps(reader, filter, limit);
+  }
+  const all = await findOpenFollowUps(reader, { ...filter, search: '' }, -1);
+  const found = all.rows.filter(row => {
+    const text = doorSearchText(row);
+    return words.every(word => text.includes(word));
+  });
+  return { rows: found.slice(0, limit), total: found.length };
 }
 
 export async function countOpenFollowUps(

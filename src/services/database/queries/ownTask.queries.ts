@@ -98,7 +98,7 @@ export async function listOwnTasks(
   const [campaigns, rows] = await Promise.all([
     reader.all<OwnCampaign>(
       `SELECT c.id, c.name, c.type, c.maxAttempts
-       FROM campaigns c JOIN templates f ON f.id = c.templateId ORDER BY c.search`,
+       FROM campaigns c JOIN templates f ON f.id = c.templateId ORDER BY c.name COLLATE NOCASE`,
     ),
     reader.all<{ text: string }>(
       `SELECT ${ROW.sql} AS text

@@ -5,6 +5,7 @@ import {
   type Collection,
   type Records,
 } from '../../../../domain/records';
+import type { Role } from '../../../../domain/user';
 import type { Statement } from '../../device/sql.types';
 import type { Reader } from '../database.service';
 import { fromRow, toSqlColumns, type RecordRow } from '../recordTables';
@@ -56,18 +57,20 @@ export function findChildren<C extends ChildCollection>(
 export function putColumns(
   collection: Collection,
   records: Columns,
+  role: Role,
 ): Statement[] {
   return insertColumns(
     `INSERT OR REPLACE INTO ${collection}`,
-    toSqlColumns(collection, records),
+    toSqlColumns(collection, records, role),
   );
 }
 
 export function putRecords<C extends Collection>(
   collection: C,
   records: readonly Records[C][],
+  role: Role,
 ): Statement[] {
-  return putColumns(collection, toColumns(records));
+  return putColumns(collection, toColumns(records), role);
 }
 
 export function deleteRecords(
