@@ -10,7 +10,7 @@ interface EarlyAnswer {
   data: unknown;
 }
 
-/** At most one for each database, until `useLiveQuery` has taken it. */
+/** At most one for each database, until `useLiveQuery` has taken it or the database changes. */
 export const earlyAnswers = new WeakMap<Reader, EarlyAnswer>();
 
 /** Runs the query of a screen that is about to open, which then draws no placeholder first. */
@@ -32,6 +32,11 @@ export function useReadAhead() {
         query,
         argsKey: JSON.stringify(args),
         data,
+      });
+      // The second answer of a double tap has no screen to take it.
+      const stopWatching = database.onChange(() => {
+        earlyAnswers.delete(database);
+        stopWatching();
       });
     }
   };

@@ -6,6 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { findTaskDetail } from '../../../src/services/database/queries/taskDetail.queries';
 import { intent, newDoor, newTask, newVisit } from '../../support/samples';
 import {
   choose,
@@ -19,15 +20,21 @@ import { signIn } from '../../support/wire';
 
 const stage = setUpScreens();
 
-test('a door opens while the database is busy, and fills in afterwards', async () => {
-  const { account, device } = await openWithDoors(stage);
-  await screen.findByText('Eschenstraße 4');
-  const { all } = account.database;
+/** Holds every read back until the function that it gives is called. */
+function keepBusy(database) {
+  const { all } = database;
   let endWork;
   const work = new Promise(resolve => (endWork = resolve));
   jest
-    .spyOn(account.database, 'all')
+    .spyOn(database, 'all')
     .mockImplementation((...query) => work.then(() => all(...query)));
+  return endWork;
+}
+
+test('a door opens while the database is busy, and fills in afterwards', async () => {
+  const { account, device } = await openWithDoors(stage);
+  await screen.findByText('Eschenstraße 4');
+  const endWork = keepBusy(account.database);
 
   await press('Eschenstraße 4');
   await act(async () => device.clock.advance(50));
@@ -36,6 +43,28 @@ test('a door opens while the database is busy, and fills in afterwards', async (
 
   endWork();
   await screen.findByText('Directions');
+});
+
+test('a door never opens on what a double tap read before it changed', async () => {
+  const { account, device, taskId, officeDoes } = await openWithDoors(stage);
+  const door = await screen.findByRole('button', { name: 'Eschenstraße 4' });
+  await fireEventAsync.press(door);
+  await screen.findByText('History');
+  await fireEventAsync.press(door);
+  await act(() => findTaskDetail(account.database, taskId));
+  await press('Back');
+  await officeDoes(intent('task/cancel', { id: taskId }));
+  await screen.findByText('Cancelled');
+  const endWork = keepBusy(account.database);
+
+  await press('Eschenstraße 4');
+  await act(async () => device.clock.advance(50));
+  await screen.findByRole('button', { name: 'Back' });
+  const { length: staleChips } = screen.queryAllByText('Assigned');
+  endWork();
+
+  await screen.findByText('Directions');
+  expect(staleChips).toBe(0);
 });
 
 test('an agent sees the door’s context, and can call or get directions', async () => {
