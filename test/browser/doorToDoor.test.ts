@@ -54,6 +54,16 @@ test('"No answer" takes one tap, and so does its Undo', async () => {
   await at('No answer', 1).waitFor();
 });
 
+test('a double click on "No answer" marks one door and selects no text', async () => {
+  await at('No answer', 1).dblclick();
+  await at('No answer', 1).waitFor({ state: 'detached' });
+  await press(page, 'Undo');
+  await at('No answer', 1).waitFor();
+
+  expect(await at('No answer', 2).count()).toBe(1);
+  expect(await page.evaluate('getSelection().isCollapsed')).toBe(true);
+});
+
 test('"Declined" takes two taps', async () => {
   const taps = await countTaps(page);
 

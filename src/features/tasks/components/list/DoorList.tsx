@@ -86,9 +86,7 @@ function DoorListView({ onOtherResult }: Pick<DoorActions, 'onOtherResult'>) {
           </View>
         }
       />
-      {isSettling && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      {isSettling && <View collapsable={false} style={styles.shield} />}
     </View>
   );
 }
@@ -97,6 +95,8 @@ export const DoorList = memo(DoorListView);
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // It takes the second half of a double click, which would select the list's text.
+  shield: { ...StyleSheet.absoluteFill, userSelect: 'none' },
   // The last door can be scrolled clear of a toast.
   content: { paddingBottom: Space.huge * 3 },
   controls: { ...COLUMN, gap: Space.sm, paddingTop: Space.sm },
