@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { listBacklog } from '../../../services/database/queries/backlog.queries';
+import {
+  BACKLOG_PAGE,
+  listBacklog,
+} from '../../../services/database/queries/backlog.queries';
 import { Icon, Text } from '../../../shared/components';
 import { useReadAhead } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
-import { FIRST_SHOWN } from '../screens/SyncStatusScreen';
 
 export function SyncBadge() {
   const { t } = useTranslation();
@@ -15,7 +17,7 @@ export function SyncBadge() {
   const readAhead = useReadAhead();
 
   async function handlePress() {
-    await readAhead(listBacklog, FIRST_SHOWN);
+    await readAhead(listBacklog, BACKLOG_PAGE);
     navigation.navigate('SyncStatus');
   }
 

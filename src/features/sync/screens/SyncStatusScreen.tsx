@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { listBacklog } from '../../../services/database/queries/backlog.queries';
+import {
+  BACKLOG_PAGE,
+  listBacklog,
+} from '../../../services/database/queries/backlog.queries';
 import {
   ActionBar,
   Banner,
@@ -25,15 +28,13 @@ import { SyncWarnings } from '../components/SyncWarnings';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectSyncStatus } from '../sync.slice';
 
-export const FIRST_SHOWN = 30;
-
 export function SyncStatusScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const { sync, outbox } = useAccount();
   const { phase, lastSyncAt, error, upload } = useSelector(selectSyncStatus);
   const summary = useSyncSummary();
-  const [limit, setLimit] = useState(FIRST_SHOWN);
+  const [limit, setLimit] = useState(BACKLOG_PAGE);
   const backlog = useLiveQuery(listBacklog, limit);
   const retryAll = useAction(() => outbox.retry());
   const hasOwnWarning = phase === 'paused' || error === 'disk_full';

@@ -25,6 +25,8 @@ export interface WaitingFile {
   nextTryAt: number | null;
 }
 
+export const BACKLOG_PAGE = 30;
+
 /** The oldest of what has not reached the office yet. */
 export async function listBacklog(reader: Reader, limit: number) {
   const operationsIn = (state: 'pending' | 'failed') =>
