@@ -28,7 +28,9 @@ export const importing: typeof english = {
   problem: 'Problem',
   problems_one: '{{count}} Zeile hat ein Problem',
   problems_other: '{{count, number}} Zeilen haben Probleme',
-  problemsHint:
+  problemsHint_one:
+    'Sie wird nicht importiert. Speichern und korrigieren Sie sie, und importieren Sie dann diese Datei.',
+  problemsHint_other:
     'Sie werden nicht importiert. Speichern und korrigieren Sie sie, und importieren Sie dann diese Datei.',
   saveProblems: 'Als CSV speichern',
   problemFile: 'zu-korrigieren.csv',

@@ -26,7 +26,9 @@ export const importing = {
   problem: 'problem',
   problems_one: '{{count}} row has a problem',
   problems_other: '{{count, number}} rows have problems',
-  problemsHint:
+  problemsHint_one:
+    'It is not imported. Save it, mend it and import that file.',
+  problemsHint_other:
     'They are not imported. Save them, mend them and import that file.',
   saveProblems: 'Save as CSV',
   problemFile: 'rows-to-mend.csv',

@@ -17,7 +17,9 @@ export function ProblemList({ problems, onSave }: ProblemListProps) {
   return (
     <Section title={t('importing.problems', { count: problems.length })}>
       <Row isSpread>
-        <Text isQuiet>{t('importing.problemsHint')}</Text>
+        <Text isQuiet>
+          {t('importing.problemsHint', { count: problems.length })}
+        </Text>
         <Button
           kind="outline"
           icon="download"
