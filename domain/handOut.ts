@@ -4,6 +4,7 @@ import { dateField, idField } from './fields';
 import { taskIdAt } from './ids';
 import type { Intent } from './operations';
 import { DAY, toInstant, type CalendarDate } from './time';
+import { isSameStreet } from './walkOrder';
 
 /** How far from an even share a cut may move to keep a street whole. */
 const STREET_TOLERANCE = 0.025;
@@ -46,7 +47,10 @@ function share<Door extends OnStreet>(
   const doorsBefore = [0, ...buildings.map(({ length }) => (total += length))];
   const evenShare = total / parts;
   const splitsStreet = (place: number) =>
-    buildings[place]?.[0]?.street === buildings[place - 1]?.[0]?.street;
+    isSameStreet(
+      buildings[place]?.[0]?.street,
+      buildings[place - 1]?.[0]?.street,
+    );
 
   let best = 0;
   const places = Array.from({ length: parts }, (_, part) => {

@@ -27,6 +27,10 @@ export function buildingKey(building: Building): string {
   return naturalKey(streetOf(building) + SEPARATOR + building.number);
 }
 
+export function isSameStreet(a = '', b = ''): boolean {
+  return a === b || naturalKey(a) === naturalKey(b);
+}
+
 export function isSameBuilding(a: Building, b: Building): boolean {
   // The first two answers are much quicker than the keys, and nearly always enough.
   if (!Object.is(parseInt(a.number, 10), parseInt(b.number, 10))) {

@@ -79,6 +79,12 @@ test('a street stays whole when that is nearly even, and is shared when it is no
   ]);
 });
 
+test('another spelling does not begin another street', () => {
+  const doors = district([houses(102), houses(98)]);
+  doors[100].street = doors[100].street.toUpperCase();
+  expect(sizes(plan(doors, terms(2)))).toEqual([102, 98]);
+});
+
 test('work falls on working days only, also over the night the clocks change', () => {
   const [{ days }] = plan(district([houses(130)]), terms(1));
   expect(days.map(({ date, doors }) => [date, doors.length])).toEqual([
