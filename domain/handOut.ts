@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Address } from './address';
 import { dateField, idField } from './fields';
-import { taskIdAt } from './ids';
+import { taskIdsIn } from './ids';
 import type { Intent } from './operations';
 import { DAY, toInstant, type CalendarDate } from './time';
 import { isSameStreet } from './walkOrder';
@@ -103,13 +103,14 @@ export function tasksOfPlan(
   plans: AgentPlan<FreeDoor>[],
   campaignId: string,
 ): Intent[] {
+  const taskIdAt = taskIdsIn(campaignId);
   return plans.flatMap(({ agentId, days }) =>
     days.flatMap(({ date, doors }) =>
       doors.map(({ id: addressId, customerId, round }): Intent => ({
         entity: 'task',
         action: 'save',
         payload: {
-          id: taskIdAt(addressId, campaignId, round),
+          id: taskIdAt(addressId, round),
           campaignId,
           addressId,
           customerId: customerId ?? undefined,

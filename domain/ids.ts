@@ -24,18 +24,17 @@ function xor(digits: string, mask: string): string {
 }
 
 /**
- * Derived too, so two planners who hand out the same door make one task. It is the address's id
+ * Derived too, so two planners who hand out the same door make one task. Each is its address's id
  * with both ends masked, so that tasks stay together wherever their addresses do.
  */
-export function taskIdAt(
-  addressId: string,
-  campaignId: string,
-  round: number,
-): string {
-  const mask = deriveId('task', campaignId, String(round));
-  return (
-    xor(addressId.slice(0, 8), mask.slice(0, 8)) +
-    addressId.slice(8, 26) +
-    xor(addressId.slice(26), mask.slice(26))
-  );
+export function taskIdsIn(campaignId: string) {
+  const masks: string[] = [];
+  return (addressId: string, round: number): string => {
+    const mask = (masks[round] ??= deriveId('task', campaignId, String(round)));
+    return (
+      xor(addressId.slice(0, 8), mask.slice(0, 8)) +
+      addressId.slice(8, 26) +
+      xor(addressId.slice(26), mask.slice(26))
+    );
+  };
 }

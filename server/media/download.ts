@@ -12,14 +12,14 @@ export function mayReadVisit(
   user: User,
   visitId: string,
 ): boolean {
+  if (user.role === 'planner') {
+    return true;
+  }
+  sweepFeed(parts, user);
   const tenant = { store: parts.store, orgId: user.orgId };
   const position = findRow(tenant, 'visits', visitId)?.position ?? null;
-  sweepFeed(parts, user);
-  return (
-    user.role === 'planner' ||
-    findViewers(tenant, 'visits', position).some(
-      ({ userId }) => userId === user.id,
-    )
+  return findViewers(tenant, 'visits', position).some(
+    ({ userId }) => userId === user.id,
   );
 }
 

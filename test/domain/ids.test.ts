@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { validate } from 'uuid';
-import { risingIds, taskIdAt } from '../../domain/ids';
+import { risingIds, taskIdsIn } from '../../domain/ids';
 
 const importOf = length =>
   Array.from({ length }, risingIds(1e12, randomUUID()));
@@ -20,7 +20,7 @@ test('every address, campaign and round has a task id of its own, however alike 
   const addressIds = [...importOf(200), ...counted, randomUUID().toUpperCase()];
   const ids = [randomUUID(), randomUUID()].flatMap(campaignId =>
     [0, 1].flatMap(round =>
-      addressIds.map(id => taskIdAt(id, campaignId, round)),
+      addressIds.map(id => taskIdsIn(campaignId)(id, round)),
     ),
   );
   expect(new Set([...ids, ...addressIds]).size).toBe(5 * addressIds.length);
@@ -29,6 +29,6 @@ test('every address, campaign and round has a task id of its own, however alike 
 
 test("an import's tasks sort as its addresses do", () => {
   const campaignId = randomUUID();
-  const ids = importOf(500).map(id => taskIdAt(id, campaignId, 0));
+  const ids = importOf(500).map(id => taskIdsIn(campaignId)(id, 0));
   expect(ids).toEqual([...ids].sort());
 });

@@ -134,7 +134,11 @@ export async function pull(parts: AccountParts): Promise<void> {
     const { more, receivedAt, clockOffsetMs } = current;
     status.report({ phase: 'syncing', clockOffsetMs });
     const next = more
-      ? fetchPage(parts, { ...current, isLong: current.wasQuick })
+      ? fetchPage(parts, {
+          cursor: current.cursor,
+          mark: current.mark,
+          isLong: current.wasQuick,
+        })
       : undefined;
     // Should storing fail, nobody waits for the next page.
     next?.catch(() => {});
