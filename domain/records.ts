@@ -38,6 +38,15 @@ export const PARENT_FIELD = {
 } as const satisfies { [C in Collection]?: keyof Records[C] };
 export type ChildCollection = keyof typeof PARENT_FIELD;
 
+export function parentOf(
+  collection: Collection,
+  record: object | undefined,
+): string | null {
+  const parentFields: { [C in Collection]?: string } = PARENT_FIELD;
+  const field = parentFields[collection];
+  return field && record ? record[field as keyof object] : null;
+}
+
 /** One organisation's records, as the rules read them. */
 export interface RecordSource {
   get<C extends Collection>(collection: C, id: string): Records[C] | undefined;

@@ -1,5 +1,6 @@
 import type { Operation } from '../protocol';
 import type { Collection, RecordSource } from '../records';
+import type { Intent } from '.';
 
 /** Nothing of it need have been checked yet. */
 type Deed = Pick<Operation, 'entity' | 'payload'>;
@@ -13,7 +14,7 @@ const COLLECTION_OF = new Map(
     visit: 'visits',
     followUp: 'followUps',
     attempt: 'attempts',
-  } as const),
+  } as const satisfies Record<Exclude<Intent['entity'], 'export'>, Collection>),
 );
 
 const REFERENCES: [field: string, Collection][] = [

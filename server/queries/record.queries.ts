@@ -1,5 +1,5 @@
 import {
-  PARENT_FIELD,
+  parentOf,
   type Change,
   type Collection,
   type Records,
@@ -63,12 +63,6 @@ export function findChildren(
   );
 }
 
-export function parentIdOf({ collection, record }: Change): string | null {
-  const parentFields: { [C in Collection]?: string } = PARENT_FIELD;
-  const field = parentFields[collection];
-  return field && record ? record[field as keyof object] : null;
-}
-
 /** Who last wrote some fields of a record, and when: by the server's clock and by their own. */
 export interface Stamp {
   fields: string[];
@@ -107,11 +101,10 @@ export interface Placing {
 /** Gives the record's position. */
 export function saveRecord(
   { store, orgId }: Tenant,
-  change: Change & Placing,
+  { position, collection, id, seq, record, stamps }: Change & Placing,
 ): number {
-  const { position, collection, id, seq, record, stamps } = change;
   const content = [
-    parentIdOf(change),
+    parentOf(collection, record),
     seq,
     record ? JSON.stringify(record) : null,
     stamps ? JSON.stringify(stamps) : null,

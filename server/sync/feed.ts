@@ -17,7 +17,12 @@ import {
 import type { Ledger, Revision } from './ledger';
 import { doorOf, viewsOfDoor } from './scope';
 
-function toShift(ledger: Ledger, userId: string, sight: Sight): Shift {
+function toShift(
+  ledger: Ledger,
+  userId: string,
+  sight: Sight,
+  holds = 0,
+): Shift {
   const [collection, id, form] = sight.split('/') as [
     Collection,
     string,
@@ -33,7 +38,7 @@ function toShift(ledger: Ledger, userId: string, sight: Sight): Shift {
     id,
     position,
     isAbridged: Boolean(form),
-    holds: 0,
+    holds,
   };
 }
 
@@ -93,10 +98,9 @@ function withTemplates(ledger: Ledger, shift: Shift): Shift | Shift[] {
   }
   const { userId, id: campaignId, holds } = shift;
   return [
-    ...ledger.children('templates', campaignId).map(({ id }) => ({
-      ...toShift(ledger, userId, `templates/${id}`),
-      holds,
-    })),
+    ...ledger
+      .children('templates', campaignId)
+      .map(({ id }) => toShift(ledger, userId, `templates/${id}`, holds)),
     shift,
   ];
 }
@@ -136,10 +140,7 @@ export function updateFeeds(
       }
     } else {
       for (const { userId, holds } of firstViewers(ledger, revision)) {
-        firstHolds.push({
-          ...toShift(ledger, userId, `${collection}/${id}`),
-          holds,
-        });
+        firstHolds.push(toShift(ledger, userId, `${collection}/${id}`, holds));
       }
     }
   }

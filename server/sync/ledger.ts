@@ -1,9 +1,10 @@
-import type {
-  Change,
-  ChildCollection,
-  Collection,
-  Records,
-  RecordSource,
+import {
+  parentOf,
+  type Change,
+  type ChildCollection,
+  type Collection,
+  type Records,
+  type RecordSource,
 } from '../../domain/records';
 import type { Tenant } from '../database/store';
 import { findHead, moveHead } from '../queries/epoch.queries';
@@ -11,7 +12,6 @@ import {
   findChildren,
   findRow,
   findStamps,
-  parentIdOf,
   recordIn,
   saveRecord,
   saveStamps,
@@ -80,7 +80,7 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
     for (const child of familyOf(parentId)) {
       const revision =
         child.collection === collection && revisionOf(collection, child.id);
-      if (revision && parentIdOf(revision) === parentId) {
+      if (revision && parentOf(collection, revision.record) === parentId) {
         found.push(revision.record as Records[C]);
       }
     }
@@ -90,7 +90,7 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
   function writeOne(change: Change) {
     const { collection, id, record } = change;
     const revision = revisionOf(collection, id);
-    const parentId = parentIdOf(change);
+    const parentId = parentOf(collection, record);
     const family = parentId ? familyOf(parentId) : undefined;
     if (!family?.some(one => one.id === id && one.collection === collection)) {
       family?.push({ collection, id });

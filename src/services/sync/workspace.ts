@@ -3,6 +3,7 @@ import { applyOperation } from '../../../domain/operations';
 import type { Operation } from '../../../domain/protocol';
 import {
   PARENT_FIELD,
+  parentOf,
   type Change,
   type ChildCollection,
   type Collection,
@@ -35,13 +36,6 @@ export interface Workspace {
    * what it missed, undoes it and runs it again, until it misses nothing.
    */
   run<Result>(work: () => Result): Promise<Result>;
-}
-
-function parentOf(collection: Collection, record: object | undefined) {
-  const field = (PARENT_FIELD as Partial<Record<Collection, string>>)[
-    collection
-  ];
-  return field && (record as Record<string, string> | undefined)?.[field];
 }
 
 /** The device's records in memory, with `overrides` in place of the stored ones. It writes nothing. */

@@ -1,8 +1,9 @@
-import { lazy, Suspense, useDeferredValue, useEffect } from 'react';
+import { lazy, Suspense, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../domain/time';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import { useDevice } from '../../hooks/useServices';
+import { Deferred } from '../layout/Deferred';
 import { Dialog } from './Dialog';
 import type { SheetProps } from './PhoneSheet';
 
@@ -26,10 +27,13 @@ export function useSheetPreload(): void {
 export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
   // A deferred render waits for the code without a fallback, which React would hold for 300 ms.
-  const isDue = useDeferredValue(true, false);
   return useIsDesk() ? (
     <Dialog {...props} closeLabel={t('common.close')} />
   ) : (
-    <Suspense>{isDue && <PhoneSheet {...props} />}</Suspense>
+    <Suspense>
+      <Deferred>
+        <PhoneSheet {...props} />
+      </Deferred>
+    </Suspense>
   );
 }
