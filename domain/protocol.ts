@@ -42,10 +42,13 @@ export const pushRequestSchema = z.object({
   /** The newest `mark` that the device has seen. A server that never reached it was restored. */
   mark: nameField.optional(),
   wantsProofs: z.boolean().optional(),
+  wantsRuns: z.boolean().optional(),
 });
 
 export interface OperationResult {
   id: string;
+  /** With `wantsRuns`: it holds for each operation from `id` to this one. */
+  through?: string;
   status: number;
   error?: ErrorBody;
   /** With a refusal: a record that it names was deleted, so no resent work will bring that. */

@@ -30,90 +30,86 @@ export interface VisitProblem {
   code: AnswerProblem | 'too_many';
 }
 
-type Finding = [field: string, code: VisitProblem['code'] | false | undefined];
-type Check = (visit: Submission, template: FormTemplate) => Finding[];
+type Flag = (
+  field: string,
+  code: VisitProblem['code'] | false | undefined,
+) => void;
+type Check = (visit: Submission, template: FormTemplate, flag: Flag) => void;
 
-const checkAnswers: Check = ({ answers, media }, { questions }) => {
+const checkAnswers: Check = ({ answers, media }, { questions }, flag) => {
   const imageIds = attachmentsOf(media)
     .filter(isImage)
     .map(({ id }) => id);
+  for (const question of shownQuestions(questions, answers)) {
+    const { id } = question;
+    flag(id, answerProblem(question, answerTo(answers, id), imageIds));
+  }
   const known = new Set(questions.map(({ id }) => id));
-  return [
-    ...shownQuestions(questions, answers).map((question): Finding => [
-      question.id,
-      answerProblem(question, answerTo(answers, question.id), imageIds),
-    ]),
-    ...Object.keys(answers).map((id): Finding => [
-      id,
-      !known.has(id) && 'invalid',
-    ]),
-  ];
+  for (const id of Object.keys(answers)) {
+    flag(id, !known.has(id) && 'invalid');
+  }
 };
 
-const checkConsents: Check = ({ consents }, { consentTexts }) => {
+const checkConsents: Check = ({ consents }, { consentTexts }, flag) => {
   const given = consents.filter(({ accepted }) => accepted);
-  return [
-    ...consentTexts.map(({ id, mandatory }): Finding => [
-      id,
-      mandatory &&
-        !given.some(({ consentTextId }) => consentTextId === id) &&
-        'required',
-    ]),
-    ...consents.map(({ consentTextId }): Finding => [
-      consentTextId,
-      !consentTexts.some(({ id }) => id === consentTextId) && 'invalid',
-    ]),
-    [
-      'givenBy',
-      given.some(({ givenBy }) => !isAnswered(givenBy)) && 'required',
-    ],
-  ];
+  for (const { id, mandatory } of consentTexts) {
+    const isGiven = given.some(({ consentTextId }) => consentTextId === id);
+    flag(id, mandatory && !isGiven && 'required');
+  }
+  for (const { consentTextId } of consents) {
+    const isKnown = consentTexts.some(({ id }) => id === consentTextId);
+    flag(consentTextId, !isKnown && 'invalid');
+  }
+  flag(
+    'givenBy',
+    given.some(({ givenBy }) => !isAnswered(givenBy)) && 'required',
+  );
 };
 
-const checkAttachments: Check = ({ media }) => [
-  [
+const checkAttachments: Check = ({ media }, _template, flag) =>
+  flag(
     'media',
     attachmentsOf(media).length > LIMITS.attachmentsPerVisit && 'too_many',
-  ],
-];
+  );
 
 const checkOutcome: Check = (
   { outcomeCode, serviceTier, household },
   template,
+  flag,
 ) => {
   const { serviceTiers } = template;
   const outcome = outcomeOf(template, outcomeCode);
-  return [
-    ['outcomeCode', !outcome && (outcomeCode ? 'invalid' : 'required')],
-    [
-      'serviceTier',
-      isAnswered(serviceTier)
-        ? serviceTiers.length > 0 &&
+  flag('outcomeCode', !outcome && (outcomeCode ? 'invalid' : 'required'));
+  flag(
+    'serviceTier',
+    isAnswered(serviceTier)
+      ? serviceTiers.length > 0 &&
           !serviceTiers.includes(serviceTier) &&
           'invalid'
-        : outcome && needsTier(outcome) && 'required',
-    ],
-    ['householdName', household && !isAnswered(household.name) && 'required'],
-  ];
+      : outcome && needsTier(outcome) && 'required',
+  );
+  flag('householdName', household && !isAnswered(household.name) && 'required');
 };
 
-const checkSignature: Check = ({ consents, signature, media }) => {
+const checkSignature: Check = (
+  { consents, signature, media },
+  _template,
+  flag,
+) => {
   const drawings = media.filter(({ kind }) => kind === 'signature');
   const hasStray = drawings.some(
     drawing => drawing.id !== signature?.mediaId || !isImage(drawing),
   );
   const isNeeded =
     signature !== undefined || consents.some(({ accepted }) => accepted);
-  return [
-    [
-      'signature',
-      hasStray ? 'invalid' : isNeeded && drawings.length === 0 && 'required',
-    ],
-    [
-      'signerName',
-      signature && !isAnswered(signature.signerName) && 'required',
-    ],
-  ];
+  flag(
+    'signature',
+    hasStray ? 'invalid' : isNeeded && drawings.length === 0 && 'required',
+  );
+  flag(
+    'signerName',
+    signature && !isAnswered(signature.signerName) && 'required',
+  );
 };
 
 const CHECKS: [VisitStep, Check][] = [
@@ -131,11 +127,11 @@ export function visitProblems(
 ): VisitProblem[] {
   const problems: VisitProblem[] = [];
   for (const [step, check] of CHECKS) {
-    for (const [field, code] of check(visit, template)) {
+    check(visit, template, (field, code) => {
       if (code) {
         problems.push({ step, field, code });
       }
-    }
+    });
   }
   return problems;
 }

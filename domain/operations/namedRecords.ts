@@ -34,13 +34,23 @@ export function ownRecord({ entity, payload }: Deed, records: RecordSource) {
     : undefined;
 }
 
-/** Asks ahead for each record that the payload names, so that most rules find theirs at hand. */
-export function readNamedRecords(deed: Deed, records: RecordSource): void {
-  ownRecord(deed, records);
-  for (const [field, collection] of REFERENCES) {
-    const id = Object(deed.payload)[field];
-    if (typeof id === 'string') {
-      records.get(collection, id);
+/** The ids that the payloads name. Once those records are at hand, most rules need no other. */
+export function namedRecords(deeds: Deed[]): Map<Collection, Set<string>> {
+  const named = new Map<Collection, Set<string>>();
+  function note(collection: Collection | undefined, id: unknown) {
+    if (collection && typeof id === 'string') {
+      named.set(
+        collection,
+        (named.get(collection) ?? new Set<string>()).add(id),
+      );
     }
   }
+  for (const { entity, payload } of deeds) {
+    const fields = Object(payload);
+    note(COLLECTION_OF.get(entity), fields.id);
+    REFERENCES.forEach(([field, collection]) =>
+      note(collection, fields[field]),
+    );
+  }
+  return named;
 }

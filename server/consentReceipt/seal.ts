@@ -40,7 +40,7 @@ function sealed(visit: Visit, records: RecordSource): Visit {
 
 /** Seals visits as they arrive. A signature's image follows, and is taken only with the declared hash. */
 export function sealNewVisits(ledger: Ledger): void {
-  for (const revision of ledger.revisions()) {
+  for (const revision of ledger.revisions) {
     if (
       revision.collection === 'visits' &&
       revision.record &&

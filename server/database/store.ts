@@ -8,6 +8,8 @@ export interface Store {
   get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
   column<Value>(sql: string, ...values: SqlValue[]): Value[];
+  /** Parses the one JSON text that a query gives. Many small rows come twice as fast this way. */
+  json<Value>(sql: string, ...values: SqlValue[]): Value;
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
   /**
    * Takes the write lock at once, since the operator's commands share the file. Inside another
@@ -38,9 +40,9 @@ export const SERVER_PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
-  // Random ids scatter writes over the indexes: 64 MB of cache and of log spare most rewrites.
   'cache_size = 8000',
-  'wal_autocheckpoint = 8000',
+  // Every request waits while the log is copied into the file, so it stays at 16 MB.
+  'wal_autocheckpoint = 2000',
 ];
 
 export function openStore(file: string): Store {
@@ -56,11 +58,11 @@ export function openStore(file: string): Store {
   connection.exec(OPEN_EPOCH);
 
   const statements = new Map<string, Sqlite.Statement>();
-  function prepare<Row>(sql: string) {
+  function prepare<Row>(sql: string, isOneColumn = false) {
     let statement = statements.get(sql);
     if (!statement) {
       statement = connection.prepare(sql);
-      statements.set(sql, statement);
+      statements.set(sql, isOneColumn ? statement.pluck() : statement);
     }
     return statement as Sqlite.Statement<SqlValue[], Row>;
   }
@@ -72,9 +74,11 @@ export function openStore(file: string): Store {
     all: <Row>(sql: string, ...values: SqlValue[]) =>
       prepare<Row>(sql).all(...values),
     column: <Value>(sql: string, ...values: SqlValue[]) =>
-      prepare<Value>(sql)
-        .pluck()
-        .all(...values),
+      prepare<Value>(sql, true).all(...values),
+    json(sql, ...values) {
+      const text = prepare<string | null>(sql, true).get(...values);
+      return text ? JSON.parse(text) : undefined;
+    },
     run: (sql, ...values) => prepare(sql).run(...values),
     transaction: <Result>(work: () => Result) =>
       connection.inTransaction

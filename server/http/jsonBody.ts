@@ -11,13 +11,12 @@ const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
 /** Looks at the bytes, since parsing megabytes of brackets is itself slow. */
 function isNestedTooDeep(bytes: Buffer): boolean {
   let depth = 0;
-  let isInText = false;
   for (let at = 0; at < bytes.length && depth <= LIMITS.nestingDepth; at++) {
     const byte = bytes[at];
     if (byte === QUOTE) {
-      isInText = !isInText;
-    } else if (isInText) {
-      at += byte === BACKSLASH ? 1 : 0;
+      while (++at < bytes.length && bytes[at] !== QUOTE) {
+        at += bytes[at] === BACKSLASH ? 1 : 0;
+      }
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       depth++;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {

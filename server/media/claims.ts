@@ -4,7 +4,7 @@ import { need, put, type Change } from '../../domain/records';
 import type { Visit } from '../../domain/visit';
 import {
   findClaimants,
-  insertClaim,
+  insertClaims,
   saveRemoteKey,
 } from '../queries/media.queries';
 import type { Ledger } from '../sync/ledger';
@@ -52,7 +52,7 @@ function agreeWith(earlier: Claim, { visit, file }: Claim): Visit {
  * replace a file by declaring its id.
  */
 export function openClaims(ledger: Ledger) {
-  const staked: Claim[] = [];
+  const staked: [id: string, visitId: string][] = [];
   const latest = new Map<string, Claim>();
 
   function stake(change: Change): Change {
@@ -66,7 +66,7 @@ export function openClaims(ledger: Ledger) {
       visit = earlier ? agreeWith(earlier, { visit, file }) : visit;
     }
     for (const file of visit.media) {
-      staked.push({ visit, file });
+      staked.push([file.id, visit.id]);
       latest.set(file.id, { visit, file });
     }
     return put('visits', visit);
@@ -74,10 +74,7 @@ export function openClaims(ledger: Ledger) {
 
   return {
     stake,
-    store: () =>
-      staked.forEach(({ visit, file }) =>
-        insertClaim(ledger, file.id, visit.id),
-      ),
+    store: () => insertClaims(ledger, staked),
   };
 }
 

@@ -1,8 +1,9 @@
 import { Refusal } from '../../domain/errors';
 import type { MediaType } from '../../domain/media';
 import type { User } from '../../domain/user';
+import { shortId } from '../database/shortId';
 import { findViewers } from '../queries/feed.queries';
-import { findRow } from '../queries/record.queries';
+import { findPositions } from '../queries/record.queries';
 import { openLedger } from '../sync/ledger';
 import { sweepFeed, type RecordParts } from '../sync/writeRecords';
 import { findClaims } from './claims';
@@ -17,9 +18,8 @@ export function mayReadVisit(
   }
   sweepFeed(parts, user);
   const tenant = { store: parts.store, orgId: user.orgId };
-  const position = findRow(tenant, 'visits', visitId)?.position ?? null;
-  return findViewers(tenant, 'visits', position).some(
-    ({ userId }) => userId === user.id,
+  return findViewers(tenant, findPositions(tenant, 'visits', [visitId])).some(
+    ({ agent }) => agent === shortId(user.id),
   );
 }
 

@@ -11,7 +11,7 @@ function newsCount(visit: Visit | undefined): number {
 
 /** Runs in the transaction that changed the visits, so the feed's order is that of the commits. */
 export function handOver(ledger: Ledger): void {
-  for (const { collection, id, record, before } of ledger.revisions()) {
+  for (const { collection, id, record, before } of ledger.revisions) {
     if (collection === 'visits' && newsCount(record) > newsCount(before)) {
       appendResult(ledger, id, ledger.nextSeq());
     }

@@ -1,49 +1,41 @@
-import type { Collection } from '../../domain/records';
+import { shortId, type ShortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 import type { Position } from './record.queries';
 
-/** One record that an agent may see, whole or abridged. */
-export type Sight = `${Collection}/${string}${'' | '/abridged'}`;
-
 /** What one agent may see because of one address. */
 export interface DoorView {
-  sights: Set<Sight>;
+  agent: ShortId;
+  sights: number[];
   /** When the first of it runs out. */
   expiresAt: number | null;
 }
 
+/** For each address in turn. */
 export function findDoorViews(
   { store }: Tenant,
-  address: Position,
-): Map<string, DoorView> {
-  const rows = store.all<{
-    userId: string;
-    sights: string;
-    expiresAt: number | null;
-  }>(
-    'SELECT user_id AS userId, sights, expires_at AS expiresAt FROM door_views WHERE address = ?',
-    address,
-  );
-  return new Map(
-    rows.map(({ userId, sights, expiresAt }) => [
-      userId,
-      { sights: new Set(sights.split(' ') as Sight[]), expiresAt },
-    ]),
+  addresses: Position[],
+): DoorView[][] {
+  return store.json(
+    `SELECT json_group_array((
+       SELECT json_group_array(
+         json_object('agent', agent, 'sights', json(sights), 'expiresAt', expires_at))
+       FROM door_views WHERE address = value))
+     FROM json_each(?)`,
+    JSON.stringify(addresses),
   );
 }
 
 export function saveDoorView(
   { store }: Tenant,
   address: Position,
-  userId: string,
-  { sights, expiresAt }: DoorView,
+  { agent, sights, expiresAt }: DoorView,
 ): void {
   store.run(
-    `INSERT INTO door_views (address, user_id, sights, expires_at) VALUES (?, ?, ?, ?)
+    `INSERT INTO door_views (address, agent, sights, expires_at) VALUES (?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET sights = excluded.sights, expires_at = excluded.expires_at`,
     address,
-    userId,
-    [...sights].join(' '),
+    agent,
+    JSON.stringify(sights),
     expiresAt,
   );
 }
@@ -51,27 +43,25 @@ export function saveDoorView(
 export function deleteDoorView(
   { store }: Tenant,
   address: Position,
-  userId: string,
+  agent: ShortId,
 ): void {
   store.run(
-    'DELETE FROM door_views WHERE address = ? AND user_id = ?',
+    'DELETE FROM door_views WHERE address = ? AND agent = ?',
     address,
-    userId,
+    agent,
   );
 }
 
 export function findExpiredDoors(
   { store, orgId }: Tenant,
-  userId: string,
+  agentId: string,
   now: number,
 ): string[] {
-  return store
-    .all<{ addressId: string }>(
-      `SELECT id AS addressId FROM door_views CROSS JOIN records ON position = address
-       WHERE user_id = ? AND org_id = ? AND expires_at <= ?`,
-      userId,
-      orgId,
-      now,
-    )
-    .map(({ addressId }) => addressId);
+  return store.column(
+    `SELECT id FROM door_views CROSS JOIN records ON position = address
+     WHERE agent = ? AND org = ? AND expires_at <= ?`,
+    shortId(agentId),
+    shortId(orgId),
+    now,
+  );
 }

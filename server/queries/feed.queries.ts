@@ -1,34 +1,33 @@
-import type { Collection } from '../../domain/records';
+import { shortId, type ShortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 import { LINES_AT_ONCE, type Position } from './record.queries';
 
+/** A record in an agent's feed, and how many of their door views name it. */
 export interface FeedEntry {
-  userId: string;
-  /** The name under which the record is sent. A summary is its visit under another name. */
-  collection: Collection;
-  id: string;
   position: Position;
+  agent: ShortId;
+  holds: number;
 }
 
-/** How many more, or fewer, of an agent's door views name a record. */
+/** Its `holds` says how many more, or fewer, they have become. */
 export interface Shift extends FeedEntry {
+  isSummary: boolean;
   isAbridged: boolean;
-  holds: number;
 }
 
 /** A record that the agent already has in this form keeps its place, so it is not sent again. */
 export function holdEntry(
   { store }: Tenant,
-  { userId, collection, position, holds, isAbridged }: Shift,
+  { position, agent, holds, isSummary, isAbridged }: Shift,
   seq: number,
 ): void {
   store.run(
-    `INSERT INTO feed (record, sent_as, user_id, holds, abridged, seq) VALUES (?, ?, ?, ?, ?, ?)
+    `INSERT INTO feed (record, is_summary, agent, holds, abridged, seq) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET holds = holds + excluded.holds, abridged = excluded.abridged,
        seq = iif(holds > 0 AND abridged = excluded.abridged, seq, excluded.seq)`,
     position,
-    collection,
-    userId,
+    Number(isSummary),
+    agent,
     holds,
     Number(isAbridged),
     seq,
@@ -37,62 +36,60 @@ export function holdEntry(
 
 export function releaseEntry(
   { store }: Tenant,
-  { userId, collection, position, holds }: Shift,
+  { position, agent, holds, isSummary }: Shift,
   seq: number,
 ): void {
   store.run(
     `UPDATE feed SET holds = holds + ?, seq = iif(holds + ? > 0, seq, ?)
-     WHERE record = ? AND sent_as = ? AND user_id = ?`,
+     WHERE record = ? AND is_summary = ? AND agent = ?`,
     holds,
     holds,
     seq,
     position,
-    collection,
-    userId,
+    Number(isSummary),
+    agent,
   );
 }
 
 export function moveEntry(
   { store }: Tenant,
-  { userId, collection, position }: FeedEntry,
+  { position, agent }: FeedEntry,
   seq: number,
 ): void {
   store.run(
-    'UPDATE feed SET seq = ? WHERE record = ? AND sent_as = ? AND user_id = ?',
+    'UPDATE feed SET seq = ? WHERE record = ? AND is_summary = 0 AND agent = ?',
     seq,
     position,
-    collection,
-    userId,
+    agent,
   );
 }
 
-/** The agents who may see the record at a position. */
+/** The agents who may see more of these records than a summary. */
 export function findViewers(
   { store }: Tenant,
-  collection: Collection,
-  position: Position,
-): { userId: string; holds: number }[] {
-  return store.all(
-    'SELECT user_id AS userId, holds FROM feed WHERE record = ? AND sent_as = ? AND holds > 0',
-    position,
-    collection,
+  positions: Position[],
+): FeedEntry[] {
+  return store.json(
+    `SELECT json_group_array(json_object('position', record, 'agent', agent, 'holds', holds))
+     FROM json_each(?) CROSS JOIN feed ON record = value AND is_summary = 0 AND holds > 0`,
+    JSON.stringify(positions),
   );
 }
 
 export function readFeed(
   { store, orgId }: Tenant,
-  userId: string,
+  agentId: string,
   after: number,
   removalsAfter: number,
 ): string[] {
   return store.column(
-    `SELECT concat('[', feed.seq, ',"', sent_as, '",',
+    `SELECT concat('[', feed.seq, ',"', iif(is_summary, 'visitSummaries', collection), '",',
        coalesce(iif(holds > 0, body), json_quote(id)), ',', abridged, ']')
      FROM feed CROSS JOIN records ON position = record
-     WHERE user_id = ? AND org_id = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
+     WHERE agent = ? AND org = ? AND feed.seq > ? AND (holds > 0 OR feed.seq > ?)
      ORDER BY feed.seq LIMIT ${LINES_AT_ONCE}`,
-    userId,
-    orgId,
+    shortId(agentId),
+    shortId(orgId),
     after,
     removalsAfter,
   );

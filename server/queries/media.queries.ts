@@ -1,24 +1,24 @@
+import { shortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 
 /** The ids of the visits that declare a file. */
 export function findClaimants({ store, orgId }: Tenant, id: string): string[] {
   return store.column(
-    'SELECT visit_id FROM media WHERE id = ? AND org_id = ?',
+    'SELECT visit_id FROM media WHERE id = ? AND org = ?',
     id,
-    orgId,
+    shortId(orgId),
   );
 }
 
-export function insertClaim(
+export function insertClaims(
   { store, orgId }: Tenant,
-  id: string,
-  visitId: string,
+  claims: [id: string, visitId: string][],
 ): void {
   store.run(
-    'INSERT INTO media (id, org_id, visit_id) VALUES (?, ?, ?)',
-    id,
-    orgId,
-    visitId,
+    `INSERT INTO media (org, id, visit_id)
+     SELECT ?, value ->> 0, value ->> 1 FROM jsonb_each(?)`,
+    shortId(orgId),
+    JSON.stringify(claims),
   );
 }
 
@@ -28,13 +28,13 @@ export function saveRemoteKey(
   remoteKey: string,
 ): void {
   store.run(
-    'UPDATE media SET remote_key = ? WHERE id = ? AND org_id = ?',
+    'UPDATE media SET remote_key = ? WHERE id = ? AND org = ?',
     remoteKey,
     id,
-    orgId,
+    shortId(orgId),
   );
 }
 
 export function deleteClaims({ store, orgId }: Tenant, id: string): void {
-  store.run('DELETE FROM media WHERE id = ? AND org_id = ?', id, orgId);
+  store.run('DELETE FROM media WHERE id = ? AND org = ?', id, shortId(orgId));
 }

@@ -1,25 +1,28 @@
+import { shortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 
-export function findReceipt(
+type Receipt = [operationId: string, digest: string];
+
+export function findReceipts(
   { store, orgId }: Tenant,
-  id: string,
-): string | undefined {
-  return store.get<{ digest: string }>(
-    'SELECT digest FROM receipts WHERE id = ? AND org_id = ?',
-    id,
-    orgId,
-  )?.digest;
+  ids: string[],
+): Receipt[] {
+  return store.json(
+    `SELECT json_group_array(json_array(value, digest))
+     FROM json_each(?) CROSS JOIN receipts ON receipts.id = value AND org = ?`,
+    JSON.stringify(ids),
+    shortId(orgId),
+  );
 }
 
-export function insertReceipt(
+export function insertReceipts(
   { store, orgId }: Tenant,
-  id: string,
-  digest: string,
+  receipts: Receipt[],
 ): void {
   store.run(
-    'INSERT INTO receipts (id, org_id, digest) VALUES (?, ?, ?)',
-    id,
-    orgId,
-    digest,
+    `INSERT INTO receipts (org, id, digest)
+     SELECT ?, value ->> 0, value ->> 1 FROM jsonb_each(?)`,
+    shortId(orgId),
+    JSON.stringify(receipts),
   );
 }

@@ -4,6 +4,7 @@ import {
   type Collection,
   type Records,
 } from '../../domain/records';
+import { shortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 
 /** Read as one JSON text, which takes less than half the time of a row with several columns. */
@@ -17,25 +18,31 @@ export type PullLine = [
 /** Twice as quick as reading row by row, and few enough to hold however long they are. */
 export const LINES_AT_ONCE = 64;
 
-export interface RecordRow {
-  position: number;
-  body: string | null;
-}
+/** By this other tables name a record. One that has never been stored has 0. */
+export type Position = number;
 
-/** By this other tables name a record. One that has never been stored has none. */
-export type Position = number | null;
-
-export function findRow(
+/** One for each id, in the same order. It reads nothing but the index. */
+export function findPositions(
   { store, orgId }: Tenant,
   collection: Collection,
-  id: string,
-): RecordRow | undefined {
-  return store.get(
-    'SELECT position, body FROM records WHERE id = ? AND collection = ? AND org_id = ?',
-    id,
+  ids: string[],
+): Position[] {
+  return store.json(
+    `SELECT json_group_array(coalesce(position, 0)) FROM json_each(?)
+     LEFT JOIN records ON records.id = value AND collection = ? AND org = ?`,
+    JSON.stringify(ids),
     collection,
-    orgId,
+    shortId(orgId),
   );
+}
+
+export function findRecordAt<C extends Collection>(
+  { store }: Tenant,
+  position: Position,
+): Records[C] | undefined {
+  return position
+    ? store.json('SELECT body FROM records WHERE position = ?', position)
+    : undefined;
 }
 
 export function findRecord<C extends Collection>(
@@ -43,23 +50,34 @@ export function findRecord<C extends Collection>(
   collection: C,
   id: string,
 ): Records[C] | undefined {
-  return recordIn(findRow(tenant, collection, id));
+  const [position = 0] = findPositions(tenant, collection, [id]);
+  return findRecordAt<C>(tenant, position);
 }
 
-export function recordIn(row: RecordRow | undefined) {
-  return row?.body ? JSON.parse(row.body) : undefined;
-}
-
-export type Child = Pick<Change, 'collection' | 'id'>;
-
+/** A list for each parent, in the same order. */
 export function findChildren(
   { store, orgId }: Tenant,
-  parentId: string,
-): Child[] {
-  return store.all(
-    'SELECT collection, id FROM records WHERE parent_id = ? AND org_id = ? ORDER BY position',
-    parentId,
-    orgId,
+  parentIds: string[],
+): [collection: Collection, id: string, position: Position][][] {
+  return store.json(
+    `SELECT json_group_array((
+       SELECT json_group_array(json_array(collection, records.id, position))
+       FROM records WHERE parent_id = value AND org = ?))
+     FROM json_each(?)`,
+    shortId(orgId),
+    JSON.stringify(parentIds),
+  );
+}
+
+export function findTemplatePositions(
+  { store, orgId }: Tenant,
+  campaign: Position,
+): Position[] {
+  return store.column(
+    `SELECT position FROM records WHERE org = ? AND collection = 'templates'
+       AND parent_id = (SELECT id FROM records WHERE position = ?)`,
+    shortId(orgId),
+    campaign,
   );
 }
 
@@ -72,11 +90,9 @@ export interface Stamp {
 }
 
 export function findStamps({ store }: Tenant, position: Position): Stamp[] {
-  const row = store.get<{ stamps: string | null }>(
-    'SELECT stamps FROM records WHERE position = ?',
-    position,
+  return (
+    store.json('SELECT stamps FROM records WHERE position = ?', position) ?? []
   );
-  return row?.stamps ? JSON.parse(row.stamps) : [];
 }
 
 export function saveStamps(
@@ -91,41 +107,55 @@ export function saveStamps(
   );
 }
 
-export interface Placing {
-  position: Position;
-  seq: number;
-  /** Left out, the stored ones stay. */
-  stamps?: Stamp[];
-}
+/** A record before and after one transaction. */
+export type Revision = {
+  [C in Collection]: Change<C> & {
+    before?: Records[C];
+    position: Position;
+    seq: number;
+    /** Left out, the stored ones stay. */
+    stamps?: Stamp[];
+  };
+}[Collection];
 
 /** Gives the record's position. */
 export function saveRecord(
   { store, orgId }: Tenant,
-  { position, collection, id, seq, record, stamps }: Change & Placing,
-): number {
-  const content = [
-    parentOf(collection, record),
+  { position, collection, id, seq, record, before, stamps }: Revision,
+): Position {
+  const parentId = parentOf(collection, record);
+  const body = record ? JSON.stringify(record) : null;
+  const stampsText = stamps ? JSON.stringify(stamps) : null;
+  if (!position) {
+    return Number(
+      store.run(
+        'INSERT INTO records (org, collection, id, parent_id, seq, body, stamps) VALUES (?, ?, ?, ?, ?, ?, ?)',
+        shortId(orgId),
+        collection,
+        id,
+        parentId,
+        seq,
+        body,
+        stampsText,
+      ).lastInsertRowid,
+    );
+  }
+  store.run(
+    'UPDATE records SET seq = ?, body = ?, stamps = coalesce(?, stamps) WHERE position = ?',
     seq,
-    record ? JSON.stringify(record) : null,
-    stamps ? JSON.stringify(stamps) : null,
-  ];
-  if (position) {
+    body,
+    stampsText,
+    position,
+  );
+  // SQLite rewrites the index of every column that is set, changed or not.
+  if (parentId !== parentOf(collection, before)) {
     store.run(
-      'UPDATE records SET parent_id = ?, seq = ?, body = ?, stamps = coalesce(?, stamps) WHERE position = ?',
-      ...content,
+      'UPDATE records SET parent_id = ? WHERE position = ?',
+      parentId,
       position,
     );
-    return position;
   }
-  return Number(
-    store.run(
-      'INSERT INTO records (parent_id, seq, body, stamps, id, collection, org_id) VALUES (?, ?, ?, ?, ?, ?, ?)',
-      ...content,
-      id,
-      collection,
-      orgId,
-    ).lastInsertRowid,
-  );
+  return position;
 }
 
 export function readOrganisation(
@@ -135,9 +165,9 @@ export function readOrganisation(
 ): string[] {
   return store.column(
     `SELECT concat('[', seq, ',"', collection, '",', coalesce(body, json_quote(id)), ']')
-     FROM records WHERE org_id = ? AND seq > ? AND (body IS NOT NULL OR seq > ?)
+     FROM records WHERE org = ? AND seq > ? AND (body IS NOT NULL OR seq > ?)
      ORDER BY seq LIMIT ${LINES_AT_ONCE}`,
-    orgId,
+    shortId(orgId),
     after,
     removalsAfter,
   );

@@ -1,4 +1,5 @@
 import type { Change } from '../../domain/records';
+import { shortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
 
 export function saveRemains(
@@ -30,9 +31,9 @@ export function isStoredAsDeleted(
 ): boolean {
   return Boolean(
     store.get(
-      'SELECT 1 FROM records INDEXED BY records_by_id WHERE id = ? AND org_id = ? AND body IS NULL',
+      'SELECT 1 FROM records INDEXED BY records_by_id WHERE id = ? AND org = ? AND body IS NULL',
       id,
-      orgId,
+      shortId(orgId),
     ),
   );
 }

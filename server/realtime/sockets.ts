@@ -9,7 +9,12 @@ import {
 } from '../../domain/protocol';
 import { SECOND } from '../../domain/time';
 import type { Caller, Gate, Parts } from '../parts';
-import { audienceOf, newsByAudience, type Notice } from './notices';
+import {
+  audienceOf,
+  newsByAudience,
+  type Audience,
+  type Notice,
+} from './notices';
 
 const HELLO_WITHIN_MS = 10 * SECOND;
 const HEARTBEAT_MS = 30 * SECOND;
@@ -42,7 +47,7 @@ export function createSockets({ log }: Parts, gate: Gate): Sockets {
     maxPayload: MESSAGE_BYTES,
   });
   /** Each audience's open sockets, with their session ids. */
-  const audiences = new Map<string, Map<WebSocket, string>>();
+  const audiences = new Map<Audience, Map<WebSocket, string>>();
 
   function identifyOrClose(socket: WebSocket, hello: unknown) {
     try {

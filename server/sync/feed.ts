@@ -1,10 +1,9 @@
-import type { Collection } from '../../domain/records';
+import { shortId, type ShortId } from '../database/shortId';
 import {
   deleteDoorView,
   findDoorViews,
   saveDoorView,
   type DoorView,
-  type Sight,
 } from '../queries/doorView.queries';
 import {
   findViewers,
@@ -14,105 +13,89 @@ import {
   type FeedEntry,
   type Shift,
 } from '../queries/feed.queries';
-import type { Ledger, Revision } from './ledger';
+import {
+  findTemplatePositions,
+  type Position,
+  type Revision,
+} from '../queries/record.queries';
+import type { Ledger } from './ledger';
 import { doorOf, viewsOfDoor } from './scope';
+import { formOf, FORMS, positionIn, toSight, type Sight } from './sight';
 
-function toShift(
-  ledger: Ledger,
-  userId: string,
-  sight: Sight,
-  holds = 0,
-): Shift {
-  const [collection, id, form] = sight.split('/') as [
-    Collection,
-    string,
-    string?,
-  ];
-  const position = ledger.positionOf(
-    collection === 'visitSummaries' ? 'visits' : collection,
-    id,
-  );
-  return {
-    userId,
-    collection,
-    id,
-    position,
-    isAbridged: Boolean(form),
-    holds,
-  };
+/** By agent: how many more, or fewer, of their door views have each sight. */
+type Tally = Map<ShortId, Map<Sight, number>>;
+
+function count(tally: Tally, agent: ShortId, sight: Sight, step: number) {
+  const counts = tally.get(agent) ?? new Map<Sight, number>();
+  tally.set(agent, counts.set(sight, (counts.get(sight) ?? 0) + step));
 }
 
-function reviewDoors(ledger: Ledger, addressIds: Set<string>): Shift[] {
-  const shifts = new Map<string, Shift>();
-  function countMissing(
-    views: Map<string, DoorView>,
-    from: Map<string, DoorView>,
-    step: 1 | -1,
-  ) {
-    views.forEach(({ sights }, userId) => {
-      const others = from.get(userId)?.sights;
-      for (const sight of sights) {
-        if (!others?.has(sight)) {
-          const key = `${userId}/${sight}`;
-          const shift = shifts.get(key) ?? toShift(ledger, userId, sight);
-          shift.holds += step;
-          shifts.set(key, shift);
-        }
-      }
-    });
+function countMissing(
+  tally: Tally,
+  { agent, sights }: DoorView,
+  from: DoorView[],
+  step: 1 | -1,
+) {
+  const others = from.find(view => view.agent === agent)?.sights;
+  for (const sight of sights) {
+    if (!others?.includes(sight)) {
+      count(tally, agent, sight, step);
+    }
   }
+}
 
+function reviewDoors(ledger: Ledger, tally: Tally, addressIds: string[]) {
+  ledger.locate('addresses', addressIds);
+  const addressOf = (id: string) => ledger.positionOf('addresses', id);
+  const stored = findDoorViews(ledger, addressIds.map(addressOf));
   // Step by step for all doors, as in `takeTurn`, which is quicker than door by door.
-  const doors = [...addressIds]
-    .map(id => ({ id, address: ledger.positionOf('addresses', id) }))
-    .map(({ id, address }) => ({
-      id,
-      address,
-      before: findDoorViews(ledger, address),
-    }))
-    .map(({ id, address, before }) => ({
-      address,
-      before,
-      after: viewsOfDoor(ledger, id, ledger.now),
-    }));
+  const doors = addressIds.map((id, index) => ({
+    address: addressOf(id),
+    before: stored[index] ?? [],
+    after: viewsOfDoor(ledger, id),
+  }));
   for (const { before, after } of doors) {
-    countMissing(after, before, 1);
-    countMissing(before, after, -1);
+    after.forEach(view => countMissing(tally, view, before, 1));
+    before.forEach(view => countMissing(tally, view, after, -1));
   }
   for (const { address, before, after } of doors) {
-    after.forEach((view, userId) =>
-      saveDoorView(ledger, address, userId, view),
-    );
-    for (const userId of before.keys()) {
-      if (!after.has(userId)) {
-        deleteDoorView(ledger, address, userId);
+    after.forEach(view => saveDoorView(ledger, address, view));
+    for (const { agent } of before) {
+      if (!after.some(view => view.agent === agent)) {
+        deleteDoorView(ledger, address, agent);
       }
     }
   }
-  return [...shifts.values()];
 }
 
-function withTemplates(ledger: Ledger, shift: Shift): Shift | Shift[] {
-  if (shift.collection !== 'campaigns') {
-    return shift;
+function toShifts(ledger: Ledger, tally: Tally): Shift[] {
+  const shifts: Shift[] = [];
+  function add(agent: ShortId, sight: Sight, holds: number) {
+    const position = positionIn(sight);
+    const form = formOf(sight);
+    if (form === FORMS.withTemplates) {
+      for (const template of findTemplatePositions(ledger, position)) {
+        add(agent, toSight(template, FORMS.whole), holds);
+      }
+    }
+    const isSummary = form === FORMS.summary;
+    const isAbridged = isSummary || form === FORMS.abridged;
+    shifts.push({ position, agent, holds, isSummary, isAbridged });
   }
-  const { userId, id: campaignId, holds } = shift;
-  return [
-    ...ledger
-      .children('templates', campaignId)
-      .map(({ id }) => toShift(ledger, userId, `templates/${id}`, holds)),
-    shift,
-  ];
+  tally.forEach((counts, agent) =>
+    counts.forEach((holds, sight) => add(agent, sight, holds)),
+  );
+  return shifts;
 }
 
 /** A new template goes wherever its campaign is, and a new agent sees themself. */
 function firstViewers(ledger: Ledger, { collection, id, record }: Revision) {
   if (collection === 'templates' && record) {
     const campaign = ledger.positionOf('campaigns', record.campaignId);
-    return findViewers(ledger, 'campaigns', campaign);
+    return findViewers(ledger, [campaign]);
   }
   return collection === 'users' && record?.role === 'agent'
-    ? [{ userId: id, holds: 1 }]
+    ? [{ agent: shortId(id), holds: 1 }]
     : [];
 }
 
@@ -125,29 +108,26 @@ export function updateFeeds(
   ledger: Ledger,
   expiredDoors: string[] = [],
 ): FeedEntry[] {
-  const doors = new Set<string>();
-  const firstHolds: Shift[] = [];
-  const edits: FeedEntry[] = [];
-  for (const revision of ledger.revisions()) {
-    const { collection, id, position, record, before } = revision;
+  const doors = new Set(expiredDoors);
+  const tally: Tally = new Map();
+  const edited: Position[] = [];
+  for (const revision of ledger.revisions) {
+    const { collection, position, record, before } = revision;
     const door = doorOf({ collection, record: record ?? before });
     if (door) {
       doors.add(door);
     }
     if (before) {
-      for (const { userId } of findViewers(ledger, collection, position)) {
-        edits.push({ userId, collection, id, position });
-      }
+      edited.push(position);
     } else {
-      for (const { userId, holds } of firstViewers(ledger, revision)) {
-        firstHolds.push(toShift(ledger, userId, `${collection}/${id}`, holds));
+      for (const { agent, holds } of firstViewers(ledger, revision)) {
+        count(tally, agent, toSight(position, FORMS.whole), holds);
       }
     }
   }
-  expiredDoors.forEach(door => doors.add(door));
-  const shifts = firstHolds.concat(
-    reviewDoors(ledger, doors).flatMap(shift => withTemplates(ledger, shift)),
-  );
+  const edits = findViewers(ledger, edited);
+  reviewDoors(ledger, tally, [...doors]);
+  const shifts = toShifts(ledger, tally);
   const arrivals = shifts.filter(({ holds }) => holds > 0);
   const removals = shifts.filter(({ holds }) => holds < 0).reverse();
 

@@ -1,9 +1,9 @@
+import { canonicalJson } from '../../domain/canonicalJson';
 import { OPERATIONS } from '../../domain/operations';
 import type { Operation } from '../../domain/protocol';
 import type { Change, Collection } from '../../domain/records';
 import { isClockWrong } from '../../domain/time';
 import type { Stamp } from '../queries/record.queries';
-import { canonicalJson } from './canonicalJson';
 import type { Ledger } from './ledger';
 
 type Writer = Omit<Stamp, 'fields'>;

@@ -7,6 +7,7 @@ import {
   type OperationResult,
   type PushResponse,
 } from '../../domain/protocol';
+import { toRuns } from '../../domain/resultRuns';
 import type { Caller } from '../parts';
 import type { Notice } from '../realtime/notices';
 import { checkMark, currentMark } from './history';
@@ -46,17 +47,17 @@ export async function push(
   body: unknown,
   arrivedAt: number,
 ): Promise<PushResponse> {
-  const { sentAt, operations, mark, wantsProofs } = parsePush(body);
+  const { sentAt, operations, mark, wantsProofs, wantsRuns } = parsePush(body);
   checkMark(store, mark);
   const clockOffsetMs = arrivedAt - Date.parse(sentAt);
   const sender = { clockOffsetMs, wantsProofs, ...caller };
   let results: OperationResult[] = [];
-  const notices: Notice[][] = [];
+  let notices: Notice[] = [];
   try {
     while (operations.length > 0) {
       const turn = operations.splice(0, OPERATIONS_PER_TURN);
       const earlier = results;
-      notices.push(
+      notices = notices.concat(
         await commit(caller.user.orgId, ledger => {
           results = earlier.concat(takeTurn(ledger, turn, sender));
         }),
@@ -66,7 +67,10 @@ export async function push(
       }
     }
   } finally {
-    announce(notices.flat(), caller.sessionId);
+    announce(notices, caller.sessionId);
   }
-  return { results, mark: currentMark(store) };
+  return {
+    results: wantsRuns ? toRuns(results) : results,
+    mark: currentMark(store),
+  };
 }

@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
+import { canonicalJson } from '../../domain/canonicalJson';
 import { Refusal } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
 import type { Operation } from '../../domain/protocol';
 import type { User } from '../../domain/user';
 import type { Tenant } from '../database/store';
-import { findReceipt, insertReceipt } from '../queries/receipt.queries';
-import { canonicalJson } from './canonicalJson';
+import { findReceipts, insertReceipts } from '../queries/receipt.queries';
 
 export type Receipts = ReturnType<typeof openReceipts>;
 
@@ -21,7 +21,10 @@ export function digestOf({ entity, action, payload }: Operation, user: User) {
 /** The receipts of these operations, for the length of one transaction. */
 export function openReceipts(tenant: Tenant, operations: { id: string }[]) {
   const stored = new Map(
-    operations.map(({ id }) => [id, findReceipt(tenant, id)]),
+    findReceipts(
+      tenant,
+      operations.map(({ id }) => id),
+    ),
   );
   const issued = new Map<string, string>();
 
@@ -34,7 +37,6 @@ export function openReceipts(tenant: Tenant, operations: { id: string }[]) {
       return Boolean(receipt);
     },
     issue: (id: string, digest: string) => issued.set(id, digest),
-    store: () =>
-      issued.forEach((digest, id) => insertReceipt(tenant, id, digest)),
+    store: () => insertReceipts(tenant, [...issued]),
   };
 }

@@ -47,7 +47,7 @@ export function keepRemains(ledger: Ledger, deletions: Change[]): void {
 }
 
 function wasDeleted(ledger: Ledger, id: string): boolean {
-  const revised = ledger.revisions().filter(revision => revision.id === id);
+  const revised = ledger.revisions.filter(revision => revision.id === id);
   return revised.length > 0
     ? revised.some(({ record }) => !record)
     : isStoredAsDeleted(ledger, id);

@@ -1,7 +1,7 @@
 import type { Attempt } from '../../domain/attempt';
 import type { Erasure } from '../../domain/erasure';
 import type { FollowUp } from '../../domain/followUp';
-import type { Collection, RecordSource, Records } from '../../domain/records';
+import type { Collection, Records } from '../../domain/records';
 import {
   holdersOf,
   isEnded,
@@ -10,7 +10,10 @@ import {
 } from '../../domain/task';
 import { DAY } from '../../domain/time';
 import type { Visit, VisitSummary } from '../../domain/visit';
-import type { DoorView, Sight } from '../queries/doorView.queries';
+import { shortId } from '../database/shortId';
+import type { DoorView } from '../queries/doorView.queries';
+import type { Ledger } from './ledger';
+import { FORMS, toSight, type Form, type Sight } from './sight';
 
 const KEPT_IN_VIEW_MS = 30 * DAY;
 
@@ -44,14 +47,6 @@ function visitExpiry({ receivedAt }: Visit): number {
   return Date.parse(receivedAt) + KEPT_IN_VIEW_MS;
 }
 
-function whole(collection: Collection, id: string): Sight {
-  return `${collection}/${id}`;
-}
-
-function abridged(collection: keyof typeof ABRIDGEMENTS, id: string): Sight {
-  return `${collection}/${id}/abridged`;
-}
-
 /** The office's comment on a visit can quote it, so it is for that visit's agent alone. */
 function isOthersReturn(
   event: TaskEvent,
@@ -69,24 +64,26 @@ function isOthersReturn(
   );
 }
 
-function seeTask(
-  sights: Set<Sight>,
-  { id, createdBy, history = [] }: Task,
-  agentId: string,
-): void {
-  sights.add(whole('users', createdBy));
+function usersNamedBy({ createdBy, history = [] }: Task): string[] {
+  const ids = [createdBy];
   for (const event of history) {
-    sights.add(whole('users', event.by));
+    ids.push(event.by);
     if (event.kind === 'Reassigned') {
-      sights.add(whole('users', event.from));
+      ids.push(event.from);
     }
   }
-  const isCut = history.some(event => isOthersReturn(event, history, agentId));
-  sights.add((isCut ? abridged : whole)('tasks', id));
+  return ids;
+}
+
+function formOfTask({ history = [] }: Task, agentId: string): Form {
+  return history.some(event => isOthersReturn(event, history, agentId))
+    ? FORMS.abridged
+    : FORMS.whole;
 }
 
 /** Lists each record after those that it needs, since a pull can be cut off anywhere. */
-function viewOf(door: Door, agentId: string, now: number): DoorView {
+function viewOf(ledger: Ledger, door: Door, agentId: string): DoorView {
+  const { now } = ledger;
   const tasks = door.tasks.filter(
     task => task.assigneeId === agentId && taskExpiry(task) > now,
   );
@@ -101,50 +98,56 @@ function viewOf(door: Door, agentId: string, now: number): DoorView {
   const visits = door.visits.filter(isReadable);
 
   const sights = new Set<Sight>();
+  const see = (collection: Collection, id: string, form: Form = FORMS.whole) =>
+    sights.add(toSight(ledger.positionOf(collection, id), form));
   for (const { campaignId, addressId, customerId, erasedAt } of work) {
-    sights.add(whole('campaigns', campaignId));
-    sights.add(whole('addresses', addressId));
+    see('campaigns', campaignId, FORMS.withTemplates);
+    see('addresses', addressId);
     if (customerId && !erasedAt) {
-      sights.add(whole('customers', customerId));
+      see('customers', customerId);
     }
   }
   if (work.length > 0) {
     for (const visit of door.visits.filter(each => !isReadable(each))) {
-      sights.add(whole('users', visit.agentId));
-      sights.add(abridged('visitSummaries', visit.id));
+      see('users', visit.agentId);
+      see('visits', visit.id, FORMS.summary);
     }
     for (const attempt of door.attempts) {
       const isOwn = attempt.agentId === agentId || holds(attempt.taskId);
-      sights.add(whole('users', attempt.agentId));
-      sights.add((isOwn ? whole : abridged)('attempts', attempt.id));
+      see('users', attempt.agentId);
+      see('attempts', attempt.id, isOwn ? FORMS.whole : FORMS.abridged);
     }
   }
-  visits.forEach(({ id }) => sights.add(whole('visits', id)));
-  followUps.forEach(({ id }) => sights.add(whole('followUps', id)));
-  tasks.forEach(task => seeTask(sights, task, agentId));
-  door.erasures.forEach(({ id }) => sights.add(whole('erasures', id)));
+  visits.forEach(({ id }) => see('visits', id));
+  followUps.forEach(({ id }) => see('followUps', id));
+  for (const task of tasks) {
+    usersNamedBy(task).forEach(id => see('users', id));
+    see('tasks', task.id, formOfTask(task, agentId));
+  }
+  door.erasures.forEach(({ id }) => see('erasures', id));
 
-  const expiresAt = [...tasks.map(taskExpiry), ...visits.map(visitExpiry)]
-    .filter(expiry => expiry > now)
-    .reduce((first, expiry) => Math.min(first, expiry), Infinity);
-  return { sights, expiresAt: expiresAt < Infinity ? expiresAt : null };
+  const expiresAt = Math.min(
+    ...tasks.map(taskExpiry),
+    ...visits.filter(({ taskId }) => !holds(taskId)).map(visitExpiry),
+  );
+  return {
+    agent: shortId(agentId),
+    sights: [...sights],
+    expiresAt: expiresAt < Infinity ? expiresAt : null,
+  };
 }
 
 /**
  * What each agent may see because of one address. Beyond that they see only themselves, and
  * the templates of the campaigns that they see. Pull, files and the socket all follow from this.
  */
-export function viewsOfDoor(
-  records: RecordSource,
-  addressId: string,
-  now: number,
-): Map<string, DoorView> {
+export function viewsOfDoor(ledger: Ledger, addressId: string): DoorView[] {
   const door = {
-    tasks: records.children('tasks', addressId),
-    visits: records.children('visits', addressId),
-    followUps: records.children('followUps', addressId),
-    attempts: records.children('attempts', addressId),
-    erasures: records.children('erasures', addressId),
+    tasks: ledger.children('tasks', addressId),
+    visits: ledger.children('visits', addressId),
+    followUps: ledger.children('followUps', addressId),
+    attempts: ledger.children('attempts', addressId),
+    erasures: ledger.children('erasures', addressId),
   };
   const agentIds = new Set([
     ...[...door.tasks, ...door.followUps].map(({ assigneeId }) => assigneeId),
@@ -152,11 +155,9 @@ export function viewsOfDoor(
     // Whoever once had the door may still have a draft or sent work of it.
     ...(door.erasures.length > 0 ? door.tasks.flatMap(holdersOf) : []),
   ]);
-  return new Map(
-    [...agentIds]
-      .map(agentId => [agentId, viewOf(door, agentId, now)] as const)
-      .filter(([, { sights }]) => sights.size > 0),
-  );
+  return [...agentIds]
+    .map(agentId => viewOf(ledger, door, agentId))
+    .filter(({ sights }) => sights.length > 0);
 }
 
 const ABRIDGEMENTS = {

@@ -1,7 +1,7 @@
 import { orRefusal, Refusal } from '../../domain/errors';
 import { parseOrRefuse } from '../../domain/fields';
 import type { Intent, Precedent } from '../../domain/operations';
-import { readNamedRecords } from '../../domain/operations/namedRecords';
+import { namedRecords } from '../../domain/operations/namedRecords';
 import {
   operationSchema,
   type Operation,
@@ -96,6 +96,16 @@ function examine(input: unknown, user: User): [Operation, digest: string] {
   return [operation, digestOf(operation, user)];
 }
 
+/** Finds the records that the operations name, and all else at their doors. */
+function lookAhead(ledger: Ledger, operations: Operation[]): void {
+  const named = namedRecords(operations);
+  named.forEach((ids, collection) => ledger.locate(collection, ids));
+  const doorsOfTasks = [...(named.get('tasks') ?? [])].flatMap(
+    id => ledger.get('tasks', id)?.addressId ?? [],
+  );
+  ledger.locateChildren([...(named.get('addresses') ?? []), ...doorsOfTasks]);
+}
+
 function toResult(
   ledger: Ledger,
   input: { id: string },
@@ -120,24 +130,18 @@ export function takeTurn(
   inputs: { id: string }[],
   sender: Sender,
 ): OperationResult[] {
-  const receipts = openReceipts(ledger, inputs);
-  const claims = openClaims(ledger);
-  const turn = {
-    ledger,
-    now: toInstant(ledger.now),
-    receipts,
-    claims,
-    ...sender,
-  };
   const entries = inputs.map(input => ({
     input,
     examined: orRefusal(() => examine(input, sender.user)),
   }));
-  for (const { examined } of entries) {
-    if (!(examined instanceof Refusal)) {
-      readNamedRecords(examined[0], ledger);
-    }
-  }
+  const operations = entries.flatMap(({ examined }) =>
+    examined instanceof Refusal ? [] : examined[0],
+  );
+  lookAhead(ledger, operations);
+  const receipts = openReceipts(ledger, operations);
+  const claims = openClaims(ledger);
+  const now = toInstant(ledger.now);
+  const turn = { ledger, now, receipts, claims, ...sender };
   // A rule refuses before its first write, so there is nothing to undo.
   const results = entries.map(({ input, examined }) =>
     toResult(

@@ -21,7 +21,7 @@ export function writeRecords(
     handOver(ledger);
     const entries = updateFeeds(ledger);
     ledger.close();
-    return noticesOf(orgId, ledger.revisions(), entries);
+    return noticesOf(orgId, ledger.revisions, entries);
   });
 }
 

@@ -5,6 +5,7 @@ export const accounts = `
     -- Users' ids derive from their logins and this secret, so an id gives no login away.
     id_seed TEXT NOT NULL
   ) STRICT;
+  CREATE UNIQUE INDEX organisations_by_short_id ON organisations (substr(id, -12));
 
   CREATE TABLE members (
     id TEXT PRIMARY KEY,
@@ -17,6 +18,7 @@ export const accounts = `
     last_sync_at INTEGER,
     UNIQUE (org_id, login)
   ) STRICT;
+  CREATE UNIQUE INDEX members_by_short_id ON members (substr(id, -12));
 
   -- A session's row outlives its tokens, so that its device can still be reported lost.
   -- After a restore it can name a user whom the backup lacks.

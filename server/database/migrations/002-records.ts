@@ -1,3 +1,4 @@
+/** Each `org` and `agent` is a `ShortId`. */
 export const records = `
   -- One row for each time the database was opened. The newest counts the changes.
   CREATE TABLE epochs (
@@ -10,7 +11,7 @@ export const records = `
   -- Other tables name a record by its position: unlike ids, those of one job lie together on disk.
   CREATE TABLE records (
     position INTEGER PRIMARY KEY,
-    org_id TEXT NOT NULL,
+    org INTEGER NOT NULL,
     collection TEXT NOT NULL,
     id TEXT NOT NULL,
     parent_id TEXT,
@@ -18,15 +19,15 @@ export const records = `
     body TEXT,
     stamps TEXT
   ) STRICT;
-  CREATE UNIQUE INDEX records_by_id ON records (id, collection, org_id);
-  CREATE INDEX records_by_seq ON records (org_id, seq);
+  CREATE UNIQUE INDEX records_by_id ON records (id, collection, org);
+  CREATE INDEX records_by_seq ON records (org, seq);
   CREATE INDEX records_by_parent ON records (parent_id) WHERE parent_id IS NOT NULL;
 
   CREATE TABLE receipts (
     id TEXT NOT NULL,
-    org_id TEXT NOT NULL,
+    org INTEGER NOT NULL,
     digest TEXT NOT NULL,
-    PRIMARY KEY (id, org_id)
+    PRIMARY KEY (id, org)
   ) STRICT, WITHOUT ROWID;
 
   -- A deleted address or campaign, for work that turns out to need it after a restore.
@@ -37,35 +38,35 @@ export const records = `
     PRIMARY KEY (id, org_id)
   ) STRICT;
 
-  -- What an agent may see because of one address, between spaces, and when time alone changes that.
+  -- What an agent may see because of one address, as a JSON list, and when time alone changes that.
   CREATE TABLE door_views (
     address INTEGER NOT NULL,
-    user_id TEXT NOT NULL,
+    agent INTEGER NOT NULL,
     sights TEXT NOT NULL,
     expires_at INTEGER,
-    PRIMARY KEY (address, user_id)
-  ) STRICT;
-  CREATE INDEX door_views_by_expiry ON door_views (user_id, expires_at)
+    PRIMARY KEY (address, agent)
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX door_views_by_expiry ON door_views (agent, expires_at)
     WHERE expires_at IS NOT NULL;
 
   -- What an agent pulls. A row that no door view holds any longer is a removal.
   CREATE TABLE feed (
     record INTEGER NOT NULL,
-    sent_as TEXT NOT NULL,
-    user_id TEXT NOT NULL,
+    is_summary INTEGER NOT NULL,
+    agent INTEGER NOT NULL,
     holds INTEGER NOT NULL,
     abridged INTEGER NOT NULL,
     seq INTEGER NOT NULL,
-    PRIMARY KEY (record, sent_as, user_id)
+    PRIMARY KEY (record, is_summary, agent)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX feed_by_seq ON feed (user_id, seq, holds, abridged);
+  CREATE INDEX feed_by_seq ON feed (agent, seq, holds, abridged);
 
   -- Every declared file, once for each visit. It has a remote key once it has arrived.
   CREATE TABLE media (
     id TEXT NOT NULL,
-    org_id TEXT NOT NULL,
+    org INTEGER NOT NULL,
     visit_id TEXT NOT NULL,
     remote_key TEXT,
-    PRIMARY KEY (id, org_id, visit_id)
+    PRIMARY KEY (id, org, visit_id)
   ) STRICT, WITHOUT ROWID;
 `;

@@ -30,6 +30,7 @@ export const pushAnswer = z.object({
   results: z.array(
     z.object({
       id: z.string(),
+      through: z.string().optional(),
       status: z.int(),
       error: errorSchema.optional(),
       namesDeleted: z.boolean().optional(),

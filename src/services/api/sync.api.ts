@@ -18,6 +18,7 @@ export function pushOperations(
     sentAt: toInstant(client.link.device.clock.now()),
     mark: mark ?? undefined,
     wantsProofs: true,
+    wantsRuns: true,
   });
   const json = `${envelope.slice(0, -1)},"operations":[${operations.join()}]}`;
   const body = gzipSync(strToU8(json), { level: 3, mtime: 0 });

@@ -1,8 +1,8 @@
-import { strToU8 } from 'fflate';
+import { canonicalJson } from '../../../domain/canonicalJson';
 import { orRefusal, Refusal } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { Intent } from '../../../domain/operations';
-import { readNamedRecords } from '../../../domain/operations/namedRecords';
+import { namedRecords } from '../../../domain/operations/namedRecords';
 import type { Change } from '../../../domain/records';
 import { toInstant, type Instant } from '../../../domain/time';
 import type { Role } from '../../../domain/user';
@@ -25,18 +25,20 @@ import {
   type Workspace,
 } from './workspace';
 
-const MOST_BYTES_PER_CHARACTER = 3;
-
 interface Deed extends Effect {
   operation: NewOperation;
 }
 
+/** In ASCII, since a single umlaut slows the encoding and parsing of a whole push. */
+function toJson(value: unknown): string {
+  return canonicalJson(value).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function checkSize({ payload, replaces }: NewOperation): void {
-  const json = payload + (replaces ?? '');
-  if (
-    json.length * MOST_BYTES_PER_CHARACTER > LIMITS.operationBytes &&
-    strToU8(json).length > LIMITS.operationBytes
-  ) {
+  if (payload.length + (replaces?.length ?? 0) > LIMITS.operationBytes) {
     throw new Refusal('too_large');
   }
 }
@@ -48,7 +50,7 @@ function carryOut(
   at: Instant,
 ): Deed {
   // The rules see the payload as the server will: JSON drops a field that is `undefined`.
-  const json = JSON.stringify(given.payload);
+  const json = toJson(given.payload);
   const intent: Intent = { ...given, payload: JSON.parse(json) };
   const { entity, action, payload } = intent;
   const replaces = replacedBy(intent, records);
@@ -59,7 +61,7 @@ function carryOut(
     entity,
     action,
     payload: json,
-    replaces: replaces ? JSON.stringify(replaces) : null,
+    replaces: replaces ? toJson(replaces) : null,
     updatedAt: at,
     subject: subjectOf(intent, records) ?? formerSubject ?? null,
     targetId: 'taskId' in payload ? payload.taskId : payload.id,
@@ -104,7 +106,9 @@ export async function planCommit(
   let done = 0;
 
   for (const chunk of chunks(intents, OPERATIONS_PER_RUN)) {
-    chunk.forEach(intent => readNamedRecords(intent, workspace.records));
+    namedRecords(chunk).forEach((ids, collection) =>
+      ids.forEach(id => workspace.records.get(collection, id)),
+    );
     const named = chunk.map(intent => ({ intent, id: random.uuid() }));
     // Going on after a refusal gathers the misses of the whole chunk in one run.
     const outcomes = await workspace.run(() =>

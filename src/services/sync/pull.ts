@@ -86,13 +86,16 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
     }),
   ];
   for (const collection of COLLECTIONS) {
+    const leaving = removed[collection];
     const arrivals = changes[collection];
-    statements.push(
-      ...noteRemovals(collection, removed[collection] ?? []),
-      ...(arrivals
-        ? await planArrivals(parts, ends, collection, arrivals)
-        : []),
-    );
+    if (leaving) {
+      statements.push(...noteRemovals(collection, leaving));
+    }
+    if (arrivals) {
+      statements.push(
+        ...(await planArrivals(parts, ends, collection, arrivals)),
+      );
+    }
   }
   if (more) {
     return database.write(statements);

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { OperationResult, PushResponse } from '../../../domain/protocol';
+import { fromRuns } from '../../../domain/resultRuns';
 import type { AccountParts } from '../accountParts';
 import { pushOperations } from '../api/sync.api';
 import {
@@ -96,7 +97,10 @@ async function storeResults(
   { mark: sentMark, restoredAt }: SyncState,
 ): Promise<number | undefined> {
   const isRecovering = restoredAt !== null;
-  const byId = new Map(results.filter(isFinal).map(each => [each.id, each]));
+  const byId = fromRuns(
+    results.filter(isFinal),
+    batch.map(({ id }) => id),
+  );
   const accepted = batch.filter(each => isAccepted(each, byId.get(each.id)));
   const retried = accepted.find(({ isRetried }) => isRetried);
   await takeAnswer(parts, { sentMark, mark }, () =>

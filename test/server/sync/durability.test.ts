@@ -130,9 +130,12 @@ test('a page is of one moment, even if another process writes while it is read',
   const { store } = server.parts;
   await petra.must(addresses(200));
   const { column } = store;
-  jest.spyOn(store, 'column').mockImplementationOnce((...query) => {
+  const spy = jest.spyOn(store, 'column').mockImplementation((...query) => {
     const lines = column(...query);
-    renameFromOutside(store.connection.name, petra.user, 'Petra New');
+    if (lines.length > 0) {
+      spy.mockRestore();
+      renameFromOutside(store.connection.name, petra.user, 'Petra New');
+    }
     return lines;
   });
   const names = async () =>
@@ -232,7 +235,7 @@ test('a short push is answered before a long one that came first', async () => {
 test('no query behind push, pull or files scans a table or sorts', async () => {
   const { petra, anna, ben, assign, visit } = office;
   const { store } = server.parts;
-  const spies = ['get', 'all', 'column', 'run'].map(method =>
+  const spies = ['get', 'all', 'column', 'json', 'run'].map(method =>
     jest.spyOn(store, method),
   );
   const door = await assign();
@@ -261,8 +264,11 @@ test('no query behind push, pull or files scans a table or sorts', async () => {
       .map(({ detail }) => ({ sql, detail })),
   );
   expect(queries.size).toBeGreaterThan(20);
+  // `json_each` reads only the list that was bound to it.
   // A search by organisation alone reads all of it, which is a scan by another name.
   expect(
-    steps.filter(({ detail }) => /SCAN|TEMP B-TREE|\(org_id=\?\)/.test(detail)),
+    steps.filter(({ detail }) =>
+      /SCAN (?!jsonb?_each)|TEMP B-TREE|\(org(_id)?=\?\)/.test(detail),
+    ),
   ).toEqual([]);
 });

@@ -23,9 +23,11 @@ export function createMirror(query: (sql: string, ...values) => any[]) {
   /** Gives what has changed since the last call. */
   function refresh(): Revision[] {
     return query(
-      'SELECT org_id, collection, id, seq, body FROM records WHERE seq > ? ORDER BY seq',
+      `SELECT organisations.id AS orgId, collection, records.id, seq, body FROM records
+       LEFT JOIN organisations ON substr(organisations.id, -12) = printf('%012x', org)
+       WHERE seq > ? ORDER BY seq`,
       lastSeq,
-    ).map(({ org_id: orgId, collection, id, seq, body }) => {
+    ).map(({ orgId, collection, id, seq, body }) => {
       const records = recordsOf(collection);
       const before = records.get(id);
       const after = body ? JSON.parse(body) : undefined;

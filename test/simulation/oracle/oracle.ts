@@ -13,7 +13,7 @@ import { createOperationLog } from './operations';
 import { checkPage, sightOf } from './sight';
 import { checkStatuses, type Push } from './statuses';
 import { demand, isSame } from './verdict';
-import { readPage, readPush } from './wire';
+import { readPage, readPush, readResults } from './wire';
 
 const FOURTEEN_DAYS = 14 * 24 * 3600 * 1000;
 
@@ -69,7 +69,7 @@ export function createOracle(host, phones, now: () => number) {
       const accepted = operations.notePush(
         phone,
         push.operations,
-        JSON.parse(text).results,
+        readResults(text, push.operations),
       );
       const proven = push.operations.filter(({ proof }) => proof);
       edits.check(

@@ -3,6 +3,16 @@ import { gunzipSync } from 'node:zlib';
 export const readPush = ({ headers, body }) =>
   JSON.parse(String(headers['Content-Encoding'] ? gunzipSync(body) : body));
 
+/** A result for each operation, out of the runs that docs/api.md describes. */
+export function readResults(text: string, operations: { id: string }[]) {
+  const placeOf = id => operations.findIndex(each => each.id === id);
+  return JSON.parse(text).results.flatMap(({ through, ...result }) =>
+    operations
+      .slice(placeOf(result.id), placeOf(through ?? result.id) + 1)
+      .map(({ id }) => ({ ...result, id })),
+  );
+}
+
 /** A page, plain or packed as docs/api.md describes it. */
 export function readPage(text: string) {
   const { changes: packed, removed } = JSON.parse(text);

@@ -7,18 +7,19 @@ import { forIds, insertRows } from '../sql.utils';
 export const SIDE_TABLES = ['shadows', 'removals', 'unconfirmed'] as const;
 export type SideTable = (typeof SIDE_TABLES)[number];
 
+const LOOSE_ENDS = `SELECT ${[
+  ...SIDE_TABLES.map(table => `EXISTS (SELECT 1 FROM ${table}) AS ${table}`),
+  ...['pending', 'sent'].map(
+    state =>
+      `EXISTS (SELECT 1 FROM outbox WHERE state = '${state}') AS ${state}`,
+  ),
+].join()}`;
+
 /** Which of them hold rows, and whether any operation is pending or sent. Mostly none is so. */
 export async function findLooseEnds(
   reader: Reader,
 ): Promise<Partial<Record<SideTable | 'pending' | 'sent', number>>> {
-  const checks = [
-    ...SIDE_TABLES.map(table => `EXISTS (SELECT 1 FROM ${table}) AS ${table}`),
-    ...['pending', 'sent'].map(
-      state =>
-        `EXISTS (SELECT 1 FROM outbox WHERE state = '${state}') AS ${state}`,
-    ),
-  ];
-  const [found = {}] = await reader.all<object>(`SELECT ${checks.join()}`);
+  const [found = {}] = await reader.all<object>(LOOSE_ENDS);
   return found;
 }
 
