@@ -30,6 +30,13 @@
         display: flex;
         flex-direction: column;
       }
+      [role='button'],
+      [role='checkbox'],
+      [role='radio'],
+      [role='tab'] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       #root:empty {
         background: url('/icons/icon.svg') center / 72px no-repeat;
       }

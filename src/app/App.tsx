@@ -4,12 +4,12 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../i18n';
+import { LanguageProvider } from '../i18n/language';
 import type { Device } from '../services/device/device.types';
 import type { Services } from '../services/services.types';
 import { CrashScreen } from './CrashScreen';
@@ -49,7 +49,7 @@ export function App({ device, startServices, children }: AppProps) {
   }
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <LanguageProvider i18n={i18n}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <CrashScreen onRetry={() => setRuntime(runtime.catch(start))}>
           <OnceStarted runtime={runtime}>
@@ -60,6 +60,6 @@ export function App({ device, startServices, children }: AppProps) {
           </OnceStarted>
         </CrashScreen>
       </SafeAreaProvider>
-    </I18nextProvider>
+    </LanguageProvider>
   );
 }

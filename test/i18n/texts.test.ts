@@ -1,7 +1,7 @@
 import { chooseLocale, createI18n } from '../../src/i18n';
 import * as de from '../../src/i18n/de';
 import * as en from '../../src/i18n/en';
-import { createFormats } from '../../src/shared/utils/format.utils';
+import { createFormats } from '../../src/i18n/formats';
 
 /** Each text's key, with the values that it fills in. */
 function outline(texts, path = '') {

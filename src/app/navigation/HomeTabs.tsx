@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -6,6 +5,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from '../../i18n/language';
 import { useSheetPreload } from '../../shared/components';
 import { useIsDesk } from '../../shared/hooks';
 import type { TabRoute } from '../../shared/routes';

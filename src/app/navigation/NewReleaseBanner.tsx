@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/language';
 import { Banner, Button } from '../../shared/components';
 import { useAction, useServices } from '../../shared/hooks';
 

@@ -1,10 +1,10 @@
 import { useContext, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SyncAnnouncer } from '../../features/sync';
+import { useTranslation } from '../../i18n/language';
 import { AccountContext, useDevice } from '../../shared/hooks';
 import { Palette } from '../../theme';
 import { HomeTabs } from './HomeTabs';

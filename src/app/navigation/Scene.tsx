@@ -1,18 +1,27 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import { LateLanguage } from '../../i18n/language';
 import { useDevice } from '../../shared/hooks';
 
 /** A browser only stacks the other screens behind the open one, where the keyboard still reaches them. */
-export function Scene(props: Pick<ViewProps, 'role' | 'children'>) {
+export function Scene({
+  role,
+  children,
+}: Pick<ViewProps, 'role' | 'children'>) {
   const { coveredStyle = styles.covered } = useDevice().views;
   const { key } = useRoute();
   const isOpen = useNavigationState(
     state => state.routes[state.index]?.key === key,
   );
-  return <View {...props} style={[styles.scene, !isOpen && coveredStyle]} />;
+  return (
+    <View role={role} style={[styles.scene, !isOpen && coveredStyle]}>
+      <LateLanguage isInView={isOpen}>{children}</LateLanguage>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
+  // The tabs switch `pointerEvents`, which a browser would pass down to every element.
+  scene: { flex: 1, pointerEvents: 'auto' },
   covered: { display: 'none' },
 });

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from '../../i18n/language';
 import { Icon, Logo, Text } from '../../shared/components';
 import { useIsDesk } from '../../shared/hooks';
 import type { TabRoute } from '../../shared/routes';

@@ -6,7 +6,6 @@ export * from './useEager';
 export * from './useErrorFocus';
 export * from './useErrorToast';
 export * from './useFieldErrors';
-export * from './useFormat';
 export * from './useGoBack';
 export * from './useIsDesk';
 export * from './useLeaveGuard';

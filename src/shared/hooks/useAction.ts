@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/language';
 import { errorCodeOf } from '../../services/failure';
 
 interface Action<Args extends unknown[]> {

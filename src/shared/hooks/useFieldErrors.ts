@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { useTranslation } from '../../i18n/language';
 import { describeIssue } from '../utils/issue.utils';
 
 /** Messages by a field's path, such as `name` or `questions.2.label`. */

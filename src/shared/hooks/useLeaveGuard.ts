@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from '../../i18n/language';
 import { useConfirm } from './useConfirm';
 
 /** Asks before an editor with unsaved changes is left. Call the result once they are saved. */

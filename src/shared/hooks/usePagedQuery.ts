@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Reader } from '../../services/database/database.service';
 import type { Page } from '../../services/database/sql.utils';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
@@ -18,13 +18,14 @@ export function usePagedQuery<Filter, Item>(
   const filterKey = JSON.stringify(filter);
   const [reach, setReach] = useState({ filterKey, limit: FIRST_ROWS });
   const limit = reach.filterKey === filterKey ? reach.limit : FIRST_ROWS;
-  const page = useLiveQuery(query, filter, limit);
+  const { data, error, isLoading, retry } = useLiveQuery(query, filter, limit);
 
-  function loadMore() {
-    if (page.data?.rows.length === limit) {
-      setReach({ filterKey, limit: limit * 2 });
+  return useMemo(() => {
+    function loadMore() {
+      if (data?.rows.length === limit) {
+        setReach({ filterKey, limit: limit * 2 });
+      }
     }
-  }
-
-  return { ...page, loadMore };
+    return { data, error, isLoading, retry, loadMore };
+  }, [data, error, isLoading, retry, filterKey, limit]);
 }

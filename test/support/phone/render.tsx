@@ -1,6 +1,5 @@
 /** Require this after `bootPhone`, so that it shares that phone's React. */
 import { Suspense } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -13,6 +12,7 @@ import {
 import { RuntimeProviders } from '../../../src/app/providers/RuntimeProviders';
 import { createStore } from '../../../src/app/store';
 import { createI18n } from '../../../src/i18n';
+import { LanguageProvider } from '../../../src/i18n/language';
 import { createServices } from '../../../src/services/createServices';
 
 export * from '@testing-library/react-native/pure';
@@ -35,7 +35,7 @@ export async function renderView(device, name: string, props: object) {
   const services = await createServices(device);
   const runtime = Promise.resolve({ services, store: createStore(services) });
   await renderAsync(
-    <I18nextProvider i18n={createI18n('en-GB')}>
+    <LanguageProvider i18n={createI18n('en-GB')}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Suspense>
           <RuntimeProviders runtime={runtime}>
@@ -43,7 +43,7 @@ export async function renderView(device, name: string, props: object) {
           </RuntimeProviders>
         </Suspense>
       </SafeAreaProvider>
-    </I18nextProvider>,
+    </LanguageProvider>,
     // A web view takes commands only when it has a ref.
     { createNodeMock: ({ type }) => (type === 'RNCWebView' ? {} : null) },
   );

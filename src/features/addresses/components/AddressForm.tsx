@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { AddressDetails } from '../../../services/database/queries/address.queries';
 import {
   ActionBar,

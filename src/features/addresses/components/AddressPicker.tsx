@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine, townLine, type Address } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import { listAddresses } from '../../../services/database/queries/address.queries';
 import {
   Button,

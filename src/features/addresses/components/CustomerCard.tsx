@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import {
   CONNECTION_STATUSES,
   type Customer,
 } from '../../../../domain/customer';
+import { useTranslation } from '../../../i18n/language';
 import {
   Button,
   Card,

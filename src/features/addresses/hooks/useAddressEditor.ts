@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 import { addressSchema } from '../../../../domain/address';
 import { customerSchema, type Customer } from '../../../../domain/customer';
 import type { Intent } from '../../../../domain/operations';
+import { useTranslation } from '../../../i18n/language';
 import type { AddressDetails } from '../../../services/database/queries/address.queries';
 import {
   useAccount,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { findAddressDetails } from '../../../services/database/queries/address.queries';
 import { Loaded } from '../../../shared/components';
 import { useLiveQuery, useParams } from '../../../shared/hooks';

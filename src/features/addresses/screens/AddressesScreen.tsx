@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine, townLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import { listAddresses } from '../../../services/database/queries/address.queries';
 import {
   ActionBar,

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { invitationLinks, type IssuedCode } from '../../../../domain/account';
+import { useTranslation } from '../../../i18n/language';
 import { Button, Dialog, Fact, Text } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { selectSession } from '../../session';
 
 interface CodeDialogProps {
@@ -12,8 +11,7 @@ interface CodeDialogProps {
 
 /** Says where a code went or, if no message could be sent, shows it. */
 export function CodeDialog({ issued, onClose }: CodeDialogProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { serverAddress = '' } = useSelector(selectSession).remembered;
   const { toPassOn, expiresAt } = issued;
   const { displayName: name, login } = issued.member;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { newMemberSchema, type IssuedCode } from '../../../../domain/account';
 import { ROLES, type Role } from '../../../../domain/user';
+import { useTranslation } from '../../../i18n/language';
 import { invite } from '../../../services/api/team.api';
 import {
   Banner,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { Chip } from '../../../shared/components';
 import type { Teammate } from '../hooks/useTeam';
 

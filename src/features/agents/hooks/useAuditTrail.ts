@@ -1,15 +1,14 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AuditEntry } from '../../../../domain/audit';
+import { useTranslation } from '../../../i18n/language';
 import { fetchAuditPage } from '../../../services/api/team.api';
 import { findAuditSubjects } from '../../../services/database/queries/audit.queries';
 import type { Api } from '../../../services/services.types';
-import { useFormat, useLiveQuery } from '../../../shared/hooks';
+import { useLiveQuery } from '../../../shared/hooks';
 import { useServerQuery } from './useServerQuery';
 
 export function useAuditTrail() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   // Where each page that was left for an older one ended.
   const [pageEnds, setPageEnds] = useState<number[]>([]);
   const before = pageEnds.at(-1);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IssuedCode } from '../../../../domain/account';
+import { useTranslation } from '../../../i18n/language';
 import { changeAccess, issueCode } from '../../../services/api/team.api';
 import {
   useAccount,

@@ -1,18 +1,13 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import type { Member } from '../../../../domain/account';
+import { useTranslation } from '../../../i18n/language';
 import { fetchMembers } from '../../../services/api/team.api';
 import {
   listColleagues,
   type Colleague,
 } from '../../../services/database/queries/team.queries';
-import {
-  useFormat,
-  useLiveQuery,
-  useToday,
-  type LiveQuery,
-} from '../../../shared/hooks';
+import { useLiveQuery, useToday, type LiveQuery } from '../../../shared/hooks';
 import { selectIsFirstSync } from '../../sync';
 import { useServerQuery } from './useServerQuery';
 
@@ -24,8 +19,7 @@ export interface Teammate
 
 /** Names and tasks come from the device, so they show offline. The server adds the rest. */
 export function useTeam(): LiveQuery<Teammate[]> {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const isFirstSync = useSelector(selectIsFirstSync);
   const colleagues = useLiveQuery(listColleagues, useToday());
   const members = useServerQuery(fetchMembers);

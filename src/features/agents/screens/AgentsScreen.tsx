@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import {
   Button,
   Chip,
@@ -14,7 +14,6 @@ import {
   type Column,
   type ListCardContent,
 } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { HomeBanner } from '../../sync';
 import { InviteDialog } from '../components/InviteDialog';
 import { StandingChip } from '../components/StandingChip';
@@ -29,8 +28,7 @@ const ICONS = {
 const renderStanding = (person: Teammate) => <StandingChip person={person} />;
 
 export function AgentsScreen() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   const { list, counts, group, setGroup, search, setSearch } = useAgents();
   const [isInviting, setIsInviting] = useState(false);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AuditAction } from '../../../../domain/audit';
+import { useTranslation } from '../../../i18n/language';
 import {
   Button,
   Card,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import {
   Button,
   Columns,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ATTEMPT_RESULTS } from '../../../../domain/attempt';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import {
   Banner,
   Button,

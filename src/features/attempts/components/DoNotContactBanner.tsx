@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Address } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import { Banner, Button, ReasonDialog } from '../../../shared/components';
 import { useAccount, useToast } from '../../../shared/hooks';
 

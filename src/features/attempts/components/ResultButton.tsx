@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { AttemptResult } from '../../../../domain/attempt';
+import { useTranslation } from '../../../i18n/language';
 import { IconTile, Text } from '../../../shared/components';
 import { Palette, Space, Surfaces, type Tone } from '../../../theme';
 import { ATTEMPT_ICONS } from '../attempt.utils';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Tries } from '../../../../domain/doorState';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { Chip } from '../../../shared/components';
-import { useDayName, useFormat } from '../../../shared/hooks';
+import { useDayName } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
 import { ATTEMPT_ICONS } from '../attempt.utils';
 
@@ -13,8 +13,7 @@ interface TriesChipsProps {
 
 /** How the knocking has gone so far, and when to come back. */
 export function TriesChips({ tries, today }: TriesChipsProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const dayName = useDayName(today);
   const { attemptCount = 0, maxAttempts, declined, comeBackAt } = tries;
   return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AttemptResult } from '../../../../domain/attempt';
+import { useTranslation } from '../../../i18n/language';
 import {
   useAction,
   useDayName,
   useDevice,
-  useFormat,
   useToday,
 } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
@@ -15,8 +14,7 @@ import { useAttempts, type AttemptedDoor } from './useAttempts';
 const ANY_TIME = 'any';
 
 export function useAttemptSheet(door: AttemptedDoor, onRecorded: () => void) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const dayName = useDayName(useToday());
   const { clock } = useDevice();
   const attempts = useAttempts();

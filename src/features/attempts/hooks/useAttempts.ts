@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Attempt } from '../../../../domain/attempt';
 import { toInstant } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { errorCodeOf } from '../../../services/failure';
 import { useAccount, useDevice, useToast } from '../../../shared/hooks';
 

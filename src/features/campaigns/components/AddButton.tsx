@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Button, FieldError, Row, Text } from '../../../shared/components';
 import { useErrorTarget } from '../../../shared/hooks';
 

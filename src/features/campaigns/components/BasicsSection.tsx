@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { CAMPAIGN_TYPES } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import {
   Columns,
   DateField,

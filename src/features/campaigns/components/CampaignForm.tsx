@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { CampaignWithForm } from '../../../services/database/queries/campaign.queries';
 import {
   ActionBar,

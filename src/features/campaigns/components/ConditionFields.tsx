@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { hasOptions } from '../../../../domain/question';
+import { useTranslation } from '../../../i18n/language';
 import { Columns, SelectField, TextField } from '../../../shared/components';
 import { linesOf, type QuestionDraft } from '../questionDraft';
 

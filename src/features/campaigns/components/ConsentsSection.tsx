@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import {
   IconButton,
   Row,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { needsTier, OUTCOME_KINDS } from '../../../../domain/campaign';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import {
   Columns,
   IconButton,

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { FieldError, IconButton } from '../../../shared/components';
 import type { QuestionDraft } from '../questionDraft';
 import { FoldedCard } from './FoldedCard';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { hasOptions, QUESTION_TYPES } from '../../../../domain/question';
+import { useTranslation } from '../../../i18n/language';
 import {
   Columns,
   Row,

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import { Section } from '../../../shared/components';
 import type { CampaignEditor } from '../hooks/useCampaignEditor';
 import { useCardList } from '../hooks/useCardList';

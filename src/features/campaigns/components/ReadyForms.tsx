@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { CAMPAIGN_TYPES, type CampaignType } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import {
   CAMPAIGN_ICONS,
   Columns,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Campaign, CampaignStatus } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import {
   Banner,
   Button,

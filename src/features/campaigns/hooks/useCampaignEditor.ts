@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dequal } from 'dequal/lite';
 import type { CampaignType } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import type { CampaignWithForm } from '../../../services/database/queries/campaign.queries';
 import {
   useAccount,

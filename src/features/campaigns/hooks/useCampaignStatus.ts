@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Campaign } from '../../../../domain/campaign';
 import type { Intent } from '../../../../domain/operations';
+import { useTranslation } from '../../../i18n/language';
 import {
   useAccount,
   useAction,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { useConfirm, useDevice } from '../../../shared/hooks';
 
 /** Edits a list shown as folded cards. The card last added or changed is the open one. */

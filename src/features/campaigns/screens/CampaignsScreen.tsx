@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CAMPAIGN_STATUSES } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import type { CampaignRow } from '../../../services/database/queries/campaign.queries';
 import {
   Button,
@@ -14,15 +14,13 @@ import {
   SkeletonRows,
   type Column,
 } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { HomeBanner } from '../../sync';
 import { CampaignStatusChip } from '../components/CampaignStatusChip';
 import { DoorsDone } from '../components/DoorsDone';
 import { useCampaignList } from '../hooks/useCampaignList';
 
 export function CampaignsScreen() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const list = useCampaignList();
   const hasAny = Boolean(list.counts?.length);
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { shareConsent, withdrawalOf } from '../../../../domain/withdrawal';
+import { useTranslation } from '../../../i18n/language';
 import type { CustomerFile } from '../../../services/database/queries/customer.queries';
 import {
   Banner,

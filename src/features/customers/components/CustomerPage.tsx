@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import type { CustomerFile } from '../../../services/database/queries/customer.queries';
 import {
   ActionBar,

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine, townLine, type Address } from '../../../../domain/address';
 import type { Customer } from '../../../../domain/customer';
+import { useTranslation } from '../../../i18n/language';
 import { Button, Contact, Fact, Section } from '../../../shared/components';
 import { DoNotContactBanner } from '../../attempts';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import type { CustomerFile } from '../../../services/database/queries/customer.queries';
 import {
   Chip,
@@ -9,7 +9,6 @@ import {
   TaskStatusChip,
   Text,
 } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { ReviewStateChip } from '../../review';
 import { filesOf } from '../customerArchive';
 
@@ -18,8 +17,7 @@ interface WorkSectionProps {
 }
 
 export function WorkSection({ file }: WorkSectionProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   const { tasks, visits, followUps, attempts } = file;
   const counts = (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toInstant } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { CustomerFile } from '../../../services/database/queries/customer.queries';
 import {
   useAccount,

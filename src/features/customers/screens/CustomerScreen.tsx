@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import {
   findCustomerFile,
   findErasure,
 } from '../../../services/database/queries/customer.queries';
 import { EmptyState, Loaded, ScrollScreen } from '../../../shared/components';
-import { useFormat, useLiveQuery, useParams } from '../../../shared/hooks';
+import { useLiveQuery, useParams } from '../../../shared/hooks';
 import { CustomerPage } from '../components/CustomerPage';
 
 export function CustomerScreen() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { customerId } = useParams<'Customer'>();
   const query = useLiveQuery(findCustomerFile, customerId);
   const erasure = useLiveQuery(findErasure, customerId).data;

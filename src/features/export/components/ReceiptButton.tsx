@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { drawingOf } from '../../../../domain/signature';
 import type { Visit } from '../../../../domain/visit';
+import { useTranslation } from '../../../i18n/language';
 import { Button, Row } from '../../../shared/components';
 import { useAccount, useAction, useErrorToast } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';

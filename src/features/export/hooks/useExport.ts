@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { findExportScope } from '../../../services/database/queries/export.queries';
 import type { VisitFilter } from '../../../services/database/queries/review.queries';
 import {

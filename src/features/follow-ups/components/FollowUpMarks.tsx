@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
 import { Chip, DueChip } from '../../../shared/components';
 import { useAccount } from '../../../shared/hooks';

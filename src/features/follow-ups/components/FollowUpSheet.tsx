@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
 import { Button, Contact, Fact, Row, Sheet } from '../../../shared/components';
 import { FollowUpMarks } from './FollowUpMarks';

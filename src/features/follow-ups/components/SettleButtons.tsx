@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { doorLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import type { OpenFollowUp } from '../../../services/database/queries/followUp.queries';
 import { Button } from '../../../shared/components';
 import { Space } from '../../../theme';

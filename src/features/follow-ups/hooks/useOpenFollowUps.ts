@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import useLatestCallback from 'use-latest-callback';
 import { doorLine } from '../../../../domain/address';
 import { deriveId } from '../../../../domain/ids';
+import { useTranslation } from '../../../i18n/language';
 import {
   listOpenFollowUps,
   type FollowUpOrder,
@@ -69,7 +69,6 @@ export function useOpenFollowUps() {
   useErrorToast(settle.error);
 
   return {
-    role: user.role,
     query,
     search,
     setSearch,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { countOpenFollowUps } from '../../../services/database/queries/followUp.queries';
 import { useAccount, useLiveQuery, useToday } from '../../../shared/hooks';
 import { HomeBanner } from '../../sync';

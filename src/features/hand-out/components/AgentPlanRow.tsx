@@ -1,9 +1,8 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AgentPlan } from '../../../../domain/handOut';
+import { useTranslation } from '../../../i18n/language';
 import { Button, Chip, Row, Text } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { Space } from '../../../theme';
 
 const FIRST_DAYS_SHOWN = 12;
@@ -13,8 +12,7 @@ interface AgentPlanRowProps extends Pick<AgentPlan, 'days'> {
 }
 
 function PlanRow({ name, days }: AgentPlanRowProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const [shown, setShown] = useState(FIRST_DAYS_SHOWN);
   const streets = days.flatMap(({ doors }) =>
     doors.map(({ street }) => street),

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { User } from '../../../../domain/user';
+import { useTranslation } from '../../../i18n/language';
 import { Field, Row, Toggle } from '../../../shared/components';
 import { toggled } from '../../../shared/utils/list.utils';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import type { CampaignChoice } from '../../../services/database/queries/choice.queries';
 import {
   ActionBar,

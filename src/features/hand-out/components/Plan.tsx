@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AgentPlan } from '../../../../domain/handOut';
 import type { User } from '../../../../domain/user';
+import { useTranslation } from '../../../i18n/language';
 import type { CampaignChoice } from '../../../services/database/queries/choice.queries';
 import { Banner, Button } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { AgentPlanRow } from './AgentPlanRow';
 
 const FIRST_AGENTS_SHOWN = 20;
@@ -20,8 +19,7 @@ export function Plan({
   campaign: { startDate, endDate },
   agents,
 }: PlanProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const [shown, setShown] = useState(FIRST_AGENTS_SHOWN);
   const isOutside = plans.some(({ days }) =>
     days.some(({ date }) => date < startDate || date > endDate),

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import {
   Columns,
   DateField,
@@ -7,7 +7,7 @@ import {
   Row,
   TextField,
 } from '../../../shared/components';
-import { useFormat, type FieldErrors } from '../../../shared/hooks';
+import { type FieldErrors } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/list.utils';
 import type { TypedTerms } from '../hooks/useHandOut';
 
@@ -24,8 +24,7 @@ export function ScheduleFields({
   errors,
   onChange,
 }: ScheduleFieldsProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   return (
     <>
       <Columns>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import { listCampaignChoices } from '../../../services/database/queries/choice.queries';
 import {
   ActionBar,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { risingIds } from '../../../../domain/ids';
+import { useTranslation } from '../../../i18n/language';
 import {
   listKnownRecords,
   rememberImport,

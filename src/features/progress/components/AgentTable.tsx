@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { Progress } from '../../../services/database/queries/progress.queries';
 import { Section } from '../../../shared/components';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Icon, Section, Text } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { Corner, Palette, Space } from '../../../theme';
 import { percentOf, sumOf } from '../progress.utils';
 import { CountLink, type Count } from './CountLink';
@@ -20,7 +20,7 @@ interface BarListProps {
 
 /** Each bar is its share of the whole, the longest first. */
 export function BarList({ title, unit, empty, bars }: BarListProps) {
-  const format = useFormat();
+  const { format } = useTranslation();
   const total = sumOf(bars, 'value');
   const shown = bars
     .filter(({ value }) => value > 0)

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { Progress } from '../../../services/database/queries/progress.queries';
 import { Columns } from '../../../shared/components';
 import { Palette } from '../../../theme';

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useFormat } from '../../../shared/hooks';
+import { useTranslation } from '../../../i18n/language';
 import { Corner, Palette, Size } from '../../../theme';
 
 export interface Count {
@@ -27,7 +27,7 @@ export function CountLink({
   children,
   onOpen,
 }: CountLinkProps) {
-  const format = useFormat();
+  const { format } = useTranslation();
   return (
     <Pressable
       role="button"

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Button, ProgressBar, Text } from '../../../shared/components';
-import { useFormat, useIsDesk } from '../../../shared/hooks';
+import { useIsDesk } from '../../../shared/hooks';
 import type { DoorCounts } from '../../../services/database/queries/progress.queries';
 import { Palette, Size, Space } from '../../../theme';
 import { CountLink, type Count } from './CountLink';
@@ -24,8 +24,7 @@ interface CountTableProps {
 
 /** On a phone, where no heading stays in sight, each number carries its own. */
 export function CountTable({ rows, limit, onLimit }: CountTableProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const isDesk = useIsDesk();
   const look = isDesk ? onDesk : onPhone;
 

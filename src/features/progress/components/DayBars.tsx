@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { DayCount } from '../../../services/database/queries/progress.queries';
 import { Text } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { startOfDate } from '../../../shared/utils/date.utils';
 import { Palette, Space } from '../../../theme';
 import { KIND_COLOURS } from '../kindColours';
@@ -17,7 +17,7 @@ interface DayBarsProps {
 }
 
 export function DayBars({ days, onOpen }: DayBarsProps) {
-  const format = useFormat();
+  const { format } = useTranslation();
   const most = Math.max(1, ...days.map(({ kinds }) => sumOf(kinds, 'visits')));
 
   function renderDay({ day, kinds }: DayCount) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import type { Progress } from '../../../services/database/queries/progress.queries';
 import { Button, Card, Row, Text } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { Palette, Space } from '../../../theme';
 import { CampaignStatusChip, DoorsDone } from '../../campaigns';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';
@@ -17,8 +16,7 @@ interface DoorsCardProps {
 }
 
 export function DoorsCard({ progress, links }: DoorsCardProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { campaign, agents, waiting } = progress;
   const doors = sumOf(agents, 'Live');
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { StreetDoors } from '../../../services/database/queries/progress.queries';
 import { Loaded, SearchBar, Section, Text } from '../../../shared/components';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OUTCOME_KINDS } from '../../../../domain/campaign';
+import { useTranslation } from '../../../i18n/language';
 import {
   countVisitsPerDay,
   type Progress,
@@ -13,12 +13,7 @@ import {
   Section,
   Text,
 } from '../../../shared/components';
-import {
-  useFormat,
-  useIsDesk,
-  useLiveQuery,
-  useToday,
-} from '../../../shared/hooks';
+import { useIsDesk, useLiveQuery, useToday } from '../../../shared/hooks';
 import { shiftDate, toCalendarDate } from '../../../shared/utils/date.utils';
 import { Space } from '../../../theme';
 import type { ProgressLinks } from '../hooks/useCampaignProgress';
@@ -32,8 +27,7 @@ interface VisitsPerDayProps {
 
 /** Opens on the latest days with visits, and pages as far as there are any. */
 export function VisitsPerDay({ progress, links }: VisitsPerDayProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const today = useToday();
   const length = useIsDesk() ? 14 : 7;
   const [shift, setShift] = useState(0);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import {
   nameFilter,
   type VisitFilter,
 } from '../../../services/database/queries/review.queries';
 import { Pill, Row } from '../../../shared/components';
-import { useFormat, useLiveQuery } from '../../../shared/hooks';
+import { useLiveQuery } from '../../../shared/hooks';
 import type { ReviewParams } from '../reviewFilter';
 
 interface ActiveFiltersProps {
@@ -14,8 +14,7 @@ interface ActiveFiltersProps {
 
 /** A pill for each thing that narrows the list. Pressing it lifts that one. */
 export function ActiveFilters({ filter, onChange }: ActiveFiltersProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { campaignId, agentId, outcome, day } = filter;
   const names = useLiveQuery(nameFilter, { campaignId, agentId, outcome }).data;
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { ReviewState } from '../../../../domain/visit';
+import { useTranslation } from '../../../i18n/language';
 import { Chip } from '../../../shared/components';
 import type { Tone } from '../../../theme';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { findVisitDetail } from '../../../services/database/queries/review.queries';
 import { Loaded } from '../../../shared/components';
 import { useLiveQuery } from '../../../shared/hooks';

@@ -1,6 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../../i18n/language';
 import type { VisitRow } from '../../../services/database/queries/review.queries';
 import {
   Button,

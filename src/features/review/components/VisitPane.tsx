@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { doorLine, townLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import type { VisitDetail } from '../../../services/database/queries/review.queries';
 import { IconButton, Row, Text } from '../../../shared/components';
 import { useDevice } from '../../../shared/hooks';

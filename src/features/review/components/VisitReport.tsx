@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { fileTally } from '../../../../domain/visitFlags';
+import { useTranslation } from '../../../i18n/language';
 import type { VisitDetail } from '../../../services/database/queries/review.queries';
 import {
   Banner,
@@ -11,7 +11,7 @@ import {
   Fact,
   Row,
 } from '../../../shared/components';
-import { useAccount, useFormat } from '../../../shared/hooks';
+import { useAccount } from '../../../shared/hooks';
 import { ReceiptButton } from '../../export';
 import { ErasedBanner, VisitContent } from '../../visits';
 import { FLAG_WORDS } from '../flagWords';
@@ -23,8 +23,7 @@ interface VisitReportProps {
 
 /** A submitted visit in full: what deserves a look, who made it, and all that it holds. */
 export function VisitReport({ detail }: VisitReportProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   const isPlanner = useAccount().user.role === 'planner';
   const { visit, template, flags, previous, reviewer } = detail;

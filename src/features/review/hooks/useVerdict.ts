@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import type { Intent } from '../../../../domain/operations';
+import { useTranslation } from '../../../i18n/language';
 import type { VisitDetail } from '../../../services/database/queries/review.queries';
 import {
   useAccount,

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import type { VisitRow } from '../../../services/database/queries/review.queries';
 import {
   CAMPAIGN_ICONS,
@@ -8,7 +8,7 @@ import {
   Toggle,
   type ListCardContent,
 } from '../../../shared/components';
-import { isPicked, useFormat } from '../../../shared/hooks';
+import { isPicked } from '../../../shared/hooks';
 import { ReviewStateChip } from '../components/ReviewStateChip';
 import { FLAG_WORDS } from '../flagWords';
 import type { Review } from './useReview';
@@ -18,8 +18,7 @@ export function useVisitCard({
   filter,
   selection: { picked, toggle },
 }: Review) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const isQueue = filter.list === 'Pending';
 
   return useCallback(

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import { useIsDesk } from '../../../shared/hooks';
 import { OpenFollowUps } from '../../follow-ups';
 import { HomeBanner } from '../../sync';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { doorLine, townLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import {
   findVisitDetail,
   type VisitDetail,

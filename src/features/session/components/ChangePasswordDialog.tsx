@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { changePasswordSchema } from '../../../../domain/account';
+import { useTranslation } from '../../../i18n/language';
 import { changePassword } from '../../../services/api/account.api';
 import { Banner, Button, Dialog, Text } from '../../../shared/components';
 import { useAccount, useAction, useToast } from '../../../shared/hooks';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { PASSWORD_LENGTH } from '../../../../domain/account';
+import { useTranslation } from '../../../i18n/language';
 import { Field, IconButton } from '../../../shared/components';
 import { Size, Surfaces } from '../../../theme';
 

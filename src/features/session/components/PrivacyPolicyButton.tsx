@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import app from '../../../../app.json';
+import { useTranslation } from '../../../i18n/language';
 import { Banner, Button, Row } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { chooseLocale, LANGUAGE_SETTING } from '../../../i18n';
+import { useTranslation } from '../../../i18n/language';
 import {
   useAccount,
   useAction,
@@ -12,23 +11,14 @@ import { selectSession } from '../session.slice';
 
 const KINDS_OF_WORK = ['drafts', 'pending', 'failed'] as const;
 
-const nextPaint = () =>
-  new Promise<void>(resolve =>
-    requestAnimationFrame(() => setTimeout(resolve, 0)),
-  );
-
 export function useAccountSettings() {
   const { t, i18n } = useTranslation();
   const { session, device } = useServices();
   const { user } = useAccount();
   const { remembered } = useSelector(selectSession);
   const confirm = useConfirm();
-  const [language, setLanguage] = useState(i18n.resolvedLanguage);
 
   const chooseLanguage = useAction(async (chosen: string) => {
-    setLanguage(chosen);
-    // Every open screen draws again, so the choice is painted first.
-    await nextPaint();
     await i18n.changeLanguage(chooseLocale(device.languages, chosen));
     await device.settings.setItem(LANGUAGE_SETTING, chosen);
   });
@@ -55,7 +45,7 @@ export function useAccountSettings() {
   return {
     user,
     remembered,
-    language,
+    language: i18n.resolvedLanguage,
     chooseLanguage,
     signOut,
   };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import manifest from '../../../../package.json';
 import { LANGUAGES } from '../../../i18n';
+import { useTranslation } from '../../../i18n/language';
 import {
   Banner,
   Button,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { WaitingFile } from '../../../services/database/queries/backlog.queries';
 import {
   Button,
@@ -7,7 +7,7 @@ import {
   Row,
   Text,
 } from '../../../shared/components';
-import { useAccount, useAction, useFormat } from '../../../shared/hooks';
+import { useAccount, useAction } from '../../../shared/hooks';
 import { BacklogItem } from './BacklogItem';
 
 const ICONS = {
@@ -28,8 +28,7 @@ interface FileItemProps {
 }
 
 export function FileItem({ file, progress }: FileItemProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { uploads } = useAccount();
   const retry = useAction(() => uploads.retry(file.mediaId));
   const state = progress === undefined ? file.state : 'Uploading';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
+import { useTranslation } from '../../../i18n/language';
 import { IconButton, Row, Text } from '../../../shared/components';
-import { useAccount, useFormat, useIsDesk } from '../../../shared/hooks';
+import { useAccount, useIsDesk } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import { SyncBadge } from './SyncBadge';
 import { SyncWarnings } from './SyncWarnings';
@@ -15,8 +15,7 @@ interface HomeBannerProps {
 }
 
 function HomeBannerView({ title, counts }: HomeBannerProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   const { user } = useAccount();
   const isDesk = useIsDesk();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import type { WaitingOperation } from '../../../services/database/queries/backlog.queries';
 import { reopenRefusedVisit } from '../../../services/drafts/draft.service';
 import { Button, Row } from '../../../shared/components';

@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { LOW_STORAGE_BYTES } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import { Banner } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 import { useFreeStorage } from '../hooks/useFreeStorage';
 
 export function StorageWarning({ style }: Pick<ViewProps, 'style'>) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const freeBytes = useFreeStorage();
   if (freeBytes === undefined || freeBytes >= LOW_STORAGE_BYTES) {
     return null;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../../i18n/language';
 import { Text } from '../../../shared/components';
 import { useTaskNotices } from '../hooks/useTaskNotices';
 import { selectSettledState } from '../sync.slice';

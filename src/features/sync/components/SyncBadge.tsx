@@ -1,19 +1,23 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import {
   BACKLOG_PAGE,
   listBacklog,
 } from '../../../services/database/queries/backlog.queries';
+import type { SyncStatus } from '../../../services/services.types';
 import { Icon, Text } from '../../../shared/components';
 import { useReadAhead } from '../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
+import { selectSyncStatus } from '../sync.slice';
 
-export function SyncBadge() {
+function BadgeView({ status }: { status: SyncStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { icon, pending, failed, state } = useSyncSummary();
+  const { icon, pending, failed, state } = useSyncSummary(status);
   const readAhead = useReadAhead();
 
   async function handlePress() {
@@ -45,6 +49,13 @@ export function SyncBadge() {
       </View>
     </Pressable>
   );
+}
+
+const Badge = memo(BadgeView);
+
+/** A save changes the status several times, and its own result is drawn first. */
+export function SyncBadge() {
+  return <Badge status={useDeferredValue(useSelector(selectSyncStatus))} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
 import { isClockWrong } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { Banner, Button } from '../../../shared/components';
 import { useAccount, useAction } from '../../../shared/hooks';
 import { selectSyncStatus } from '../sync.slice';

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useTranslation } from '../../../i18n/language';
 import type { SyncStatus } from '../../../services/services.types';
 import type { IconName } from '../../../shared/components';
-import { useFormat, useToday } from '../../../shared/hooks';
+import { useToday } from '../../../shared/hooks';
 import { toCalendarDate } from '../../../shared/utils/date.utils';
-import { selectSyncStatus } from '../sync.slice';
 
 const ICONS: Record<Exclude<SyncStatus['phase'], 'idle'>, IconName> = {
   syncing: 'cloud-sync-outline',
@@ -21,11 +19,9 @@ function idleIcon(pending: number, hasTrouble: boolean): IconName {
 }
 
 /** The state of sync in the few words that the badge shows. */
-export function useSyncSummary() {
-  const { t } = useTranslation();
-  const format = useFormat();
+export function useSyncSummary(status: SyncStatus) {
+  const { t, format } = useTranslation();
   const today = useToday();
-  const status = useSelector(selectSyncStatus);
   const { phase, lastSyncAt } = status;
   const pending = status.pendingOperations + status.pendingFiles;
   const failed = status.failedOperations + status.failedFiles;

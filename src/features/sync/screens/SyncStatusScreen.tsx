@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../../i18n/language';
 import {
   BACKLOG_PAGE,
   listBacklog,
@@ -16,12 +16,7 @@ import {
   ScrollScreen,
   Section,
 } from '../../../shared/components';
-import {
-  useAccount,
-  useAction,
-  useFormat,
-  useLiveQuery,
-} from '../../../shared/hooks';
+import { useAccount, useAction, useLiveQuery } from '../../../shared/hooks';
 import { FileItem } from '../components/FileItem';
 import { OperationItem } from '../components/OperationItem';
 import { SyncWarnings } from '../components/SyncWarnings';
@@ -29,11 +24,11 @@ import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectSyncStatus } from '../sync.slice';
 
 export function SyncStatusScreen() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { sync, outbox } = useAccount();
-  const { phase, lastSyncAt, error, upload } = useSelector(selectSyncStatus);
-  const summary = useSyncSummary();
+  const status = useSelector(selectSyncStatus);
+  const { phase, lastSyncAt, error, upload } = status;
+  const summary = useSyncSummary(status);
   const [limit, setLimit] = useState(BACKLOG_PAGE);
   const backlog = useLiveQuery(listBacklog, limit);
   const retryAll = useAction(() => outbox.retry());

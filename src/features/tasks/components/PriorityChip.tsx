@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Priority } from '../../../../domain/task';
+import { useTranslation } from '../../../i18n/language';
 import { Chip } from '../../../shared/components';
 
 const LOOKS = {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   canKnock,
   isWaitingForOffice,
   officeDecisionOn,
 } from '../../../../domain/doorState';
+import { useTranslation } from '../../../i18n/language';
 import type { TaskDetail } from '../../../services/database/queries/taskDetail.queries';
 import {
   useAccount,

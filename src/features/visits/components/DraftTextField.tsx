@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
 import type { VisitStep } from '../../../../domain/submitConditions';
+import { useTranslation } from '../../../i18n/language';
 import { TextField } from '../../../shared/components';
 import { useDraftValue, useEditDraft } from '../hooks/useDraft';
 import { useFieldError } from '../hooks/useProblemWords';

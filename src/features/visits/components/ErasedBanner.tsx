@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import type { Instant } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { Banner } from '../../../shared/components';
-import { useFormat } from '../../../shared/hooks';
 
 interface ErasedBannerProps {
   erasedAt: Instant | undefined;
 }
 
 export function ErasedBanner({ erasedAt }: ErasedBannerProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   return erasedAt ? (
     <Banner
       tone="info"

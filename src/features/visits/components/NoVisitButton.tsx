@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doorLine, type Address } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import { deleteDraft } from '../../../services/drafts/draft.service';
 import { Button } from '../../../shared/components';
 import { useAccount, useAction } from '../../../shared/hooks';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { LateReason } from '../../../../domain/visit';
+import { useTranslation } from '../../../i18n/language';
 import { Banner } from '../../../shared/components';
 
 interface OfficeDecisionBannerProps {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/language';
 import { Banner, Button } from '../../../shared/components';
 import { useDevice } from '../../../shared/hooks';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { doorLine, type Address } from '../../../../domain/address';
 import type { DraftLock } from '../../../../domain/draft';
+import { useTranslation } from '../../../i18n/language';
 import { ScrollScreen, Text } from '../../../shared/components';
 import { DoNotContactBanner } from '../../attempts';
 import { DraftContent } from './content/DraftContent';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import {
   VISIT_STEPS,
   type VisitStep,
 } from '../../../../domain/submitConditions';
+import { useTranslation } from '../../../i18n/language';
 import { Text } from '../../../shared/components';
 import { Corner, Palette, Size, Space } from '../../../theme';
 import {

@@ -1,10 +1,10 @@
 import { memo, useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doorLine } from '../../../../domain/address';
 import {
   VISIT_STEPS,
   type VisitStep,
 } from '../../../../domain/submitConditions';
+import { useTranslation } from '../../../i18n/language';
 import type { DraftSetting } from '../../../services/database/queries/draft.queries';
 import { ScrollScreen } from '../../../shared/components';
 import { StorageWarning } from '../../sync';

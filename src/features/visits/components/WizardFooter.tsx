@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Address } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import { ActionBar, Banner, Button, Text } from '../../../shared/components';
 import { selectLacksConsent, selectProblems } from '../draft.selectors';
 import { useDraftSelector } from '../hooks/useDraft';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { DeclaredMedia } from '../../../../domain/media';
+import { useTranslation } from '../../../i18n/language';
 
 /** A file goes by its own name, and a photo by its place in the list. */
 export function useMediaName(): (

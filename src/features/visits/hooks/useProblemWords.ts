@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Question } from '../../../../domain/question';
 import type {
   VisitProblem,
   VisitStep,
 } from '../../../../domain/submitConditions';
 import { visits } from '../../../i18n/en/visits';
-import { useFormat } from '../../../shared/hooks';
+import { useTranslation } from '../../../i18n/language';
 import {
   problemKey,
   selectFlaggedCodes,
@@ -23,7 +22,7 @@ export function useRangeWords(): (
   as: 'hint' | 'error',
 ) => string | undefined {
   const { t } = useTranslation();
-  const { number } = useFormat();
+  const { number } = useTranslation().format;
   return ({ min, max }, as) => {
     if (min === undefined) {
       return max === undefined

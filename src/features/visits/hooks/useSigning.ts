@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { validSignature } from '../../../../domain/draftSubmission';
 import { isSignature } from '../../../../domain/signature';
 import { toInstant } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { Drawing } from '../../../services/device/views.types';
 import { keepSignature } from '../../../services/drafts/draftFiles.service';
 import { errorCodeOf } from '../../../services/failure';

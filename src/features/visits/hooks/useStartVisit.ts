@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import { startVisit } from '../../../services/drafts/draft.service';
 import { errorCodeOf } from '../../../services/failure';
 import { useAccount, useDevice, useToast } from '../../../shared/hooks';

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import { createLock } from '../../../services/lock';
 import { useLeaveGuard } from '../../../shared/hooks';
 import { selectOpen, selectStep } from '../draft.selectors';

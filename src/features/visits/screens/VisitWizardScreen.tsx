@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import {
   StackActions,
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
 import { doorLine } from '../../../../domain/address';
+import { useTranslation } from '../../../i18n/language';
 import {
   Button,
   EmptyState,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { PRIORITIES, type Task } from '../../../../domain/task';
+import { useTranslation } from '../../../i18n/language';
 import { RadioField } from '../../../shared/components';
 
 interface PriorityFieldProps {

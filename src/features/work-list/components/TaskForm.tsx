@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../../domain/task';
+import { useTranslation } from '../../../i18n/language';
 import {
   ActionBar,
   Banner,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../i18n/language';
 import { ActionBar, Button, Row } from '../../../shared/components';
 import { useIsDesk } from '../../../shared/hooks';
 

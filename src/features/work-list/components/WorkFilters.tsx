@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ATTEMPT_RESULTS } from '../../../../domain/attempt';
+import { useTranslation } from '../../../i18n/language';
 import {
   TASK_STATES,
   type WorkFilter,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { isOverdue } from '../../../../domain/task';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { WorkRow } from '../../../services/database/queries/workList.queries';
 import { Chip, Row, TaskStatusChip } from '../../../shared/components';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   taskSchema,
   type Task,
   type TaskFields,
 } from '../../../../domain/task';
+import { useTranslation } from '../../../i18n/language';
 import { findAddressDetails } from '../../../services/database/queries/address.queries';
 import {
   listAgents,

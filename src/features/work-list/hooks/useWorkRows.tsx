@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine } from '../../../../domain/address';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import type { WorkRow } from '../../../services/database/queries/workList.queries';
 import {
   CAMPAIGN_ICONS,
   Toggle,
   type Column,
 } from '../../../shared/components';
-import { isPicked, useFormat, type useSelection } from '../../../shared/hooks';
+import { isPicked, type useSelection } from '../../../shared/hooks';
 import { WorkMarks } from '../components/WorkMarks';
 
 /** How a task is drawn and opened. It stays the same while the planner types, so rows do too. */
@@ -17,8 +17,7 @@ export function useWorkRows(
   today: CalendarDate,
   { picked, toggle }: ReturnType<typeof useSelection>,
 ) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
 
   return useMemo(() => {

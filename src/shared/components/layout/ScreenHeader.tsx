@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../../i18n/language';
 import { Palette, Size, Space } from '../../../theme';
 import { useGoBack } from '../../hooks/useGoBack';
 import { IconButton } from '../ui/IconButton';

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Size, Space } from '../../../theme';
 import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
@@ -28,8 +28,10 @@ export function ScrollScreen({
 }: ScrollScreenProps) {
   const { PageEvents } = useDevice().views;
   const { targets, scroller, content } = useErrorFocus(refusals);
+  const shownKey = useRef(pageKey);
   useLayoutEffect(() => {
-    if (pageKey) {
+    if (pageKey !== shownKey.current) {
+      shownKey.current = pageKey;
       scroller.current?.scrollTo({ y: 0, animated: false });
     }
   }, [pageKey, scroller]);

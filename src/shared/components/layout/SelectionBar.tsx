@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Palette, Size, Space } from '../../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

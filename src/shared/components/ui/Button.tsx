@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Corner, Palette, Size, Space } from '../../../theme';
+import { Borders, Corner, Grounds, Palette, Size, Space } from '../../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -79,10 +79,8 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         isMain && styles.main,
-        {
-          backgroundColor: pressed ? colours.pressed : colours.ground,
-          borderColor: colours.border,
-        },
+        Grounds[pressed ? colours.pressed : colours.ground],
+        Borders[colours.border],
         style,
       ]}
     >

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Image } from 'expo-image';
+import { useTranslation } from '../../../i18n/language';
 import type { CameraViewProps } from '../../../services/device/views.types';
 import { Palette, Size, Space } from '../../../theme';
 import { useAction } from '../../hooks/useAction';

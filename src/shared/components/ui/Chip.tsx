@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Corner, Space, Tones, type Tone } from '../../../theme';
+import { Corner, Grounds, Space, Tones, type Tone } from '../../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,11 +14,11 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
   const { ink, ground } = Tones[tone];
   return (
     <View style={styles.holder}>
-      <View style={[styles.chip, { backgroundColor: ground }]}>
+      <View style={[styles.chip, Grounds[ground]]}>
         {icon ? (
           <Icon name={icon} size={15} colour={ink} />
         ) : (
-          <View style={[styles.dot, { backgroundColor: ink }]} />
+          <View style={[styles.dot, Grounds[ink]]} />
         )}
         <Text variant="caption" colour={ink}>
           {label}

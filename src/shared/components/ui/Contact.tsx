@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { useToast } from '../../hooks/useToast';
 import { Row } from '../layout/Row';
 import { Button } from './Button';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../../i18n/language';
 import { Palette, Size, Space, Surfaces } from '../../../theme';
 import { ErrorTargetsContext, useErrorFocus } from '../../hooks/useErrorFocus';
 import { Button } from './Button';

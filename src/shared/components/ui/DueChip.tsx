@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { useDayName } from '../../hooks/useDayName';
 import { Chip } from './Chip';
 

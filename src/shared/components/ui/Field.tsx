@@ -1,6 +1,6 @@
 import type { ReactNode, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Palette, Space } from '../../../theme';
 import { useErrorTarget } from '../../hooks/useErrorFocus';
 import { FieldError } from './FieldError';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../../i18n/language';
 import { Text } from './Text';
 
 interface FigureProps {
@@ -8,7 +8,7 @@ interface FigureProps {
 }
 
 export function Figure({ label, value }: FigureProps) {
-  const number = useFormat().number(value);
+  const number = useTranslation().format.number(value);
   return (
     <View accessible role="group" aria-label={`${label}: ${number}`}>
       <Text variant="display">{number}</Text>

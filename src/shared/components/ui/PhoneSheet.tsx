@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, memo, use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -12,6 +11,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import useLatestCallback from 'use-latest-callback';
+import { useTranslation } from '../../../i18n/language';
 import { Corner, Palette, Space } from '../../../theme';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
@@ -34,10 +35,14 @@ export interface SheetProps {
   onClose(): void;
 }
 
-export default function PhoneSheet({ title, children, onClose }: SheetProps) {
-  const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+const ContentContext = createContext<ReactNode>(null);
 
+function Content() {
+  return use(ContentContext);
+}
+
+function FrameView({ title, onClose }: Omit<SheetProps, 'children'>) {
+  const { top } = useSafeAreaInsets();
   return (
     <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -60,26 +65,37 @@ export default function PhoneSheet({ title, children, onClose }: SheetProps) {
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[styles.content, { paddingBottom: bottom + Space.lg }]}
-              >
-                <View style={styles.heading}>
-                  <Text variant="title" level={2}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    label={t('common.close')}
-                    onPress={onClose}
-                  />
-                </View>
-                {children}
-              </View>
+              <Content />
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Layer>
+  );
+}
+
+/** It costs more to draw than any content, which therefore passes it by in a context. */
+const Frame = memo(FrameView);
+
+export default function PhoneSheet({ title, children, onClose }: SheetProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const close = useLatestCallback(onClose);
+  const content = (
+    <View style={[styles.content, { paddingBottom: bottom + Space.lg }]}>
+      <View style={styles.heading}>
+        <Text variant="title" level={2}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+  return (
+    <ContentContext value={content}>
+      <Frame title={title} onClose={close} />
+    </ContentContext>
   );
 }
 

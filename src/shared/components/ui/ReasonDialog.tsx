@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../i18n/language';
 import { useAction } from '../../hooks/useAction';
 import { Banner } from './Banner';
 import { Button, type ButtonKind } from './Button';

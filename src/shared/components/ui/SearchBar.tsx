@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Palette, Size, Space, Surfaces } from '../../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
+import { useTranslation } from '../../../i18n/language';
 import { Lettering, Palette, Space, Surfaces } from '../../../theme';
 import { Field, type FieldBasics } from './Field';
 

@@ -1,6 +1,6 @@
 import { lazy, Suspense, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../domain/time';
+import { useTranslation } from '../../../i18n/language';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import { useDevice } from '../../hooks/useServices';
 import { Deferred } from '../layout/Deferred';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/language';
 import { Corner, Palette, Space, Surfaces } from '../../../theme';
 
 const FADES = [1, 0.8, 0.6, 0.4];

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { TaskStatus } from '../../../../domain/task';
+import { useTranslation } from '../../../i18n/language';
 import type { Tone } from '../../../theme';
 import { Chip } from './Chip';
 

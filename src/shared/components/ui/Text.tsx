@@ -3,7 +3,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { Lettering, Palette } from '../../../theme';
+import { Inks, Lettering, Palette } from '../../../theme';
 
 /** Large letters grow less, or a street's name would not fit a phone's width. */
 const MOST_GROWTH: Partial<Record<keyof typeof Lettering, number>> = {
@@ -35,7 +35,7 @@ export function Text({
         styles[variant],
         styles.plain,
         isQuiet && styles.quiet,
-        colour !== undefined && { color: colour },
+        colour !== undefined && Inks[colour],
         style,
       ]}
       {...rest}

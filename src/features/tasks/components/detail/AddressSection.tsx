@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import {
   doorLine,
   townLine,
   type Address,
 } from '../../../../../domain/address';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Banner,
   Button,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/language';
 import { ActionBar, Button, Text } from '../../../../shared/components';
 import type { TaskControls } from '../../hooks/useTaskDetail';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Campaign } from '../../../../../domain/campaign';
+import { useTranslation } from '../../../../i18n/language';
 import {
   CAMPAIGN_ICONS,
   Chip,

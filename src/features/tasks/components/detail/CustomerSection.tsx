@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import type {
   ConnectionStatus,
   Customer,
 } from '../../../../../domain/customer';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Button,
   Chip,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { canUndo, type Attempt } from '../../../../../domain/attempt';
 import {
   fullHistory,
@@ -6,13 +5,9 @@ import {
   type TaskEvent,
 } from '../../../../../domain/task';
 import { toInstant } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import { Button, Section, type IconName } from '../../../../shared/components';
-import {
-  useAccount,
-  useAction,
-  useDevice,
-  useFormat,
-} from '../../../../shared/hooks';
+import { useAccount, useAction, useDevice } from '../../../../shared/hooks';
 import { ATTEMPT_ICONS, useAttempts } from '../../../attempts';
 import { LogEntry } from './LogEntry';
 
@@ -42,8 +37,7 @@ export function HistorySection({
   attempts,
   nameOf,
 }: HistorySectionProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { user } = useAccount();
   const now = toInstant(useDevice().clock.now());
   const undo = useAction(useAttempts().undo);

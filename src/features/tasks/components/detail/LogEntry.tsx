@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Instant } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import {
   IconTile,
   Row,
   Text,
   type IconName,
 } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
 import { Space } from '../../../../theme';
 
 interface LogEntryProps {
@@ -29,7 +29,7 @@ export function LogEntry({
   remarks,
   children,
 }: LogEntryProps) {
-  const format = useFormat();
+  const { format } = useTranslation();
   const remark = remarks.filter(Boolean).join('\n');
   return (
     <View style={styles.entry}>

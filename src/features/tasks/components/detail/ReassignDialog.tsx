@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../../../domain/task';
+import { useTranslation } from '../../../../i18n/language';
 import { listAgents } from '../../../../services/database/queries/choice.queries';
 import {
   Banner,

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { doorLine, townLine } from '../../../../../domain/address';
 import { isEnded, isOpen } from '../../../../../domain/task';
+import { useTranslation } from '../../../../i18n/language';
 import type { TaskDetail } from '../../../../services/database/queries/taskDetail.queries';
 import {
   Banner,

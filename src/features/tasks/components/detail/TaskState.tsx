@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Address } from '../../../../../domain/address';
 import { isOpen } from '../../../../../domain/task';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Banner,
   Button,

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from '../../../../i18n/language';
 import type { EarlierVisit } from '../../../../services/database/queries/taskDetail.queries';
 import { Button, Section, Text } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
 import { LogEntry } from './LogEntry';
 
 interface VisitsSectionProps {
@@ -11,8 +10,7 @@ interface VisitsSectionProps {
 }
 
 export function VisitsSection({ visits, nameOf }: VisitsSectionProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   return (
     <Section title={t('tasks.visits.title')}>

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { Button, Row, Text } from '../../../../shared/components';
 import { Space } from '../../../../theme';
 import { ATTEMPT_ICONS } from '../../../attempts';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { doorLine } from '../../../../../domain/address';
+import { useTranslation } from '../../../../i18n/language';
 import type { OwnTask } from '../../../../services/database/queries/ownTask.queries';
 import { Icon, Text, type IconName } from '../../../../shared/components';
 import { Palette, Size, Space } from '../../../../theme';

@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { Deferred, ListCell } from '../../../../shared/components';
 import {
   useIsDesk,

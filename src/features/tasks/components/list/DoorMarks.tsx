@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { canKnock } from '../../../../../domain/doorState';
 import { isOpen } from '../../../../../domain/task';
 import type { CalendarDate } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import type { OwnTask } from '../../../../services/database/queries/ownTask.queries';
 import { Chip, DueChip, Row } from '../../../../shared/components';
 import { Space } from '../../../../theme';

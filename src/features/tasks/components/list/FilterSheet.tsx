@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { TASK_STATUSES, type TaskStatus } from '../../../../../domain/task';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Button,
   Field,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Fold } from '../../../../../domain/doorState';
+import { useTranslation } from '../../../../i18n/language';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import { useEager, useFormat } from '../../../../shared/hooks';
+import { useEager } from '../../../../shared/hooks';
 import { Corner, Palette, Size, Space } from '../../../../theme';
 import type { WalkLine } from '../../walk.utils';
 
@@ -17,8 +17,7 @@ interface FoldHeadingProps {
 }
 
 export function FoldHeading({ line, onToggle }: FoldHeadingProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { fold, count } = line;
   const [isOpen, setOpen] = useEager(line.isOpen, onToggle);
   return (

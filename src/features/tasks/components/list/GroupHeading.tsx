@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { IconButton, Row, Text } from '../../../../shared/components';
 import { useEager } from '../../../../shared/hooks';
 import { Palette, Space } from '../../../../theme';

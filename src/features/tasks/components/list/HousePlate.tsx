@@ -1,6 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../../shared/components';
-import { Corner, Size, Space, Tones, type Tone } from '../../../../theme';
+import {
+  Corner,
+  Grounds,
+  Size,
+  Space,
+  Tones,
+  type Tone,
+} from '../../../../theme';
 
 interface HousePlateProps {
   number: string;
@@ -17,7 +24,7 @@ export function HousePlate({ number, tone }: HousePlateProps) {
       colour={ink}
       numberOfLines={1}
       maxFontSizeMultiplier={1.2}
-      style={[styles.plate, { backgroundColor: ground }]}
+      style={[styles.plate, Grounds[ground]]}
     >
       {number}
     </Text>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { doorLine } from '../../../../../domain/address';
+import { useTranslation } from '../../../../i18n/language';
 import {
   listUntoldLateVisits,
   markLateVisitsTold,
@@ -11,14 +11,12 @@ import {
   useAccount,
   useAction,
   useErrorToast,
-  useFormat,
   useLiveQuery,
 } from '../../../../shared/hooks';
 
 /** Tells the agent of visits that the office's decisions overtook, until they have seen it. */
 export function LateVisitNotice() {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const navigation = useNavigation();
   const { user, database } = useAccount();
   const visits = useLiveQuery(listUntoldLateVisits, user.id).data ?? [];

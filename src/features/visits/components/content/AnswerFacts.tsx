@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { answerTo, type Answer } from '../../../../../domain/answer';
 import type { Question } from '../../../../../domain/question';
 import { photosAnswering } from '../../../../../domain/draft';
+import { useTranslation } from '../../../../i18n/language';
 import { Deferred, Fact } from '../../../../shared/components';
-import { useFormat, useIsDesk } from '../../../../shared/hooks';
+import { useIsDesk } from '../../../../shared/hooks';
 import { MediaGrid } from '../media/MediaGrid';
 import { ChangeMark } from './ChangeMark';
 import type { Compared } from './content.types';
@@ -18,8 +18,7 @@ interface AnswerFactsProps extends Compared {
 }
 
 export function AnswerFacts({ questions, ...compared }: AnswerFactsProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const isDesk = useIsDesk();
 
   function inWords(answer: Answer | undefined): string | undefined {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Submission } from '../../../../../domain/visit';
+import { useTranslation } from '../../../../i18n/language';
 import { Chip, Row, Text } from '../../../../shared/components';
 import type { Compared } from './content.types';
 

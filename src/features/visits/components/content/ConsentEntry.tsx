@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ConsentText } from '../../../../../domain/campaign';
 import { consentGiven } from '../../../../../domain/signature';
 import { withdrawalOf } from '../../../../../domain/withdrawal';
+import { useTranslation } from '../../../../i18n/language';
 import { Chip, Row, Text } from '../../../../shared/components';
-import { useFormat } from '../../../../shared/hooks';
 import { Space, Tones } from '../../../../theme';
 import type { Compared } from './content.types';
 
@@ -16,8 +15,7 @@ interface ConsentEntryProps extends Pick<Compared, 'visit'> {
 }
 
 export function ConsentEntry({ visit, wording, aside }: ConsentEntryProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const { id, text, version } = wording;
   const given = consentGiven(visit, id);
   const withdrawal = withdrawalOf(visit, id);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../../../../domain/template';
+import { useTranslation } from '../../../../i18n/language';
 import type { VisitContentProps } from './content.types';
 import { VisitFact } from './VisitFact';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shownQuestions } from '../../../../../domain/answer';
 import { isCoveredBySignature } from '../../../../../domain/signature';
+import { useTranslation } from '../../../../i18n/language';
 import { Fact, Section } from '../../../../shared/components';
 import { selectForm, selectSubmission } from '../../draft.selectors';
 import { useDraftSelector, useDraftStore } from '../../hooks/useDraft';

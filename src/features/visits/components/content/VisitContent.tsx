@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { shownQuestions } from '../../../../../domain/answer';
 import { attachmentsIn } from '../../../../../domain/draft';
 import type { Submission } from '../../../../../domain/visit';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Columns,
   Deferred,
   Fact,
   Section,
 } from '../../../../shared/components';
-import { useFormat, useIsDesk } from '../../../../shared/hooks';
+import { useIsDesk } from '../../../../shared/hooks';
 import { MediaGrid } from '../media/MediaGrid';
 import { SignaturePicture } from '../media/SignaturePicture';
 import { AnswerFacts } from './AnswerFacts';
@@ -21,8 +21,7 @@ import { VisitFact } from './VisitFact';
 
 /** All that a visit holds, read-only, against the form that it was made on. */
 export function VisitContent({ template, ...compared }: VisitContentProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useTranslation();
   const isDesk = useIsDesk();
   const { visit, previous } = compared;
   const { signature, geo } = visit;

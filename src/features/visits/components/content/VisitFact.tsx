@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Submission } from '../../../../../domain/visit';
+import { useTranslation } from '../../../../i18n/language';
 import { Fact, Text } from '../../../../shared/components';
 import { ChangeMark } from './ChangeMark';
 import type { Compared } from './content.types';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import type { Lock } from '../../../../services/lock';
 import { Banner, Button, Row } from '../../../../shared/components';
 import { useDevice } from '../../../../shared/hooks';

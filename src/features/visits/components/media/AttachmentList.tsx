@@ -1,6 +1,6 @@
 import { memo, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { Text } from '../../../../shared/components';
 import { Space } from '../../../../theme';
 import { useDraftValue } from '../../hooks/useDraft';

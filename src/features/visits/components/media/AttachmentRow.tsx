@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../../domain/draft';
 import { LIMITS } from '../../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/language';
 import { IconButton, TextField } from '../../../../shared/components';
 import { useConfirm } from '../../../../shared/hooks';
 import { Palette, Space } from '../../../../theme';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   Pressable,
@@ -9,13 +8,9 @@ import {
 } from 'react-native';
 import { Image } from 'expo-image';
 import { isImage } from '../../../../../domain/media';
+import { useTranslation } from '../../../../i18n/language';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import {
-  useAccount,
-  useAction,
-  useErrorToast,
-  useFormat,
-} from '../../../../shared/hooks';
+import { useAccount, useAction, useErrorToast } from '../../../../shared/hooks';
 import { Corner, Palette, Space, Surfaces } from '../../../../theme';
 import { useMediaUri, type ShownMedia } from '../../hooks/useMediaUri';
 import { PhotoViewer } from './PhotoViewer';
@@ -34,9 +29,8 @@ interface MediaThumbnailProps {
 
 /** An image opens full size. A PDF, or an image that cannot be drawn here, goes to the system. */
 export function MediaThumbnail({ item, name, style }: MediaThumbnailProps) {
-  const { t } = useTranslation();
+  const { t, format } = useTranslation();
   const { media } = useAccount();
-  const format = useFormat();
   const [isDrawable, setIsDrawable] = useState(isImage(item));
   const [isViewing, setIsViewing] = useState(false);
   const { state, uri, retry } = useMediaUri(item);

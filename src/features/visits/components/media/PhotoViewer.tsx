@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Image } from 'expo-image';
+import { useTranslation } from '../../../../i18n/language';
 import { IconButton, Text } from '../../../../shared/components';
 import { Palette, Space } from '../../../../theme';
 import { FullScreen } from './FullScreen';

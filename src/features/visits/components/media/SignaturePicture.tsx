@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { Palette, Size } from '../../../../theme';
 import type { ShownMedia } from '../../hooks/useMediaUri';
 import { MediaThumbnail } from './MediaThumbnail';

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Answer } from '../../../../../domain/answer';
 import { LIMITS } from '../../../../../domain/limits';
 import type { Question, QuestionType } from '../../../../../domain/question';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Field,
   RadioField,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { doorLine, townLine } from '../../../../../domain/address';
+import { useTranslation } from '../../../../i18n/language';
 import { Banner, Fact, Section, Text } from '../../../../shared/components';
 import { LocationField } from './LocationField';
 import type { StepProps } from './step.types';

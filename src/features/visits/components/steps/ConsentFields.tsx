@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/language';
 import { Section, Text } from '../../../../shared/components';
 import { selectHasConsent, selectTemplate } from '../../draft.selectors';
 import { useDraftSelector } from '../../hooks/useDraft';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ConsentText } from '../../../../../domain/campaign';
 import { toInstant } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Button,
   Field,

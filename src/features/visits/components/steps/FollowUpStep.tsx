@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Draft } from '../../../../../domain/draft';
 import { FOLLOW_UP_TYPES } from '../../../../../domain/followUp';
 import { LIMITS } from '../../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/language';
 import {
   DateField,
   FilterPills,

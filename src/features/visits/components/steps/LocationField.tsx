@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import { Banner, Button, IconButton } from '../../../../shared/components';
-import { useAction, useDevice, useFormat } from '../../../../shared/hooks';
+import { useAction, useDevice } from '../../../../shared/hooks';
 import { useDraftValue, useEditDraft } from '../../hooks/useDraft';
 import { PermissionBanner } from '../PermissionBanner';
 
@@ -10,9 +10,8 @@ const TIME_LIMIT = 15 * SECOND;
 
 /** The agent can walk on while the device searches; the position joins the draft when it comes. */
 export function LocationField() {
-  const { t } = useTranslation();
+  const { t, format } = useTranslation();
   const device = useDevice();
-  const format = useFormat();
   const edit = useEditDraft();
   const geo = useDraftValue('geo');
   const [setback, setSetback] = useState<'refused' | 'unavailable'>();

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { needsTier } from '../../../../../domain/campaign';
 import { LIMITS } from '../../../../../domain/limits';
 import { outcomeOf } from '../../../../../domain/template';
+import { useTranslation } from '../../../../i18n/language';
 import {
   RadioField,
   Section,

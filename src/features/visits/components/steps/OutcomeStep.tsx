@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/language';
 import { Columns, Section, Text } from '../../../../shared/components';
 import { selectForm } from '../../draft.selectors';
 import { useDraftSelector, useEditDraft } from '../../hooks/useDraft';

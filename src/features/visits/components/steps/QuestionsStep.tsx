@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { useTranslation } from '../../../../i18n/language';
 import { Deferred, Section, Text } from '../../../../shared/components';
 import {
   selectFlaggedCodes,

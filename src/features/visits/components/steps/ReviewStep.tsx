@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../../i18n/language';
 import { Icon, Section, Text } from '../../../../shared/components';
 import { Palette, Size, Space } from '../../../../theme';
 import { problemKey, selectProblems } from '../../draft.selectors';

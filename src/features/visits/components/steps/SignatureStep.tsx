@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/language';
 import { Banner, Deferred } from '../../../../shared/components';
 import { selectProblemsAt } from '../../draft.selectors';
 import { useDraftSelector } from '../../hooks/useDraft';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SECOND } from '../../../../../domain/time';
+import { useTranslation } from '../../../../i18n/language';
 import { Banner, Button, Logo, Text } from '../../../../shared/components';
 import { Size, Space } from '../../../../theme';
 import { systemClock } from '../../systemClock';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../../i18n/language';
 
 /** Screen readers choose their voice by the page's language. */
 export function PageLanguage() {

@@ -1,14 +1,15 @@
 import type { ComponentType, ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
-import { I18nextProvider } from 'react-i18next';
 import { chooseLocale, createI18n, LANGUAGE_SETTING } from '../../../../i18n';
+import { LanguageProvider } from '../../../../i18n/language';
 import { createServices } from '../../../createServices';
 import type { Services } from '../../../services.types';
 import type { Device } from '../../device.types';
 import { loadIconFont } from './iconFont';
 import { OtherTabScreen } from './OtherTabScreen';
 import { PageLanguage } from './PageLanguage';
+import { dropStrayCarets } from './strayCaret';
 import { takeTurns, type TabState } from './tabTurns';
 
 interface AppProps {
@@ -20,6 +21,7 @@ interface AppProps {
 /** Shows the app while it is this tab's turn, and otherwise the offer to take over. */
 export function mountApp(App: ComponentType<AppProps>, device: Device): void {
   loadIconFont();
+  dropStrayCarets();
   const root = createRoot(document.getElementById('root') as HTMLElement);
   let services: Promise<Services> | undefined;
   const startServices = () => (services = createServices(device));
@@ -35,12 +37,12 @@ export function mountApp(App: ComponentType<AppProps>, device: Device): void {
     }
     const chosen = localStorage.getItem(LANGUAGE_SETTING);
     return (
-      <I18nextProvider
+      <LanguageProvider
         i18n={createI18n(chooseLocale(device.languages, chosen))}
       >
         <PageLanguage />
         <OtherTabScreen state={state} onTakeOver={turns.takeOver} />
-      </I18nextProvider>
+      </LanguageProvider>
     );
   }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import { useTranslation } from '../../../../i18n/language';
 import {
   Button,
   Dialog,
@@ -11,7 +11,7 @@ import {
   IconButton,
   Text,
 } from '../../../../shared/components';
-import { useFormat, useToday } from '../../../../shared/hooks';
+import { useToday } from '../../../../shared/hooks';
 import {
   startOfDate,
   toCalendarDate,
@@ -27,7 +27,7 @@ export function DateInput({
   onChange,
 }: DateInputProps) {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
+  const { format } = useTranslation();
   const today = useToday();
   const [wheelDate, setWheelDate] = useState<Date>();
   const minimumDate = earliest ? startOfDate(earliest) : undefined;

@@ -1,4 +1,4 @@
-import type { CalendarDate, Instant } from '../../../domain/time';
+import type { CalendarDate, Instant } from '../../domain/time';
 
 export type Formats = ReturnType<typeof createFormats>;
 
