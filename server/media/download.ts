@@ -3,7 +3,7 @@ import type { MediaType } from '../../domain/media';
 import type { User } from '../../domain/user';
 import { shortId } from '../database/shortId';
 import { findViewers } from '../queries/feed.queries';
-import { findPositions } from '../queries/record.queries';
+import { findPosition } from '../queries/record.queries';
 import { openLedger } from '../sync/ledger';
 import { sweepFeed, type RecordParts } from '../sync/writeRecords';
 import { findClaims } from './claims';
@@ -18,7 +18,7 @@ export function mayReadVisit(
   }
   sweepFeed(parts, user);
   const tenant = { store: parts.store, orgId: user.orgId };
-  return findViewers(tenant, findPositions(tenant, 'visits', [visitId])).some(
+  return findViewers(tenant, [findPosition(tenant, 'visits', visitId)]).some(
     ({ agent }) => agent === shortId(user.id),
   );
 }

@@ -1,22 +1,22 @@
 import { shortId, type ShortId } from '../database/shortId';
 import type { Tenant } from '../database/store';
-import type { Position } from './record.queries';
+import type { Sight } from '../sync/sight';
+import type { ByPlace, Position } from './record.queries';
 
 /** What one agent may see because of one address. */
 export interface DoorView {
   agent: ShortId;
-  sights: number[];
+  sights: Sight[];
   /** When the first of it runs out. */
   expiresAt: number | null;
 }
 
-/** For each address in turn. */
 export function findDoorViews(
   { store }: Tenant,
   addresses: Position[],
-): DoorView[][] {
+): ByPlace<DoorView[]> {
   return store.json(
-    `SELECT json_group_array((
+    `SELECT json_group_object(key, (
        SELECT json_group_array(
          json_object('agent', agent, 'sights', json(sights), 'expiresAt', expires_at))
        FROM door_views WHERE address = value))

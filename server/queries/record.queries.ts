@@ -21,19 +21,30 @@ export const LINES_AT_ONCE = 64;
 /** By this other tables name a record. One that has never been stored has 0. */
 export type Position = number;
 
-/** One for each id, in the same order. It reads nothing but the index. */
+/** What was found for a list of things, by their places in that list. */
+export type ByPlace<Value> = Partial<Record<number, Value>>;
+
+/** It reads nothing but the index. */
 export function findPositions(
   { store, orgId }: Tenant,
   collection: Collection,
   ids: string[],
-): Position[] {
+): ByPlace<Position> {
   return store.json(
-    `SELECT json_group_array(coalesce(position, 0)) FROM json_each(?)
-     LEFT JOIN records ON records.id = value AND collection = ? AND org = ?`,
+    `SELECT json_group_object(key, position) FROM json_each(?)
+     CROSS JOIN records ON records.id = value AND collection = ? AND org = ?`,
     JSON.stringify(ids),
     collection,
     shortId(orgId),
   );
+}
+
+export function findPosition(
+  tenant: Tenant,
+  collection: Collection,
+  id: string,
+): Position {
+  return findPositions(tenant, collection, [id])[0] ?? 0;
 }
 
 export function findRecordAt<C extends Collection>(
@@ -50,17 +61,15 @@ export function findRecord<C extends Collection>(
   collection: C,
   id: string,
 ): Records[C] | undefined {
-  const [position = 0] = findPositions(tenant, collection, [id]);
-  return findRecordAt<C>(tenant, position);
+  return findRecordAt<C>(tenant, findPosition(tenant, collection, id));
 }
 
-/** A list for each parent, in the same order. */
 export function findChildren(
   { store, orgId }: Tenant,
   parentIds: string[],
-): [collection: Collection, id: string, position: Position][][] {
+): ByPlace<[collection: Collection, id: string, position: Position][]> {
   return store.json(
-    `SELECT json_group_array((
+    `SELECT json_group_object(key, (
        SELECT json_group_array(json_array(collection, records.id, position))
        FROM records WHERE parent_id = value AND org = ?))
      FROM json_each(?)`,

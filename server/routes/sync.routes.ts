@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { Router } from 'express';
+import { Router, type Response } from 'express';
 import { parseOrRefuse } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { pullRequestSchema } from '../../domain/protocol';
@@ -8,6 +8,15 @@ import { jsonBody } from '../http/jsonBody';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 import type { SyncParts } from '../sync/syncParts';
+
+/** Express's `json` also parses its own header and looks for a cached copy, in a fifth of a small pull's time. */
+function answer(response: Response, body: object): void {
+  const bytes = Buffer.from(JSON.stringify(body));
+  response
+    .setHeader('Content-Type', 'application/json; charset=utf-8')
+    .setHeader('Content-Length', bytes.length)
+    .end(bytes);
+}
 
 export function syncRoutes(parts: SyncParts): Router {
   const readPush = promisify(jsonBody(LIMITS.pushBytes));
@@ -18,7 +27,7 @@ export function syncRoutes(parts: SyncParts): Router {
     const arrivedAt = parts.now();
     const caller = callerOf(request, parts.gate);
     await readPush(request, response);
-    response.json(await push(parts, caller, request.body, arrivedAt));
+    answer(response, await push(parts, caller, request.body, arrivedAt));
   });
 
   router.get('/sync/pull', (request, response) => {
@@ -28,7 +37,7 @@ export function syncRoutes(parts: SyncParts): Router {
       user,
       parseOrRefuse(pullRequestSchema, request.query),
     );
-    response.json(page);
+    answer(response, page);
   });
 
   return router;

@@ -10,6 +10,7 @@ import type { Tenant } from '../database/store';
 import { findHead, moveHead } from '../queries/epoch.queries';
 import {
   findChildren,
+  findPosition,
   findPositions,
   findRecordAt,
   findStamps,
@@ -80,7 +81,7 @@ export function openLedger({ store, orgId }: Tenant, now: number): Ledger {
   function entryOf(collection: Collection, id: string): Entry {
     return (
       known[collection]?.get(id) ??
-      enter(collection, id, ...findPositions(tenant, collection, [id]))
+      enter(collection, id, findPosition(tenant, collection, id))
     );
   }
 

@@ -69,7 +69,9 @@ export function pull(
   { since, mark, packed, long, brief }: PullRequest,
 ) {
   const { store, now, pageLength = PAGE_LENGTH } = parts;
-  sweepFeed(parts, user);
+  if (user.role === 'agent') {
+    sweepFeed(parts, user);
+  }
   return store.snapshot(() => {
     checkMark(store, mark);
     const head = findHead(store);

@@ -1,5 +1,6 @@
 import type { AccountParts } from '../accountParts';
 import { REQUEUE_SENT_WORK } from '../database/queries/outbox.queries';
+import { readSyncState } from '../database/queries/syncState.queries';
 import { isRefusal } from '../failure';
 import { startOver } from './cursor';
 import { pull } from './pull';
@@ -7,6 +8,10 @@ import { push } from './push';
 import { refreshView } from './rebase';
 
 async function pushThenPull(parts: AccountParts): Promise<void> {
+  const state = await readSyncState(parts.database);
+  if (!state.hasPending && !state.isViewStale) {
+    return pull(parts, state);
+  }
   try {
     await push(parts).finally(() => refreshView(parts));
   } catch (error) {

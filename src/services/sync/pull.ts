@@ -22,6 +22,7 @@ import {
   noteMark,
   readSyncState,
   updateSyncState,
+  type SyncState,
 } from '../database/queries/syncState.queries';
 import { COLLECTIONS } from '../database/recordTables';
 import type { Statement } from '../device/sql.types';
@@ -123,9 +124,12 @@ async function storePage(parts: AccountParts, page: Page): Promise<void> {
 }
 
 /** Brings the record tables up to date, fetching each page while the one before it is stored. */
-export async function pull(parts: AccountParts): Promise<void> {
+export async function pull(
+  parts: AccountParts,
+  state?: SyncState,
+): Promise<void> {
   const { database, status, notices } = parts;
-  const { mark, databaseId } = await readSyncState(database);
+  const { mark, databaseId } = state ?? (await readSyncState(database));
   const cursor = await openCursor(parts, databaseId);
   let page: Page | undefined = await fetchPage(parts, {
     cursor: cursor.since,

@@ -18,7 +18,15 @@ import type { SyncEngine } from '../sync/sync.service';
 import { afterFailure, timeUntilDue } from './ladder';
 
 export function createUploads(
-  { client, database, device, exclusively, lifetime, status }: AccountParts,
+  {
+    client,
+    database,
+    device,
+    exclusively,
+    lifetime,
+    status,
+    user,
+  }: AccountParts,
   sync: SyncEngine,
   { pathOf }: MediaStore,
 ): Uploads {
@@ -98,7 +106,9 @@ export function createUploads(
 
   const run = lifetime.job(() => sendDueFiles().finally(status.counted));
 
-  sync.onRunEnd(run);
+  if (user.role === 'agent') {
+    sync.onRunEnd(run);
+  }
 
   return {
     run,

@@ -6,6 +6,7 @@ import { pino } from 'pino';
 import { LIMITS } from '../../../domain/limits';
 import { put } from '../../../domain/records';
 import { openStore } from '../../../server/database/store';
+import { shortId } from '../../../server/database/shortId';
 import { createGroupCommit } from '../../../server/sync/groupCommit';
 import { push } from '../../../server/sync/push';
 import { publishUser } from '../../../server/sync/users';
@@ -230,6 +231,26 @@ test('a short push is answered before a long one that came first', async () => {
     }),
   );
   expect(answered).toEqual([1, LIMITS.operationsPerPush]);
+});
+
+test('no two organisations or users can share a short id', () => {
+  const { store } = server.parts;
+  const twinOf = (id: string) => randomUUID().slice(0, -12) + id.slice(-12);
+  const { id, orgId } = office.anna.user;
+  expect(shortId(twinOf(id))).toBe(shortId(id));
+  expect(() =>
+    store.run(
+      `INSERT INTO organisations VALUES (?, 'twin', '')`,
+      twinOf(orgId),
+    ),
+  ).toThrow('UNIQUE');
+  expect(() =>
+    store.run(
+      'UPDATE members SET id = ? WHERE id = ?',
+      twinOf(id),
+      office.ben.user.id,
+    ),
+  ).toThrow('UNIQUE');
 });
 
 test('no query behind push, pull or files scans a table or sorts', async () => {

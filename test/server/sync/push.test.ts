@@ -101,6 +101,28 @@ test('an id that was used is refused for anything else, but only in that organis
   ]);
 });
 
+test('only a push that asks for runs gets them', async () => {
+  const { petra } = office;
+  const refused = newAddress({ street: '' });
+  const operations = [newAddress(), newAddress(), refused, newAddress()].map(
+    stamped,
+  );
+  const [first, second, third, fourth] = operations.map(({ id }) => id);
+  const body = { sentAt: now(), operations, wantsRuns: true };
+
+  expect((await petra.expectOk('POST', '/sync/push', body)).results).toEqual([
+    { id: first, through: second, status: 200 },
+    { id: third, status: 400, error: expect.anything() },
+    { id: fourth, status: 200 },
+  ]);
+  expect(codesOf(await petra.push(operations))).toEqual([
+    200,
+    200,
+    'invalid_input',
+    200,
+  ]);
+});
+
 test('a refused operation holds up no other, and can be tried again', async () => {
   const { petra } = office;
   const address = newAddress();

@@ -60,6 +60,17 @@ test('only a result that names an operation settles it', async () => {
   }
 });
 
+test('text in any script reaches the server as it was typed', async () => {
+  const { office, signIn, planners } = await startField();
+  const accessNotes = 'Tür \\u00fc Ґалина 家 🔔';
+  const address = newAddress({ accessNotes });
+  await office.send(address);
+  const colleague = await signIn(planners[1]);
+  expect(await colleague.find('addresses', address.payload.id)).toMatchObject({
+    accessNotes,
+  });
+});
+
 test('a push that hangs times out, and is tried again within seconds', async () => {
   const { agent, door } = await startField();
   agent.on(PUSH, () => new Promise(() => {}));

@@ -19,8 +19,10 @@ export interface SyncState {
   isViewStale: Flag;
 }
 
-export async function readSyncState(reader: Reader): Promise<SyncState> {
-  const [state] = await reader.all<SyncState>('SELECT * FROM syncState');
+export async function readSyncState(reader: Reader) {
+  const [state] = await reader.all<SyncState & { hasPending: Flag }>(
+    `SELECT *, EXISTS (SELECT 1 FROM outbox WHERE state = 'pending') AS hasPending FROM syncState`,
+  );
   if (!state) {
     throw new Error('The database has no sync state.');
   }
@@ -46,7 +48,10 @@ export async function isInDoubt(
   sentMark: string | null,
   answeredMark: string,
 ): Promise<boolean> {
-  const { mark } = await readSyncState(reader);
+  const [state] = await reader.all<Pick<SyncState, 'mark'>>(
+    'SELECT mark FROM syncState',
+  );
+  const mark = state?.mark ?? null;
   return mark !== sentMark && epochOf(mark) !== epochOf(answeredMark);
 }
 

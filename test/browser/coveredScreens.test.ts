@@ -1,0 +1,35 @@
+import { startStage } from '../support/browser';
+import { assignDoor, choose, DOOR, press } from '../support/browser/visit';
+
+let stage, page;
+beforeAll(async () => {
+  stage = await startStage();
+  await assignDoor(stage, stage.organisation.agents[0]);
+});
+beforeEach(async () => {
+  page = await stage.open(stage.organisation.agents[0]);
+});
+afterAll(() => stage.stop());
+
+test('a new language reaches the screens that were covered when it was chosen', async () => {
+  await page.getByRole('tab', { name: 'Follow-ups' }).click();
+  await press(page, 'Account');
+  await choose(page, 'Deutsch');
+  await page.getByRole('radio', { name: 'Deutsch', checked: true }).waitFor();
+  await press(page, 'Zurück');
+  await page.getByRole('tab', { name: 'Meine Aufträge' }).click();
+
+  await page.getByRole('heading', { name: 'Heute' }).waitFor();
+  expect(await page.locator('html').getAttribute('lang')).toBe('de');
+});
+
+test('a press leaves no caret in the screen that it covers, and plain text can still be selected', async () => {
+  await page.getByRole('heading', { name: 'Today' }).click();
+  await page.getByText(DOOR, { exact: true }).click();
+  const title = page.getByRole('heading', { name: DOOR });
+  await title.waitFor();
+  expect(await page.evaluate('getSelection().type')).toBe('None');
+
+  await title.dblclick({ position: { x: 10, y: 10 } });
+  expect(await page.evaluate('String(getSelection())')).toBe('Eschenstraße');
+});
