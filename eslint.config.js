@@ -38,6 +38,11 @@ const BROWSER_PACKAGES = {
   message: `Browser-only packages belong in ${BROWSER_DEVICE}.`,
 };
 
+const OWN_HOOK = {
+  group: ['react-i18next'],
+  message: 'Take useTranslation from src/i18n/language.',
+};
+
 const ZONES = [
   { target: 'domain', from: ['server', 'src'] },
   { target: 'server', from: 'src' },
@@ -150,7 +155,7 @@ module.exports = [
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [PHONE_PACKAGES, BROWSER_PACKAGES] },
+        { patterns: [PHONE_PACKAGES, BROWSER_PACKAGES, OWN_HOOK] },
       ],
       'no-restricted-globals': [
         'error',
@@ -173,13 +178,23 @@ module.exports = [
   {
     files: [`${PHONE_DEVICE}/**`],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [BROWSER_PACKAGES] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [BROWSER_PACKAGES, OWN_HOOK] },
+      ],
     },
   },
   {
     files: [`${BROWSER_DEVICE}/**`],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [PHONE_PACKAGES] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [PHONE_PACKAGES, OWN_HOOK] },
+      ],
     },
+  },
+  {
+    files: ['src/i18n/language.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
   },
 ];

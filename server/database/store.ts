@@ -8,7 +8,7 @@ export interface Store {
   get<Row>(sql: string, ...values: SqlValue[]): Row | undefined;
   all<Row>(sql: string, ...values: SqlValue[]): Row[];
   column<Value>(sql: string, ...values: SqlValue[]): Value[];
-  /** Parses the one JSON text that a query gives. Many small rows come twice as fast this way. */
+  /** Parses the one JSON text that a query gives, if any. Many small rows come twice as fast this way. */
   json<Value>(sql: string, ...values: SqlValue[]): Value;
   run(sql: string, ...values: SqlValue[]): Sqlite.RunResult;
   /**

@@ -19,11 +19,11 @@ export function chooseLocale(
   chosen: string | null,
 ): string {
   const wanted = chosen ? [chosen] : Object.keys(LANGUAGES);
-  return (
-    deviceLanguages.find(tag => wanted.includes(tag.split('-')[0] ?? tag)) ??
-    chosen ??
-    'en'
-  );
+  const own = deviceLanguages
+    // `Intl` refuses the `en-US@posix` that Chromium gives on a system with no locale.
+    .map(tag => tag.replace(/@.*/, ''))
+    .find(tag => wanted.includes(tag.split('-')[0] ?? tag));
+  return own ?? chosen ?? 'en';
 }
 
 export function createI18n(locale: string): i18n {

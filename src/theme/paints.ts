@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Palette, Tones } from './palette';
+import { Palette, Tones, type Tone } from './palette';
 
-const COLOURS = [Palette, ...Object.values(Tones)].flatMap<string>(
+export type Colour =
+  | (typeof Palette)[keyof typeof Palette]
+  | (typeof Tones)[Tone]['ink' | 'ground'];
+
+const COLOURS = [Palette, ...Object.values(Tones)].flatMap<Colour>(
   Object.values,
 );
 

@@ -23,8 +23,8 @@ test('a new language reaches the screens that were covered when it was chosen', 
   expect(await page.locator('html').getAttribute('lang')).toBe('de');
 });
 
-test('a press leaves no caret in the screen that it covers, and plain text can still be selected', async () => {
-  await page.getByRole('heading', { name: 'Today' }).click();
+test('a press leaves no selection in the screen that it covers, and plain text can still be selected', async () => {
+  await page.getByRole('heading', { name: 'Today' }).dblclick();
   await page.getByText(DOOR, { exact: true }).click();
   const title = page.getByRole('heading', { name: DOOR });
   await title.waitFor();

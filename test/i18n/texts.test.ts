@@ -21,6 +21,7 @@ test.each([
   [['de-AT', 'en-GB'], 'en', 'en-GB'],
   [['en-GB'], 'de', 'de'],
   [['fr-FR'], null, 'en'],
+  [['en-US@posix'], null, 'en-US'],
 ])(
   'a device in %j with the choice %s speaks %s',
   (languages, chosen, locale) => {

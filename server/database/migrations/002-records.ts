@@ -51,7 +51,7 @@ export const records = `
 
   -- What an agent pulls. A row that no door view holds any longer is a removal.
   CREATE TABLE feed (
-    record INTEGER NOT NULL,
+    record INTEGER NOT NULL CHECK (record > 0),
     is_summary INTEGER NOT NULL,
     agent INTEGER NOT NULL,
     holds INTEGER NOT NULL,

@@ -1,6 +1,4 @@
-import { canonicalJson } from '../../../domain/canonicalJson';
 import { orRefusal, Refusal } from '../../../domain/errors';
-import { LIMITS } from '../../../domain/limits';
 import type { Intent } from '../../../domain/operations';
 import { namedRecords } from '../../../domain/operations/namedRecords';
 import type { Change } from '../../../domain/records';
@@ -18,6 +16,7 @@ import { chunks } from '../database/sql.utils';
 import type { Statement } from '../device/sql.types';
 import { lastVersions, writeVersions } from './changes.utils';
 import { replacedBy, subjectOf } from './intent.utils';
+import { checkSize, toPayloadText } from './payloadText';
 import {
   createWorkspace,
   OPERATIONS_PER_RUN,
@@ -29,20 +28,6 @@ interface Deed extends Effect {
   operation: NewOperation;
 }
 
-/** In ASCII, since a single umlaut slows the encoding and parsing of a whole push. */
-function toJson(value: unknown): string {
-  return canonicalJson(value).replace(
-    /[\u0080-\uffff]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
-function checkSize({ payload, replaces }: NewOperation): void {
-  if (payload.length + (replaces?.length ?? 0) > LIMITS.operationBytes) {
-    throw new Refusal('too_large');
-  }
-}
-
 function carryOut(
   { records, apply }: Workspace,
   given: Intent,
@@ -50,7 +35,7 @@ function carryOut(
   at: Instant,
 ): Deed {
   // The rules see the payload as the server will: JSON drops a field that is `undefined`.
-  const json = toJson(given.payload);
+  const json = toPayloadText(given.payload);
   const intent: Intent = { ...given, payload: JSON.parse(json) };
   const { entity, action, payload } = intent;
   const replaces = replacedBy(intent, records);
@@ -61,7 +46,7 @@ function carryOut(
     entity,
     action,
     payload: json,
-    replaces: replaces ? toJson(replaces) : null,
+    replaces: replaces ? JSON.stringify(replaces) : null,
     updatedAt: at,
     subject: subjectOf(intent, records) ?? formerSubject ?? null,
     targetId: 'taskId' in payload ? payload.taskId : payload.id,

@@ -36,6 +36,30 @@ test('a task goes to its agent, and the visit comes back to be accepted', async 
   expect(anna.view.tasks.get(door.taskId).status).toBe('Accepted');
 });
 
+test("a visit's payload cannot set what the server decides", async () => {
+  const { petra, anna, ben, assign } = office;
+  const { payload } = newVisit(await assign());
+  const forged = {
+    agentId: ben.user.id,
+    review: 'Accepted',
+    outcomeKind: 'Forged',
+  };
+  const media = payload.media.map(file => ({
+    ...file,
+    uploadState: 'Done',
+    remoteKey: 'forged',
+  }));
+  await anna.must([intent('visit/submit', { ...payload, ...forged, media })]);
+
+  const [visit] = (await petra.pull()).changes.visits;
+  expect(visit).toMatchObject({
+    agentId: anna.user.id,
+    review: 'Pending',
+    media: [{ uploadState: 'Pending' }],
+  });
+  expect(JSON.stringify(visit)).not.toMatch(/forged/i);
+});
+
 test('a lost answer and a double tap on Submit make one visit', async () => {
   const { petra, anna, assign } = office;
   const submit = stamped(newVisit(await assign()));

@@ -1,6 +1,12 @@
 import { gunzipSync } from 'node:zlib';
+import { LIMITS } from '../../../domain/limits';
 import { DAY, SECOND } from '../../../domain/time';
-import { intent, newAddress, newTask } from '../../support/samples';
+import {
+  intent,
+  newAddress,
+  newCampaign,
+  newTask,
+} from '../../support/samples';
 import {
   answering,
   draftOf,
@@ -68,6 +74,26 @@ test('text in any script reaches the server as it was typed', async () => {
   const colleague = await signIn(planners[1]);
   expect(await colleague.find('addresses', address.payload.id)).toMatchObject({
     accessNotes,
+  });
+});
+
+test("an operation's size counts in UTF-8, whatever its script", async () => {
+  const { office } = await startField();
+  const campaignWith = (length: number) =>
+    newCampaign({
+      consentTexts: Array.from({ length }, (_text, place) => ({
+        id: `text-${place}`,
+        text: 'я'.repeat(LIMITS.consentLength),
+        mandatory: false,
+      })),
+    });
+  await office.send(campaignWith(25));
+  expect(office.status).toMatchObject({
+    pendingOperations: 0,
+    failedOperations: 0,
+  });
+  await expect(office.send(campaignWith(27))).rejects.toMatchObject({
+    code: 'too_large',
   });
 });
 

@@ -21,8 +21,8 @@ export function useRangeWords(): (
   question: Question,
   as: 'hint' | 'error',
 ) => string | undefined {
-  const { t } = useTranslation();
-  const { number } = useTranslation().format;
+  const { t, format } = useTranslation();
+  const { number } = format;
   return ({ min, max }, as) => {
     if (min === undefined) {
       return max === undefined

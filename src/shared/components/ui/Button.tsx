@@ -5,11 +5,19 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Borders, Corner, Grounds, Palette, Size, Space } from '../../../theme';
+import {
+  Borders,
+  Corner,
+  Grounds,
+  Palette,
+  Size,
+  Space,
+  type Colour,
+} from '../../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const solid = (ground: string, pressed: string) => ({
+const solid = (ground: Colour, pressed: Colour) => ({
   ground,
   pressed,
   border: ground,

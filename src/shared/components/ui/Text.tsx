@@ -3,7 +3,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { Inks, Lettering, Palette } from '../../../theme';
+import { Inks, Lettering, Palette, type Colour } from '../../../theme';
 
 /** Large letters grow less, or a street's name would not fit a phone's width. */
 const MOST_GROWTH: Partial<Record<keyof typeof Lettering, number>> = {
@@ -14,7 +14,7 @@ const MOST_GROWTH: Partial<Record<keyof typeof Lettering, number>> = {
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof Lettering;
   isQuiet?: boolean;
-  colour?: string;
+  colour?: Colour;
   /** Makes the text a heading. Each screen has one of level 1. */
   level?: 1 | 2 | 3;
 }

@@ -3,7 +3,7 @@ import { doorLine } from '../../../../../domain/address';
 import { useTranslation } from '../../../../i18n/language';
 import type { OwnTask } from '../../../../services/database/queries/ownTask.queries';
 import { Icon, Text, type IconName } from '../../../../shared/components';
-import { Palette, Size, Space } from '../../../../theme';
+import { Palette, Size, Space, type Colour } from '../../../../theme';
 import { ATTEMPT_ICONS } from '../../../attempts';
 import type { DoorActions } from '../../hooks/useDoorActions';
 
@@ -11,7 +11,7 @@ interface CellProps {
   icon: IconName;
   label?: string;
   spokenLabel: string;
-  colour?: string;
+  colour?: Colour;
   onPress(): void;
 }
 

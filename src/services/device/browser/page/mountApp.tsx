@@ -9,7 +9,7 @@ import type { Device } from '../../device.types';
 import { loadIconFont } from './iconFont';
 import { OtherTabScreen } from './OtherTabScreen';
 import { PageLanguage } from './PageLanguage';
-import { dropStrayCarets } from './strayCaret';
+import { dropSelectionAtControls } from './straySelection';
 import { takeTurns, type TabState } from './tabTurns';
 
 interface AppProps {
@@ -21,7 +21,7 @@ interface AppProps {
 /** Shows the app while it is this tab's turn, and otherwise the offer to take over. */
 export function mountApp(App: ComponentType<AppProps>, device: Device): void {
   loadIconFont();
-  dropStrayCarets();
+  dropSelectionAtControls();
   const root = createRoot(document.getElementById('root') as HTMLElement);
   let services: Promise<Services> | undefined;
   const startServices = () => (services = createServices(device));

@@ -26,8 +26,7 @@ export function DateInput({
   isInvalid,
   onChange,
 }: DateInputProps) {
-  const { t, i18n } = useTranslation();
-  const { format } = useTranslation();
+  const { t, format, i18n } = useTranslation();
   const today = useToday();
   const [wheelDate, setWheelDate] = useState<Date>();
   const minimumDate = earliest ? startOfDate(earliest) : undefined;
