@@ -1,5 +1,11 @@
 import { startStage } from '../support/browser';
-import { assignDoor, choose, DOOR, press } from '../support/browser/visit';
+import {
+  assignDoor,
+  button,
+  choose,
+  DOOR,
+  press,
+} from '../support/browser/visit';
 
 let stage, page;
 beforeAll(async () => {
@@ -32,4 +38,22 @@ test('a press leaves no selection in the screen that it covers, and plain text c
 
   await title.dblclick({ position: { x: 10, y: 10 } });
   expect(await page.evaluate('String(getSelection())')).toBe('Eschenstraße');
+});
+
+test('the briefest tap on "Start visit" shows until the wizard covers it, and no longer', async () => {
+  const start = button(page, `Start visit at ${DOOR}`);
+  const groundOf = element => getComputedStyle(element).backgroundColor;
+  const atRest = await start.evaluate(groundOf);
+  const justTapped = await start.evaluate(element => {
+    element.click();
+    return Promise.resolve().then(
+      () => getComputedStyle(element).backgroundColor,
+    );
+  });
+  expect(justTapped).not.toBe(atRest);
+
+  await button(page, 'Confirm address').waitFor();
+  await page.goBack();
+  const resume = page.getByRole('button', { name: /^Continue/ });
+  expect(await resume.evaluate(groundOf)).toBe(atRest);
 });

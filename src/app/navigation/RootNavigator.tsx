@@ -3,8 +3,8 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import app from '../../../app.json';
 import { SyncAnnouncer } from '../../features/sync';
-import { useTranslation } from '../../i18n/language';
 import { AccountContext, useDevice } from '../../shared/hooks';
 import { Palette } from '../../theme';
 import { HomeTabs } from './HomeTabs';
@@ -39,7 +39,6 @@ const WITH_SCENES = {
 } as const;
 
 export function RootNavigator() {
-  const { t } = useTranslation();
   const account = useContext(AccountContext);
   const { coveredStyle } = useDevice().views;
   const audience = account?.user.role ?? 'signedOut';
@@ -57,7 +56,7 @@ export function RootNavigator() {
         linking={linking}
         documentTitle={{
           formatter: options =>
-            [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+            [options?.title, app.displayName].filter(Boolean).join(' · '),
         }}
       >
         <Stack.Navigator

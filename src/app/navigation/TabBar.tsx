@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import app from '../../../app.json';
 import { useTranslation } from '../../i18n/language';
 import { Icon, Logo, Text } from '../../shared/components';
 import { useIsDesk } from '../../shared/hooks';
@@ -25,7 +26,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
       {isDesk && (
         <View style={desk.brand}>
           <Logo />
-          <Text variant="title">{t('common.appName')}</Text>
+          <Text variant="title">{app.displayName}</Text>
         </View>
       )}
       <View role="tablist" style={look.tabs}>

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Lintel',
   add: 'Add',
   all: 'All',
   back: 'Back',

@@ -1,3 +1,4 @@
+import app from '../../../../app.json';
 import { useTranslation } from '../../../i18n/language';
 import { Banner, Button } from '../../../shared/components';
 import { useGoBack } from '../../../shared/hooks';
@@ -13,7 +14,7 @@ export function SignInScreen() {
 
   return (
     <EntryFrame
-      title={t('common.appName')}
+      title={app.displayName}
       subtitle={t('session.signIn.subtitle')}
       refusals={form.refusals}
     >

@@ -18,8 +18,8 @@ import type { MyTasks } from './useMyTasks';
 const SETTLE_MS = 300;
 
 export interface DoorActions {
-  onOpen(task: OwnTask): void;
-  onStart(task: OwnTask): void;
+  onOpen(task: OwnTask): Promise<void>;
+  onStart(task: OwnTask): Promise<void>;
   onRecord(knock: Knock): void;
   onOtherResult(door: AttemptedDoor): void;
 }
@@ -66,7 +66,7 @@ export function useDoorActions({
   });
   const onStart = useLatestCallback((task: OwnTask) => {
     enter(task);
-    void startVisit(task.id);
+    return startVisit(task.id);
   });
   const onRecord = useLatestCallback(record.run);
   const actions = useMemo<DoorActions>(

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { doorLine } from '../../../../../domain/address';
 import { useTranslation } from '../../../../i18n/language';
@@ -6,13 +7,15 @@ import { Icon, Text, type IconName } from '../../../../shared/components';
 import { Palette, Size, Space, type Colour } from '../../../../theme';
 import { ATTEMPT_ICONS } from '../../../attempts';
 import type { DoorActions } from '../../hooks/useDoorActions';
+import { Opener, type OpenerProps } from './Opener';
 
 interface CellProps {
   icon: IconName;
   label?: string;
   spokenLabel: string;
   colour?: Colour;
-  onPress(): void;
+  isOpener?: boolean;
+  onPress(): void | Promise<void>;
 }
 
 function Cell({
@@ -20,10 +23,12 @@ function Cell({
   label,
   spokenLabel,
   colour = Palette.ink,
+  isOpener,
   onPress,
 }: CellProps) {
+  const Control: ComponentType<OpenerProps> = isOpener ? Opener : Pressable;
   return (
-    <Pressable
+    <Control
       role="button"
       aria-label={spokenLabel}
       onPress={onPress}
@@ -39,7 +44,7 @@ function Cell({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Control>
   );
 }
 
@@ -61,6 +66,7 @@ export function DoorButtons({ task, isBeside, actions }: DoorButtonsProps) {
   return (
     <View style={[styles.cells, isBeside ? styles.beside : styles.below]}>
       <Cell
+        isOpener
         icon="dots-horizontal"
         spokenLabel={at(t('tasks.otherResult'))}
         onPress={() => actions.onOtherResult(door)}
@@ -72,6 +78,7 @@ export function DoorButtons({ task, isBeside, actions }: DoorButtonsProps) {
         onPress={() => actions.onRecord({ ...door, result: 'NoAnswer' })}
       />
       <Cell
+        isOpener
         icon="play"
         colour={Palette.brandText}
         label={t(`tasks.${go}.short`)}

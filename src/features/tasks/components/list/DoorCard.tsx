@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { doorLine } from '../../../../../domain/address';
 import { canKnock } from '../../../../../domain/doorState';
 import type { CalendarDate } from '../../../../../domain/time';
@@ -10,6 +10,7 @@ import { DoorButtons } from './DoorButtons';
 import { DoorMarks } from './DoorMarks';
 import { DoorStanding } from './DoorStanding';
 import { HousePlate } from './HousePlate';
+import { Opener } from './Opener';
 
 function toneOf(task: OwnTask): Tone {
   if (task.status === 'Submitted' || task.status === 'Accepted') {
@@ -28,7 +29,7 @@ export interface DoorProps {
 export function DoorCard({ task, today, actions }: DoorProps) {
   return (
     <View style={styles.card}>
-      <Pressable
+      <Opener
         role="button"
         onPress={() => actions.onOpen(task)}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
@@ -44,7 +45,7 @@ export function DoorCard({ task, today, actions }: DoorProps) {
           <DoorStanding task={task} />
           <DoorMarks task={task} today={today} />
         </View>
-      </Pressable>
+      </Opener>
       {canKnock(task) && <DoorButtons task={task} actions={actions} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { doorLine } from '../../../../../domain/address';
 import { canKnock } from '../../../../../domain/doorState';
 import { Text } from '../../../../shared/components';
@@ -7,12 +7,13 @@ import { DoorButtons } from './DoorButtons';
 import type { DoorProps } from './DoorCard';
 import { DoorMarks } from './DoorMarks';
 import { DoorStanding } from './DoorStanding';
+import { Opener } from './Opener';
 
 /** A door on a desk. In a narrow window its columns wrap into two lines. */
 export function DoorRow({ task, today, actions }: DoorProps) {
   return (
     <View style={styles.row}>
-      <Pressable
+      <Opener
         role="button"
         onPress={() => actions.onOpen(task)}
         style={({ pressed }) => [styles.columns, pressed && styles.pressed]}
@@ -29,7 +30,7 @@ export function DoorRow({ task, today, actions }: DoorProps) {
         <View style={styles.column}>
           <DoorMarks task={task} today={today} />
         </View>
-      </Pressable>
+      </Opener>
       <View style={styles.buttons}>
         {canKnock(task) && (
           <DoorButtons isBeside task={task} actions={actions} />
