@@ -34,7 +34,7 @@ function withSortedKeys(value: unknown): unknown {
 
 /**
  * JSON in which equal values are equal text, whatever the order of their keys. The app sends its
- * payloads in this form, which spares the server half the work of a receipt.
+ * payloads in this form, which spares the server the sorting.
  */
 export function canonicalJson(value: unknown = null): string {
   return JSON.stringify(hasSortedKeys(value) ? value : withSortedKeys(value));

@@ -69,7 +69,7 @@ export function signedContent(
       .flatMap(({ id, label }) => {
         const answer = answerTo(visit.answers, id);
         return isAnswered(answer)
-          ? { id, label, answer: canonical(answer) }
+          ? [{ id, label, answer: canonical(answer) }]
           : [];
       }),
     consents: template.consentTexts.map(({ id, version, text }) => {

@@ -1,4 +1,4 @@
-/** Stands for an organisation or a user in the large tables, whose indexes it halves. */
+/** Stands for an organisation or a user in the large tables, to keep their indexes small. */
 export type ShortId = number;
 
 /** The id's last twelve digits, which an index keeps unique. */

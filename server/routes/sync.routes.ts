@@ -9,7 +9,7 @@ import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 import type { SyncParts } from '../sync/syncParts';
 
-/** Express's `json` also parses its own header and looks for a cached copy, in a fifth of a small pull's time. */
+/** Quicker than Express's `json`, which parses its own header and checks for a cached copy. */
 function answer(response: Response, body: object): void {
   const bytes = Buffer.from(JSON.stringify(body));
   response

@@ -1,5 +1,9 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { LateLanguage } from '../../i18n/language';
 import { useDevice } from '../../shared/hooks';
 
@@ -10,12 +14,13 @@ export function Scene({
 }: Pick<ViewProps, 'role' | 'children'>) {
   const { coveredStyle = styles.covered } = useDevice().views;
   const { key } = useRoute();
+  const isFocused = useIsFocused();
   const isOpen = useNavigationState(
     state => state.routes[state.index]?.key === key,
   );
   return (
     <View role={role} style={[styles.scene, !isOpen && coveredStyle]}>
-      <LateLanguage isInView={isOpen}>{children}</LateLanguage>
+      <LateLanguage isInView={isFocused}>{children}</LateLanguage>
     </View>
   );
 }

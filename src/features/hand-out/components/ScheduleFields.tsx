@@ -7,7 +7,7 @@ import {
   Row,
   TextField,
 } from '../../../shared/components';
-import { type FieldErrors } from '../../../shared/hooks';
+import type { FieldErrors } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/list.utils';
 import type { TypedTerms } from '../hooks/useHandOut';
 
