@@ -45,7 +45,8 @@ export function pullPage(
 ): Promise<PulledPage> {
   const query = [
     `since=${encodeURIComponent(cursor)}`,
-    mark && `mark=${encodeURIComponent(mark)}`,
+    // The server checks a cursor as it does a mark, and mostly the two are the same.
+    mark && mark !== cursor && `mark=${encodeURIComponent(mark)}`,
     'packed=1',
     isLong && 'long=1',
     isBrief && 'brief=1',

@@ -29,9 +29,11 @@ export async function createStatusBoard(
   });
 
   function report(news: Partial<SyncStatus>) {
-    const next = { ...get(), ...news };
-    if (!lifetime.hasEnded() && !dequal(next, get())) {
-      set(next);
+    const current = get();
+    const fields = Object.keys(news) as (keyof SyncStatus)[];
+    const isNews = fields.some(field => !dequal(news[field], current[field]));
+    if (isNews && !lifetime.hasEnded()) {
+      set({ ...current, ...news });
     }
   }
 
