@@ -71,9 +71,28 @@ export function inBuildings<Item extends Building>(
   doors: readonly Item[],
 ): Item[][] {
   const keyOf = rememberingKeys();
-  return sortedGroups(doors, door => keyOf(streetOf(door))).flatMap(street =>
-    sortedGroups(street, ({ number }) => keyOf(number)),
-  );
+  let last: Building | undefined;
+  let lastKey = '';
+  function streetKeyOf(door: Building): string {
+    // Most doors come after a neighbour, and a key is slow to make.
+    if (
+      door.street !== last?.street ||
+      door.postcode !== last.postcode ||
+      door.city !== last.city
+    ) {
+      last = door;
+      lastKey = keyOf(streetOf(door));
+    }
+    return lastKey;
+  }
+
+  const buildings: Item[][] = [];
+  for (const street of sortedGroups(doors, streetKeyOf)) {
+    for (const building of sortedGroups(street, door => keyOf(door.number))) {
+      buildings.push(building);
+    }
+  }
+  return buildings;
 }
 
 /**

@@ -14,19 +14,17 @@ interface AgentPlanRowProps extends Pick<AgentPlan, 'days'> {
 function PlanRow({ name, days }: AgentPlanRowProps) {
   const { t, format } = useTranslation();
   const [shown, setShown] = useState(FIRST_DAYS_SHOWN);
-  const streets = days.flatMap(({ doors }) =>
-    doors.map(({ street }) => street),
-  );
+  const count = days.reduce((sum, { doors }) => sum + doors.length, 0);
+  const streets = new Set<string>();
+  days.forEach(({ doors }) => doors.forEach(door => streets.add(door.street)));
   return (
     <View role="group" aria-label={name} style={styles.plan}>
       <Row isSpread>
         <Text variant="strong">{name}</Text>
-        <Text variant="label">
-          {t('handOut.doorCount', { count: streets.length })}
-        </Text>
+        <Text variant="label">{t('handOut.doorCount', { count })}</Text>
       </Row>
       <Text variant="detail" isQuiet numberOfLines={2}>
-        {[...new Set(streets)].join(', ')}
+        {[...streets].join(', ')}
       </Text>
       <Row>
         {days.slice(0, shown).map(({ date, doors }) => (

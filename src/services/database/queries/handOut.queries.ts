@@ -103,11 +103,12 @@ export async function findFreeBuildings(
     FROM ${from} GROUP BY street, city, postcode`,
     [BETWEEN_NUMBERS, ...values],
   );
-  const doors = rows.flatMap(({ street, city, postcode, numbers }) =>
-    numbers
-      .split(BETWEEN_NUMBERS)
-      .map(number => ({ street, city, postcode, number })),
-  );
+  const doors = [];
+  for (const { street, city, postcode, numbers } of rows) {
+    for (const number of numbers.split(BETWEEN_NUMBERS)) {
+      doors.push({ street, city, postcode, number });
+    }
+  }
   return { campaignId, choice, buildings: inBuildings(doors) };
 }
 
