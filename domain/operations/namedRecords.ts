@@ -1,3 +1,4 @@
+import { entryOf } from '../entryOf';
 import type { Operation } from '../protocol';
 import type { Collection, RecordSource } from '../records';
 import type { Intent } from '.';
@@ -39,10 +40,7 @@ export function namedRecords(deeds: Deed[]): Map<Collection, Set<string>> {
   const named = new Map<Collection, Set<string>>();
   function note(collection: Collection | undefined, id: unknown) {
     if (collection && typeof id === 'string') {
-      named.set(
-        collection,
-        (named.get(collection) ?? new Set<string>()).add(id),
-      );
+      entryOf(named, collection, Set).add(id);
     }
   }
   for (const { entity, payload } of deeds) {

@@ -1,3 +1,4 @@
+import { entryOf } from '../../domain/entryOf';
 import type { TaskNews } from '../../domain/protocol';
 import { newsTypeOf } from '../../domain/taskNews';
 import type { User } from '../../domain/user';
@@ -49,8 +50,7 @@ export function newsByAudience(notices: Notice[]): Map<Audience, TaskNews[]> {
   const byAudience = new Map<Audience, TaskNews[]>();
   const told = new Set<string>();
   for (const { audience, news } of notices) {
-    const events = byAudience.get(audience) ?? [];
-    byAudience.set(audience, events);
+    const events = entryOf(byAudience, audience, Array);
     const key = `${audience}/${news?.type}/${news?.taskId}`;
     if (news && !told.has(key)) {
       told.add(key);

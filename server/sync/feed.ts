@@ -1,3 +1,4 @@
+import { entryOf } from '../../domain/entryOf';
 import { shortId, type ShortId } from '../database/shortId';
 import {
   deleteDoorView,
@@ -26,8 +27,8 @@ import { formOf, FORMS, positionIn, toSight, type Sight } from './sight';
 type Tally = Map<ShortId, Map<Sight, number>>;
 
 function count(tally: Tally, agent: ShortId, sight: Sight, step: number) {
-  const counts = tally.get(agent) ?? new Map<Sight, number>();
-  tally.set(agent, counts.set(sight, (counts.get(sight) ?? 0) + step));
+  const counts = entryOf(tally, agent, Map);
+  counts.set(sight, (counts.get(sight) ?? 0) + step);
 }
 
 function countMissing(

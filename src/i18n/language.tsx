@@ -1,12 +1,12 @@
 import {
   createContext,
-  useContext,
   useDeferredValue,
   useMemo,
   type ReactNode,
 } from 'react';
 import { useTranslation as useI18next } from 'react-i18next';
 import type { i18n as I18n, TFunction } from 'i18next';
+import { useProvided } from '../shared/hooks/useServices';
 import { createFormats, type Formats } from './formats';
 
 interface Language {
@@ -26,11 +26,7 @@ function remembering(t: TFunction): TFunction {
 
 /** react-i18next's own hook copies the i18n instance for each caller, a tenth of a row's cost. */
 export function useTranslation(): Language {
-  const language = useContext(LanguageContext);
-  if (!language) {
-    throw new Error('No language is provided here.');
-  }
-  return language;
+  return useProvided(LanguageContext, 'language');
 }
 
 interface LanguageProviderProps {

@@ -1,3 +1,4 @@
+import { entryOf } from '../../../domain/entryOf';
 import { orRefusal, Refusal } from '../../../domain/errors';
 import { applyOperation } from '../../../domain/operations';
 import type { Operation } from '../../../domain/protocol';
@@ -14,7 +15,7 @@ import type { Instant } from '../../../domain/time';
 import type { User } from '../../../domain/user';
 import type { Reader } from '../database/database.service';
 import { findByField } from '../database/queries/record.queries';
-import { entryOf, lastVersions, type Versions } from './changes.utils';
+import { lastVersions, type Versions } from './changes.utils';
 
 /** How many operations run between two trips to the database, during which the screen draws. */
 export const OPERATIONS_PER_RUN = 500;

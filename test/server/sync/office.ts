@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { newDoor, newVisit } from '../../support/samples';
 import { startTestServer } from '../../support/server';
 import { signIn } from '../../support/wire';
@@ -63,3 +64,6 @@ export const idsIn = (view: Record<string, Map<string, unknown>>) =>
       .filter(([name, rows]) => name !== 'users' && rows.size > 0)
       .map(([name, rows]) => [name, [...rows.keys()]]),
   );
+
+export const now = () => new Date().toISOString();
+export const stamped = one => ({ id: randomUUID(), updatedAt: now(), ...one });

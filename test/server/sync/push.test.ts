@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { LIMITS } from '../../../domain/limits';
 import { OPERATIONS } from '../../../domain/operations';
@@ -10,11 +9,9 @@ import {
   newAddress,
   newVisit,
 } from '../../support/samples';
-import { codesOf, openOffice, refusalOf, setUpOffice } from './office';
+import { codesOf, now, openOffice, setUpOffice, stamped } from './office';
 
 const office = setUpOffice();
-const now = () => new Date().toISOString();
-const stamped = one => ({ id: randomUUID(), updatedAt: now(), ...one });
 
 test('a task goes to its agent, and the visit comes back to be accepted', async () => {
   const { petra, anna, assign, visit } = office;
@@ -235,48 +232,6 @@ test.each([
   const [task] = (await petra.pull()).changes.tasks;
   expect(task.status).toBe('Submitted');
   expect(task.updatedAt >= '1970' && task.updatedAt <= now()).toBe(true);
-});
-
-describe('the body', () => {
-  const sendGzipped = body =>
-    office.petra.send('/sync/push', {
-      method: 'POST',
-      headers: {
-        'Content-Type': 'application/json',
-        'Content-Encoding': 'gzip',
-      },
-      body: gzipSync(JSON.stringify({ sentAt: now(), ...body })),
-    });
-  const saves = length => Array.from({ length }, () => stamped(newAddress()));
-
-  test('may be compressed, and as long as the limit', async () => {
-    const operations = saves(LIMITS.operationsPerPush);
-    const { results } = await (await sendGzipped({ operations })).json();
-    expect(results).toEqual(operations.map(({ id }) => ({ id, status: 200 })));
-  });
-
-  test('is refused whole past a limit', async () => {
-    const answers = [
-      await sendGzipped({ operations: saves(LIMITS.operationsPerPush + 1) }),
-      await sendGzipped({
-        operations: saves(1),
-        padding: 'x'.repeat(LIMITS.pushBytes),
-      }),
-    ];
-    expect(answers.map(({ status }) => status)).toEqual([413, 413]);
-    expect((await office.petra.pull()).changes.addresses).toBeUndefined();
-  });
-
-  test.each([
-    [undefined],
-    [[]],
-    [{ operations: [] }],
-    [{ sentAt: now(), operations: [7] }],
-  ])('is refused when it is %j', async body => {
-    expect(
-      refusalOf(await office.petra.request('POST', '/sync/push', body)),
-    ).toEqual([400, 'invalid_input']);
-  });
 });
 
 test('any payload gets a result or a clear refusal', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Corner, Space, Tones } from '../../../theme';
+import { Borders, Corner, Grounds, Space, Tones } from '../../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -26,9 +26,7 @@ export function Banner({ tone, title, message, children }: BannerProps) {
   }
   const { ink, ground } = Tones[tone];
   return (
-    <View
-      style={[styles.banner, { backgroundColor: ground, borderColor: ink }]}
-    >
+    <View style={[styles.banner, Grounds[ground], Borders[ink]]}>
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
